@@ -1,0 +1,35 @@
+import type { z } from 'zod';
+import { accountEndpoints } from './accounts';
+import { mediaEndpoints } from './media';
+import { propertyEndpoints } from './properties';
+
+/** The whole API. It validates the server's routes, types the client and generates the OpenAPI document. */
+export const contract = {
+  ...accountEndpoints,
+  ...mediaEndpoints,
+  ...propertyEndpoints,
+};
+
+type Contract = typeof contract;
+export type RouteKey = keyof Contract;
+
+type ParamNames<Path> = Path extends `${string}:${infer Rest}`
+  ? Rest extends `${infer Name}/${infer Tail}`
+    ? Name | ParamNames<Tail>
+    : Rest
+  : never;
+
+type Parsed<K extends RouteKey, Part extends string, Otherwise = undefined> =
+  Contract[K] extends Record<Part, infer Schema extends z.ZodType> ? z.output<Schema> : Otherwise;
+
+export type ParamsOf<K extends RouteKey> = Record<ParamNames<K>, string>;
+export type QueryOf<K extends RouteKey> = Parsed<K, 'query'>;
+export type BodyOf<K extends RouteKey> = Parsed<K, 'body'>;
+export type ResultOf<K extends RouteKey> = Parsed<K, 'response', void>;
+
+/** What a caller supplies for a route. */
+export type RequestOf<K extends RouteKey> = ([ParamNames<K>] extends [never]
+  ? { params?: undefined }
+  : { params: ParamsOf<K> }) &
+  (Contract[K] extends { query: infer Query extends z.ZodType } ? { query?: z.input<Query> } : { query?: undefined }) &
+  (Contract[K] extends { body: infer Body extends z.ZodType } ? { body: z.input<Body> } : { body?: undefined });
