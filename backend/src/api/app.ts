@@ -1,0 +1,62 @@
+import compress from '@fastify/compress';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import { limits } from '@guestbook/domain/limits';
+import { API_PREFIX } from '@guestbook/domain/routeKey';
+import { version } from '../../../package.json';
+import type { Env } from '../services/context';
+import { openApiDocument } from './openapi';
+import { sendFailure } from './pipeline/failures';
+import { mountRoutes } from './pipeline/mount';
+import { routes } from './routes';
+import { addSecurityHeaders } from './securityHeaders';
+import { serveWebApp } from './webApp';
+
+function trustedProxies(setting: string | undefined) {
+  if (!setting || /^(0|false|off|no)$/i.test(setting)) return false;
+  // Only the nearest hop is believed: anything before it is the caller's own claim.
+  return /^(1|true|on|yes)$/i.test(setting) ? (_address: string, hop: number) => hop === 0 : setting;
+}
+
+export async function createApp(env: Env, webDir: string | undefined): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: env.log,
+    // Addresses hold codes and signatures, so requests are logged below by their pattern.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: limits.jsonBytes,
+    trustProxy: trustedProxies(env.settings.TRUST_PROXY),
+    routerOptions: { maxParamLength: 2000 },
+    return503OnClosing: false,
+    frameworkErrors: (error, request, reply) => void sendFailure(error, request, reply),
+  });
+
+  app.setErrorHandler(sendFailure);
+  addSecurityHeaders(app, env.settings);
+  app.addHook('onResponse', ({ method, routeOptions }, reply, done) => {
+    const facts = { method, route: routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) };
+    env.log[reply.statusCode >= 400 ? 'info' : 'debug'](facts, 'request');
+    done();
+  });
+
+  // Many clients send this type with no body on a POST or DELETE that needs none.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) =>
+    body ? parseJson(request, body, done) : done(null, undefined),
+  );
+  await app.register(multipart, { limits: { files: 1, fields: 10, fieldSize: 1000, fileSize: limits.videoBytes + 1 } });
+  await app.register(rateLimit, { global: false });
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false, customTypes: /^text\/|json$/ });
+
+  app.get('/health', () => ({ status: 'ok' }));
+  app.get('/ready', async () => {
+    await sql`select 1`.execute(env.store.db);
+    return { status: 'ready' };
+  });
+  let document: object | undefined;
+  app.get(`${API_PREFIX}/openapi.json`, () => (document ??= openApiDocument(routes, version)));
+  mountRoutes(app, env, routes);
+  await serveWebApp(app, webDir);
+  return app;
+}

@@ -1,0 +1,92 @@
+import { normalizeIP } from '@fastify/rate-limit';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { limits, megabytes } from '@guestbook/domain/limits';
+import { API_PREFIX, resolveRoute } from '@guestbook/domain/routeKey';
+import { badInput, tooLarge, tooManyTries } from '../../core/errors';
+import { callerOfSignature, callerOfToken } from '../../services/callers';
+import { nobody, type Caller, type Env } from '../../services/context';
+import { admit, endpointOf, idempotencyKey, isWrite, parse, parseInput, runOperation } from './operation';
+import { RawReply, type Origin, type Route } from './route';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+export const originOf = (request: FastifyRequest): Origin => ({
+  address: normalizeIP(request.ip, 64),
+  headers: request.headers,
+});
+
+export const sendRaw = (reply: FastifyReply, { status, headers, body }: RawReply) =>
+  reply.code(status).headers(headers).send(body);
+
+function identify(env: Env, route: Route, request: FastifyRequest): Promise<Caller> | Caller {
+  if (route.caller === 'anyone') return nobody;
+  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (token) return callerOfToken(env, token);
+  const { sig } = request.query as { sig?: unknown };
+  const scope = route.signedScope?.(request.params as never);
+  return scope && typeof sig === 'string' ? callerOfSignature(env, sig, scope) : nobody;
+}
+
+function rateKey({ caller, ip }: FastifyRequest) {
+  if (caller?.kind === 'staff') return caller.userId;
+  return caller?.kind === 'guest' ? caller.stayId : normalizeIP(ip, 64);
+}
+
+/** The form's fields come before its file, so access is checked before any of the file is read. */
+async function readForm(request: FastifyRequest) {
+  if (Number(request.headers['content-length']) > limits.videoBytes + limits.jsonBytes) {
+    throw tooLarge(`This file is over the ${megabytes(limits.videoBytes)} limit.`);
+  }
+  const part = request.isMultipart() ? await request.file().catch(() => undefined) : undefined;
+  if (part?.fieldname !== 'file') throw badInput('Send a multipart form with its fields first, then "file".', 'file');
+  const fields = Object.entries(part.fields).flatMap(([name, field]) =>
+    field && 'value' in field && field.value !== '' ? [[name, field.value] as const] : [],
+  );
+  return { body: Object.fromEntries(fields), file: part.file };
+}
+
+export function mountRoutes(app: FastifyInstance, env: Env, routes: Route[]): void {
+  app.decorateRequest('caller', null);
+  const countRequest = app.createRateLimit({
+    max: env.settings.RATE_LIMIT_PER_MINUTE,
+    timeWindow: 60_000,
+    keyGenerator: rateKey,
+  });
+
+  async function throttle(request: FastifyRequest) {
+    const use = await countRequest(request);
+    if (!use.isAllowed && use.isExceeded) throw tooManyTries('Too many requests. Wait a moment.', use.ttlInSeconds);
+  }
+
+  for (const route of routes) {
+    const { method, path } = resolveRoute(route.key);
+    const endpoint = endpointOf(route.key);
+    app.route({
+      method,
+      url: API_PREFIX + path,
+      exposeHeadRoute: !isWrite(route),
+      async onRequest(request, reply) {
+        void reply.header('cache-control', 'no-store');
+        try {
+          request.caller = await identify(env, route, request);
+          admit(route, request.caller);
+        } finally {
+          await throttle(request);
+        }
+      },
+      async handler(request, reply) {
+        const { body, file } = endpoint.multipart ? await readForm(request) : { body: request.body, file: undefined };
+        const input = parseInput(route, originOf(request), { params: request.params, query: request.query, body });
+        const header = request.headers['idempotency-key'];
+        const key = header === undefined ? undefined : parse(idempotencyKey, header);
+        const result = await runOperation(env, request.caller ?? nobody, route, { ...input, file }, key);
+        if (result instanceof RawReply) return sendRaw(reply, result);
+        return reply.code(endpoint.status ?? (result === undefined ? 204 : 200)).send(result);
+      },
+    });
+  }
+}

@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { contract, type RouteKey } from '@guestbook/domain/contract';
+import type { Endpoint } from '@guestbook/domain/contract/endpoint';
+import { notAllowed, notSignedIn, Refusal } from '../../core/errors';
+import { inWrite, readContext, type Caller, type Context, type Env } from '../../services/context';
+import { once } from '../../services/idempotency';
+import type { Input, Origin, Route } from './route';
+
+type AnyInput = Input<RouteKey>;
+
+export const endpointOf = (key: RouteKey): Endpoint => contract[key];
+
+export const isWrite = (route: Route) => route.writes ?? !route.key.startsWith('GET ');
+
+export const idempotencyKey = z
+  .string()
+  .regex(/^[ -~]{1,200}$/, { error: 'An idempotency key is 1 to 200 plain characters.' });
+
+const pathParams = z.record(z.string(), z.string().regex(/^[^\0]*$/, { error: 'This address is not valid.' }));
+
+export function parse<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {
+  const parsed = schema.safeParse(value);
+  if (parsed.success) return parsed.data;
+  const issues = parsed.error.issues.slice(0, 20);
+  const fields = Object.fromEntries(issues.toReversed().map(({ path, message }) => [path.join('.'), message]));
+  throw new Refusal(400, 'bad_input', issues[0]?.message ?? 'Check what you entered.', { fields });
+}
+
+export function parseInput(
+  route: Route,
+  { address, headers }: Origin,
+  raw: { params?: unknown; query?: unknown; body?: unknown },
+): AnyInput {
+  const { query, body } = endpointOf(route.key);
+  return {
+    address,
+    headers,
+    params: parse(pathParams, { ...(raw.params as object) }),
+    query: query && parse(query, raw.query ?? {}),
+    body: body && parse(body, raw.body ?? {}),
+  } as AnyInput;
+}
+
+export function admit(route: Route, caller: Caller): void {
+  if (route.caller === 'anyone' || route.caller === caller.kind) return;
+  if (caller.kind === 'nobody') throw notSignedIn();
+  if (route.caller === 'staff') throw notAllowed('This is for hosts and their teams.');
+  if (route.caller === 'guest') throw notAllowed('This is for guests.');
+}
+
+/** A write inside an open transaction: access first, then at most one effect per key. */
+export async function applyWrite(ctx: Context, route: Route, input: AnyInput, key?: string, ready?: unknown) {
+  const grant = await route.authorize(ctx, input);
+  const content = [route.key, input.params, input.query, input.body, route.fingerprint?.(ready)];
+  let applied = false;
+  const result = await once(ctx, key, content, async () => {
+    applied = true;
+    return route.handle(ctx, input, grant, ready);
+  });
+  return { result, applied };
+}
+
+/** Everything that happens between a parsed request and its result. */
+export async function runOperation(env: Env, caller: Caller, route: Route, input: AnyInput, key?: string) {
+  const reading = readContext(env, caller);
+  if (!isWrite(route)) {
+    const grant = await route.authorize(reading, input);
+    return route.handle(reading, input, grant, await route.prepare?.(reading, input));
+  }
+
+  if (route.prepare) await route.authorize(reading, input);
+  const ready = await route.prepare?.(reading, input);
+  const outcome = await inWrite(env, caller, (ctx) => applyWrite(ctx, route, input, key, ready)).catch(
+    async (error: unknown) => {
+      // After any other failure the commit may have gone through, so what was prepared is left for the sweep.
+      if (error instanceof Refusal) await route.discard?.(reading, ready);
+      throw error;
+    },
+  );
+  if (!outcome.applied) await route.discard?.(reading, ready);
+  return outcome.result;
+}

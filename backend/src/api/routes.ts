@@ -1,0 +1,6 @@
+import { accountRoutes } from './accounts';
+import { mediaRoutes } from './media';
+import type { Route } from './pipeline/route';
+import { propertyRoutes } from './properties';
+
+export const routes: Route[] = [...accountRoutes, ...mediaRoutes, ...propertyRoutes];

@@ -1,0 +1,30 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { Refusal } from '../core/errors';
+
+/** Serves the built web app. Any other page address gets its shell, and the app's router takes it from there. */
+export async function serveWebApp(app: FastifyInstance, webDir: string | undefined): Promise<void> {
+  const shell = webDir && (await readFile(join(webDir, 'index.html'), 'utf8'));
+
+  if (webDir) {
+    await app.register(fastifyStatic, {
+      root: webDir,
+      wildcard: false,
+      preCompressed: true,
+      cacheControl: false,
+      globIgnore: ['**/*.br', '**/*.gz'],
+      setHeaders(response, path) {
+        const named = /[.-][0-9a-f]{32}\b/.test(path);
+        response.setHeader('cache-control', named ? 'public, max-age=31536000, immutable' : 'no-cache');
+      },
+    });
+  }
+
+  app.setNotFoundHandler((request, reply) => {
+    const isPage = request.method === 'GET' && !/^\/(api|_expo|assets|\.well-known)\//.test(request.url);
+    if (!shell || !isPage) throw new Refusal(404, 'no_such_route', 'There is nothing at this address.');
+    return reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache').send(shell);
+  });
+}

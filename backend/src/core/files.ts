@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { access, mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+
+/** Where media bytes live. A key names a whole file or none: `put` is atomic and durable. */
+export interface FileStore {
+  put(key: string, content: Buffer | AsyncIterable<Buffer>): Promise<void>;
+  has(key: string): Promise<boolean>;
+  bytes(key: string): Promise<Buffer>;
+  /** `end` is inclusive. */
+  stream(key: string, range?: { start: number; end: number }): Readable;
+  remove(key: string): Promise<void>;
+  /** Every file last written before a time, half-written ones included. */
+  keysBefore(time: Date): AsyncIterable<string>;
+}
+
+async function syncFolder(path: string) {
+  // Windows cannot open a folder, and journals the rename itself.
+  if (process.platform === 'win32') return;
+  const folder = await open(path);
+  await folder.sync().finally(() => folder.close());
+}
+
+export const MEDIA_FOLDER = 'media';
+export const filePath = (root: string, key: string) => join(root, key.slice(0, 2), key);
+
+export function createDiskFiles(root: string): FileStore {
+  const pathOf = (key: string) => filePath(root, key);
+  return {
+    async put(key, content) {
+      const path = pathOf(key);
+      const draft = `${path}.${randomUUID()}.part`;
+      if (await mkdir(dirname(path), { recursive: true })) await syncFolder(root);
+      try {
+        await writeFile(draft, content, { flush: true });
+        await rename(draft, path);
+      } catch (error) {
+        await rm(draft, { force: true });
+        throw error;
+      }
+      await syncFolder(dirname(path));
+    },
+    has: (key) =>
+      access(pathOf(key)).then(
+        () => true,
+        () => false,
+      ),
+    bytes: (key) => readFile(pathOf(key)),
+    stream: (key, range) => createReadStream(pathOf(key), range),
+    remove: (key) => rm(pathOf(key), { force: true }),
+    async *keysBefore(time) {
+      for (const shard of await readdir(root, { withFileTypes: true })) {
+        if (!shard.isDirectory() || shard.name.length !== 2) continue;
+        for (const key of await readdir(join(root, shard.name))) {
+          const info = await stat(pathOf(key)).catch(() => undefined);
+          if (info && info.mtime < time) yield key;
+        }
+      }
+    },
+  };
+}
+
+export function createMemoryFiles(): FileStore {
+  const files = new Map<string, { content: Buffer; at: Date }>();
+  const contentOf = (key: string) => {
+    const file = files.get(key);
+    if (!file) throw new Error('No such file');
+    return file.content;
+  };
+  return {
+    async put(key, content) {
+      files.set(key, { content: Buffer.isBuffer(content) ? content : await buffer(content), at: new Date() });
+    },
+    has: async (key) => files.has(key),
+    bytes: async (key) => contentOf(key),
+    stream: (key, range) => Readable.from(contentOf(key).subarray(range?.start, range && range.end + 1)),
+    remove: async (key) => void files.delete(key),
+    async *keysBefore(time) {
+      for (const [key, { at }] of files) if (at < time) yield key;
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import { createHmac, hash, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
+import { existsSync, linkSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { CODE_ALPHABET, CODE_LENGTH } from '@guestbook/domain/codes';
+
+export const SECRET_FILE = 'signing.key';
+
+export const randomToken = () => randomBytes(32).toString('base64url');
+
+export const randomCode = () =>
+  Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
+
+export const sha256 = (text: string) => hash('sha256', text, 'base64url');
+
+/** Made on first start. Linking it into place lets processes that share the folder agree on one. */
+export function loadSecret(dataDir: string): string {
+  const path = join(dataDir, SECRET_FILE);
+  if (!existsSync(path)) {
+    const draft = `${path}.${randomCode()}`;
+    writeFileSync(draft, randomToken(), { mode: 0o600, flush: true });
+    try {
+      linkSync(draft, path);
+    } catch (error) {
+      if (!existsSync(path)) throw error;
+    } finally {
+      rmSync(draft);
+    }
+  }
+  return readFileSync(path, 'utf8');
+}
+
+export type Signer = ReturnType<typeof createSigner>;
+
+/** Seals dot-free parts for one purpose, so that a seal made for one use opens for no other. */
+export function createSigner(secret: string) {
+  const mac = (purpose: string, payload: string) =>
+    createHmac('sha256', secret).update(`${purpose}\n${payload}`).digest('base64url').slice(0, 27);
+
+  return {
+    seal(purpose: string, parts: (string | number)[]): string {
+      const payload = parts.join('.');
+      return `${payload}.${mac(purpose, payload)}`;
+    },
+    open(purpose: string, sealed: string): string[] | undefined {
+      const cut = sealed.lastIndexOf('.');
+      const payload = sealed.slice(0, cut);
+      const given = Buffer.from(sealed.slice(cut + 1));
+      const wanted = Buffer.from(mac(purpose, payload));
+      return given.length === wanted.length && timingSafeEqual(given, wanted) ? payload.split('.') : undefined;
+    },
+  };
+}

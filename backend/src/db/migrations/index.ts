@@ -1,0 +1,13 @@
+import type { Migration } from 'kysely';
+import { accounts } from './001-accounts';
+import { properties } from './002-properties';
+import { media } from './003-media';
+import { idempotency } from './004-idempotency';
+
+/** Run in name order. A released migration never changes; add another. */
+export const migrations: Record<string, Migration> = {
+  '001-accounts': accounts,
+  '002-properties': properties,
+  '003-media': media,
+  '004-idempotency': idempotency,
+};

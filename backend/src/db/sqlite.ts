@@ -1,0 +1,105 @@
+import Database from 'better-sqlite3';
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type SqliteDatabase,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Store } from './store';
+import type { Db, Tables } from './tables';
+
+export const SQLITE_FILE = 'guestbook.sqlite';
+
+class WriteLockingDriver extends SqliteDriver {
+  // A plain BEGIN takes the write lock late, and fails instead of waiting when another process holds it.
+  override async beginTransaction(connection: DatabaseConnection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+class TransactionalDdlAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+interface Waiting {
+  work(db: Db): Promise<unknown>;
+  resolve(result: unknown): void;
+  reject(error: unknown): void;
+}
+
+/** Bounds how long the first write of a group waits for the last. */
+const GROUP_MILLISECONDS = 10;
+
+export function openSqlite(path: string): Store {
+  const native = new Database(path, { timeout: 5000 });
+  for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'temp_store = MEMORY']) {
+    native.pragma(pragma);
+  }
+  const statements = new LRUCache<string, Database.Statement>({ max: 500, memoMethod: (text) => native.prepare(text) });
+  const database: SqliteDatabase = { prepare: (text) => statements.memo(text), close: () => native.close() };
+  const run = (text: string) => statements.memo(text).run();
+
+  const dialect = new SqliteDialect({ database });
+  dialect.createDriver = () => new WriteLockingDriver({ database });
+  dialect.createAdapter = () => new TransactionalDdlAdapter();
+  const db = new Kysely<Tables>({ dialect });
+
+  const waiting: Waiting[] = [];
+  let draining: Promise<void> | undefined;
+
+  /** Writes that arrive together share one commit, and so one flush to disk. A savepoint keeps each atomic. */
+  async function commitGroup(connection: Db) {
+    const group: { write: Waiting; answer?: () => void }[] = [];
+    const until = performance.now() + GROUP_MILLISECONDS;
+    try {
+      for (let write = waiting.shift(); write; write = performance.now() < until ? waiting.shift() : undefined) {
+        const entry: (typeof group)[number] = { write };
+        if (group.push(entry) === 1) run('begin immediate');
+        run('savepoint write');
+        try {
+          const result = await write.work(connection);
+          entry.answer = () => entry.write.resolve(result);
+        } catch (error) {
+          // A full disk ends the whole transaction, not just the statement.
+          if (!native.inTransaction) throw error;
+          run('rollback to write');
+          entry.answer = () => entry.write.reject(error);
+        }
+        run('release write');
+      }
+      run('commit');
+      for (const { answer } of group) answer?.();
+    } catch (error) {
+      if (native.inTransaction) run('rollback');
+      for (const { write } of group) write.reject(error);
+    }
+  }
+
+  async function drain() {
+    while (waiting.length > 0) {
+      await new Promise(setImmediate);
+      await db.connection().execute(commitGroup);
+    }
+    draining = undefined;
+  }
+
+  return {
+    engine: 'sqlite',
+    db,
+    write: <Result>(work: (db: Db) => Promise<Result>) =>
+      new Promise<Result>((resolve, reject) => {
+        waiting.push({ work, resolve, reject });
+        draining ??= drain();
+      }),
+    async close() {
+      await draining;
+      await db.destroy();
+    },
+  };
+}

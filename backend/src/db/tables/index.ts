@@ -1,0 +1,13 @@
+import type { Kysely, Selectable } from 'kysely';
+import type { AccountTables } from './accounts';
+import type { IdempotencyTables } from './idempotency';
+import type { MediaTables } from './media';
+import type { PropertyTables } from './properties';
+
+type Areas = [AccountTables, IdempotencyTables, MediaTables, PropertyTables];
+
+type Merged<List> = List extends [infer First, ...infer Rest] ? First & Merged<Rest> : unknown;
+
+export type Tables = { [Name in keyof Merged<Areas>]: Merged<Areas>[Name] };
+export type Db = Kysely<Tables>;
+export type Row<Name extends keyof Tables> = Selectable<Tables[Name]>;

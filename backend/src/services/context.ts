@@ -1,0 +1,99 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { LiveEvent } from '@guestbook/domain/live';
+import type { Bus } from '../core/bus';
+import type { FileStore } from '../core/files';
+import type { Signer } from '../core/secrets';
+import type { Settings } from '../core/settings';
+import type { Store } from '../db/store';
+import type { Db } from '../db/tables';
+
+/** What one running server is made of. */
+export interface Env {
+  settings: Settings;
+  store: Store;
+  files: FileStore;
+  bus: Bus;
+  signer: Signer;
+  log: FastifyBaseLogger;
+  /** The origin for links, known once the server listens. */
+  publicUrl: string;
+}
+
+export interface Staff {
+  kind: 'staff';
+  userId: string;
+  sessionId: string;
+  displayName: string;
+}
+
+export interface Guest {
+  kind: 'guest';
+  stayId: string;
+  propertyId: string;
+  codeVersion: number;
+  /** The property's revision when the request arrived. */
+  revision: number;
+  checkedOutAt: string | null;
+}
+
+export interface Nobody {
+  kind: 'nobody';
+}
+
+export type Caller = Staff | Guest | Nobody;
+export const nobody: Nobody = { kind: 'nobody' };
+
+/** One piece of work on someone's behalf. In a write, `db` is its transaction. */
+export interface Context<Who extends Caller = Caller> {
+  env: Env;
+  db: Db;
+  caller: Who;
+  now: string;
+  writing: boolean;
+  /** The property that the work belongs to. Access checks set it; its idempotency key goes when the property does. */
+  propertyId?: string;
+  afterCommit(effect: () => unknown): void;
+  /** Tells open screens, once the write is durable. */
+  publish(event: LiveEvent): void;
+}
+
+const readOnly = () => {
+  throw new Error('Only a write has effects');
+};
+
+export function readContext<Who extends Caller>(env: Env, caller: Who): Context<Who> {
+  const now = new Date().toISOString();
+  return { env, db: env.store.db, caller, now, writing: false, afterCommit: readOnly, publish: readOnly };
+}
+
+/** Runs `work` in one transaction, then its effects. A failed effect is logged: the write stands. */
+export async function inWrite<Who extends Caller, Result>(
+  env: Env,
+  caller: Who,
+  work: (ctx: Context<Who>) => Promise<Result>,
+): Promise<Result> {
+  const { result, effects, events } = await env.store.write(async (db) => {
+    const effects: (() => unknown)[] = [];
+    const events = new Map<string, LiveEvent>();
+    const result = await work({
+      ...readContext(env, caller),
+      db,
+      writing: true,
+      afterCommit: (effect) => void effects.push(effect),
+      publish: (event) => void events.set(JSON.stringify(event), event),
+    });
+    return { result, effects, events };
+  });
+  for (const event of events.values()) env.bus.publish(event);
+  for (const effect of effects) {
+    try {
+      await effect();
+    } catch (error) {
+      env.log.error({ err: error }, 'an effect failed after its write');
+    }
+  }
+  return result;
+}
+
+export const isStaff = (ctx: Context): ctx is Context<Staff> => ctx.caller.kind === 'staff';
+export const isGuest = (ctx: Context): ctx is Context<Guest> => ctx.caller.kind === 'guest';

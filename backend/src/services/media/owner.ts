@@ -1,0 +1,25 @@
+import type { Row } from '../../db/tables';
+import type { Context, Guest, Staff } from '../context';
+
+/** The record that a file belongs to. `media` is set once the file has a row. */
+export interface MediaSubject {
+  ownerId: string;
+  itemId: string | null;
+  media?: Row<'media'>;
+}
+
+/** How one kind of record holds photos and videos. */
+export interface MediaOwner {
+  /** The record in plain words, for messages. */
+  thing: string;
+  /** How many it holds. With `latest`, a new image replaces the one that has the same `itemId`. */
+  holds: 'latest' | { image: number; video?: number };
+  /** Throws unless the caller may do this with the record's files. A file is seen only by those who may see its record. */
+  authorize(
+    ctx: Context<Staff | Guest>,
+    subject: MediaSubject,
+    intent: 'view' | 'add' | 'remove',
+  ): Promise<{ propertyId: string }>;
+  /** Runs in the write that expected, stored, failed or removed a file. */
+  changed?(ctx: Context<Staff | Guest>, media: Row<'media'>): Promise<void> | void;
+}

@@ -1,0 +1,39 @@
+import type { MediaOwnerType } from '@guestbook/domain/vocabulary';
+import { notFound } from '../../core/errors';
+import type { Row } from '../../db/tables';
+import { lockProperty } from '../access';
+import type { Context, Guest, Staff } from '../context';
+import { coverMedia } from '../properties/coverMedia';
+import type { MediaOwner } from './owner';
+
+const owners: Partial<Record<MediaOwnerType, MediaOwner>> = {
+  property: coverMedia,
+};
+
+export function ownerOf(type: MediaOwnerType): MediaOwner {
+  const owner = owners[type];
+  if (!owner) throw notFound('record');
+  return owner;
+}
+
+export async function requireMediaTarget(
+  ctx: Context<Staff | Guest>,
+  target: { ownerType: MediaOwnerType; ownerId: string; itemId?: string },
+): Promise<string> {
+  const subject = { ownerId: target.ownerId, itemId: target.itemId ?? null };
+  const { propertyId } = await ownerOf(target.ownerType).authorize(ctx, subject, 'add');
+  await lockProperty(ctx, propertyId);
+  return propertyId;
+}
+
+export async function requireMedia(
+  ctx: Context<Staff | Guest>,
+  id: string,
+  intent: 'view' | 'add' | 'remove',
+): Promise<Row<'media'>> {
+  const media = await ctx.db.selectFrom('media').selectAll().where('id', '=', id).executeTakeFirst();
+  if (!media) throw notFound('file');
+  await lockProperty(ctx, media.propertyId);
+  await ownerOf(media.ownerType).authorize(ctx, { ownerId: media.ownerId, itemId: media.itemId, media }, intent);
+  return media;
+}

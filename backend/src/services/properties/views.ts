@@ -1,0 +1,57 @@
+import type { QueryOf } from '@guestbook/domain/contract';
+import type { Property } from '@guestbook/domain/contract/properties';
+import type { Access } from '@guestbook/domain/permissions';
+import { notFound } from '../../core/errors';
+import { pageOf, readCursor } from '../../db/paging';
+import type { Row } from '../../db/tables';
+import { accessByProperty, propertyIdsWhere, type Grant } from '../access';
+import type { Context, Staff } from '../context';
+import { mediaByOwner, pictureViewer } from '../media/views';
+
+/** Properties as the caller sees them, in a fixed number of queries however many there are. */
+export async function showProperties(
+  ctx: Context<Staff>,
+  rows: Row<'properties'>[],
+  accessOf: Map<string, Access>,
+): Promise<Property[]> {
+  const ids = rows.map(({ id }) => id);
+  const covers = await mediaByOwner(ctx.db, 'property', ids);
+  const showPicture = pictureViewer(ctx);
+
+  return rows.flatMap(({ guestCode, codeVersion, revision: _revision, mediaBytes: _mediaBytes, ...row }) => {
+    const access = accessOf.get(row.id);
+    if (!access) return [];
+    const cover = covers.get(row.id)?.at(-1);
+    return {
+      ...row,
+      access,
+      cover: cover ? showPicture(cover) : null,
+      coverImageKey: cover?.id ?? null,
+      turnoverStatus: 'needs_cleaning',
+      ...(access.isOwner && { guestCode, codeVersion, guestUrl: `${ctx.env.publicUrl}/g/${guestCode}?via=qr` }),
+    };
+  });
+}
+
+export async function readProperty(ctx: Context<Staff>, { propertyId, access }: Grant): Promise<Property> {
+  const rows = await ctx.db.selectFrom('properties').selectAll().where('id', '=', propertyId).execute();
+  const [property] = await showProperties(ctx, rows, new Map([[propertyId, access]]));
+  if (!property) throw notFound('property');
+  return property;
+}
+
+export async function listProperties(ctx: Context<Staff>, { cursor, limit }: QueryOf<'GET /properties'>) {
+  const after = readCursor(cursor);
+  let query = ctx.db
+    .selectFrom('properties')
+    .selectAll()
+    .where('id', 'in', await propertyIdsWhere(ctx, 'view'));
+  if (after) query = query.where((eb) => eb(eb.refTuple('createdAt', 'id'), '>', eb.tuple(...after)));
+  const rows = await query
+    .orderBy('createdAt')
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  const page = pageOf(rows, limit, (row) => row.createdAt);
+  return { ...page, items: await showProperties(ctx, page.items, await accessByProperty(ctx.db, ctx.caller.userId)) };
+}

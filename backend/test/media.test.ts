@@ -1,0 +1,61 @@
+import sharp from 'sharp';
+import { beforeAll, expect, test } from 'vitest';
+import { addProperty, signUp } from './support/client';
+import { jpeg, picture } from './support/pictures';
+import { serverForSuite } from './support/suite';
+
+const server = serverForSuite();
+let host, target;
+beforeAll(async () => {
+  host = await signUp(server.url);
+  target = { ownerType: 'property', ownerId: (await addProperty(host)).id };
+});
+
+const upload = (file, request) => host.send('POST /media', { body: target, file, ...request });
+const stored = async ({ url }) => Buffer.from(await (await fetch(url)).arrayBuffer());
+
+test('a sideways photo with a location is stored upright and without it', async () => {
+  const file = await picture(400, 200)
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 3230/100' } })
+    .jpeg()
+    .toBuffer();
+  const { body } = await upload(file);
+  const facts = await sharp(await stored(body)).metadata();
+  expect([body.width, body.height, facts.width, facts.height, facts.exif]).toEqual([200, 400, 200, 400, undefined]);
+});
+
+test.each(['png', 'webp'])('%s bytes named .jpg are accepted for what they are', async (format) => {
+  const { status, body } = await upload(await picture().toFormat(format).toBuffer());
+  expect([status, body.width]).toEqual([201, 640]);
+});
+
+test.each([
+  ['text', async () => Buffer.from('hello'), /not a photo/],
+  ['SVG', async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'), /not a photo/],
+  ['a cut-off JPEG', async () => (await jpeg(2000, 2000)).subarray(0, 9000), /cut off/],
+])('%s is refused with the cause', async (_name, make, cause) => {
+  const { status, body } = await upload(await make());
+  expect([status, body.error.message]).toEqual([415, expect.stringMatching(cause)]);
+});
+
+test('a file is served only with a token or a signature, in ranges and smaller sizes', async () => {
+  const { body } = await upload(await jpeg(1600, 1200));
+  expect((await fetch(body.url.split('?')[0])).status).toBe(401);
+  expect((await fetch(`${body.url}x`)).status).toBe(401);
+  const stranger = await signUp(server.url);
+  expect((await stranger.send('GET /media/:id/file', { params: body })).status).toBe(404);
+  const part = await fetch(body.url, { headers: { range: 'bytes=2-9' } });
+  expect([part.status, Buffer.from(await part.arrayBuffer())]).toEqual([206, (await stored(body)).subarray(2, 10)]);
+  expect((await sharp(await stored({ url: `${body.url}&w=320` })).metadata()).width).toBe(320);
+});
+
+test('a repeated upload is stored once, and its key refuses other bytes', async () => {
+  const file = await jpeg();
+  const [first, second] = [await upload(file, { key: 'u1' }), await upload(file, { key: 'u1' })];
+  expect(second.body).toEqual(first.body);
+  expect((await upload(await jpeg(10, 10), { key: 'u1' })).status).toBe(422);
+  const keys = [];
+  for await (const key of server.env.files.keysBefore(new Date(Date.now() + 1000))) keys.push(key);
+  expect(keys).toHaveLength(1);
+});
