@@ -1,0 +1,24 @@
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { Field, type FieldProps } from './Field';
+
+interface Props<Values extends FieldValues, Parsed> extends FieldProps {
+  control: Control<Values, unknown, Parsed>;
+  name: FieldPath<Values>;
+}
+
+export function FormField<Values extends FieldValues, Parsed>({ control, name, ...props }: Props<Values, Parsed>) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <Field
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { router, useFocusEffect, type Href } from 'expo-router';
+import { createContext, useCallback, useContext, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, sizes, space } from '@/constants/tokens';
+import { AboveKeyboard, FormScroll } from '@/lib/device/keyboard';
+import { setPageTitle } from '@/lib/device/pageTitle';
+import { IconButton } from './Button';
+import { Column, Inline } from './Stack';
+import { Text } from './Text';
+
+/** True under a bottom bar, which keeps clear of the home indicator itself. */
+export const AboveBarContext = createContext(false);
+
+/** Goes back, or to `fallback` when the screen was opened by a link. */
+export const goBack = (fallback: Href) => (router.canGoBack() ? router.back() : router.replace(fallback));
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Shows a back button; this is where it leads when there is no history. */
+  back?: Href;
+  actions?: ReactNode;
+  /** Fixed below the content and above the keyboard: the main action. */
+  footer?: ReactNode;
+  /** Floats over the content: an add button. */
+  floating?: ReactNode;
+  /** Turn off when the content scrolls by itself, as a virtualised list does. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+export function Screen({ title, subtitle, back, actions, footer, floating, scroll = true, children }: Props) {
+  const insets = useSafeAreaInsets();
+  const bottom = useContext(AboveBarContext) ? 0 : insets.bottom;
+  useFocusEffect(useCallback(() => setPageTitle(title), [title]));
+
+  return (
+    <AboveKeyboard style={styles.page} inset={bottom}>
+      <View role="banner" style={[styles.bar, styles.header, { paddingTop: insets.top }]}>
+        <Inline gap="xs" style={[styles.column, styles.titleRow, back ? styles.withBack : null]}>
+          {back && <IconButton icon="chevron-back" label="Back" onPress={() => goBack(back)} />}
+          <View style={styles.fill}>
+            <Text step={back ? 'section' : 'title'} heading={1} numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text step="caption" tone="secondary" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {actions}
+        </Inline>
+      </View>
+      <View role="main" style={styles.fill}>
+        {scroll ? (
+          <FormScroll contentContainerStyle={[styles.column, styles.content]}>{children}</FormScroll>
+        ) : (
+          <Column grow style={[styles.column, styles.list]}>
+            {children}
+          </Column>
+        )}
+        {floating && <View style={styles.column}>{floating}</View>}
+        {footer ? (
+          <View style={[styles.bar, styles.footer]}>
+            <Column gap="sm" style={[styles.column, styles.footerRow]}>
+              {footer}
+            </Column>
+          </View>
+        ) : null}
+        <View style={[{ height: bottom }, footer ? styles.bar : null]} />
+      </View>
+    </AboveKeyboard>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
+  bar: { backgroundColor: colors.card, borderColor: colors.line },
+  header: { borderBottomWidth: 1 },
+  titleRow: { minHeight: sizes.bar, paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.xs },
+  withBack: { paddingLeft: space.xs },
+  content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingBottom: space.xxl },
+  list: { paddingHorizontal: space.lg, paddingTop: space.md },
+  footer: { borderTopWidth: 1 },
+  footerRow: { paddingHorizontal: space.lg, paddingVertical: space.md },
+});

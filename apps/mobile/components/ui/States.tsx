@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, corners, space } from '@/constants/tokens';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Notice } from './Notice';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+export function Loading() {
+  return (
+    <View style={styles.centre}>
+      <ActivityIndicator aria-label="Loading" size="large" color={colors.secondary} />
+    </View>
+  );
+}
+
+interface EmptyProps {
+  icon: IconName;
+  title: string;
+  detail?: string;
+  action?: { label: string; onPress(): unknown; kind?: 'main' | 'outline' };
+}
+
+/** One sentence and one action, in place of content. */
+export function Empty({ icon, title, detail, action }: EmptyProps) {
+  return (
+    <Column style={styles.centre}>
+      <View style={styles.disc}>
+        <Icon name={icon} size={28} color={colors.secondaryOnFill} />
+      </View>
+      <Column gap="xs">
+        <Text step="section" center>
+          {title}
+        </Text>
+        {detail ? (
+          <Text tone="secondary" center>
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+      {action && <Button kind="main" {...action} />}
+    </Column>
+  );
+}
+
+interface Source<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch(): unknown;
+}
+
+/** Shows a query's data, its loading state or its failure. A failed load never looks like an empty list. */
+export function Loaded<Data>({ query, children }: { query: Source<Data>; children(data: Data): ReactNode }) {
+  const { data, error } = query;
+  const retry = { label: 'Try again', onPress: () => query.refetch() };
+  // Once the server has said no, what was loaded before must not stay on screen.
+  const refused = error && 'passing' in error && !error.passing;
+  if (error && (data === undefined || refused)) {
+    const icon = refused ? 'lock-closed-outline' : 'cloud-offline-outline';
+    return <Empty icon={icon} title={error.message} action={{ ...retry, kind: 'outline' }} />;
+  }
+  if (data === undefined) return <Loading />;
+  return (
+    <>
+      {error && (
+        <Notice
+          tone="attention"
+          icon="cloud-offline-outline"
+          title="Offline. This may be out of date."
+          action={retry}
+        />
+      )}
+      {children(data)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xxl },
+  disc: { padding: space.lg, borderRadius: corners.round, backgroundColor: colors.quiet },
+});

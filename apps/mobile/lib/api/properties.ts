@@ -1,0 +1,11 @@
+import type { RequestOf } from '@guestbook/domain/contract';
+import { call } from './client';
+
+export const propertiesApi = {
+  read: (id: string) => call('GET /properties/:id', { params: { id } }),
+  create: (body: RequestOf<'POST /properties'>['body']) => call('POST /properties', { body }),
+  update: (id: string, body: RequestOf<'PATCH /properties/:id'>['body']) =>
+    call('PATCH /properties/:id', { params: { id }, body }),
+  remove: (id: string) => call('DELETE /properties/:id', { params: { id } }),
+  replaceCode: (id: string) => call('POST /properties/:id/code', { params: { id } }),
+};

@@ -1,0 +1,13 @@
+import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
+
+export { Fragment as KeyboardRoot } from 'react';
+
+/** Browsers make room for the keyboard themselves. */
+export function AboveKeyboard({ inset: _inset, ...view }: ViewProps & { inset: number }) {
+  return <View {...view} />;
+}
+
+/** Focusable, so that a keyboard can scroll it when it holds only text. */
+export function FormScroll(props: ScrollViewProps) {
+  return <ScrollView tabIndex={0} {...props} />;
+}

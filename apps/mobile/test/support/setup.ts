@@ -1,0 +1,29 @@
+import { afterEach, beforeEach, jest } from '@jest/globals';
+import { cleanup, configure } from '@testing-library/react-native';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () => require('./network').netInfo);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-secure-store', () => require('./keychain'));
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(() => {
+  const { http } = require('@/lib/api/client');
+  http.defaults.adapter = require('./network').adapter;
+});
+
+afterEach(async () => {
+  cleanup();
+  require('./network').network.restore();
+  require('./keychain').items.clear();
+  require('@/lib/api/session').useSession.setState({ known: false, session: undefined });
+  require('@/lib/hooks/queryClient').queryClient.clear();
+  await require('@react-native-async-storage/async-storage').clear();
+  const { Paths } = require('expo-file-system');
+  for (const entry of Paths.document.list()) entry.delete();
+});
