@@ -1,0 +1,20 @@
+import { rm } from 'node:fs/promises';
+import { build } from 'esbuild';
+import { dependencies } from '../../package.json';
+
+export async function buildServer(): Promise<void> {
+  console.log('Building the server…');
+  await rm('dist/server', { recursive: true, force: true });
+  await build({
+    entryPoints: { guestbook: 'backend/src/cli/main.ts' },
+    outdir: 'dist',
+    chunkNames: 'server/[name]-[hash]',
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    external: Object.keys(dependencies),
+    logLevel: 'warning',
+  });
+}
