@@ -3,4 +3,9 @@ import { mediaRoutes } from './media';
 import type { Route } from './pipeline/route';
 import { propertyRoutes } from './properties';
 
-export const routes: Route[] = [...accountRoutes, ...mediaRoutes, ...propertyRoutes];
+// prettier-ignore
+export const routes: Route[] = [
+  ...accountRoutes,
+  ...mediaRoutes,
+  ...propertyRoutes,
+];

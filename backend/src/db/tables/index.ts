@@ -4,7 +4,13 @@ import type { IdempotencyTables } from './idempotency';
 import type { MediaTables } from './media';
 import type { PropertyTables } from './properties';
 
-type Areas = [AccountTables, IdempotencyTables, MediaTables, PropertyTables];
+// prettier-ignore
+type Areas = [
+  AccountTables,
+  IdempotencyTables,
+  MediaTables,
+  PropertyTables,
+];
 
 type Merged<List> = List extends [infer First, ...infer Rest] ? First & Merged<Rest> : unknown;
 
