@@ -3,6 +3,7 @@ import { accounts } from './001-accounts';
 import { properties } from './002-properties';
 import { media } from './003-media';
 import { idempotency } from './004-idempotency';
+import { pages } from './005-pages';
 
 /** Run in name order. A released migration never changes; add another. */
 export const migrations: Record<string, Migration> = {
@@ -10,4 +11,5 @@ export const migrations: Record<string, Migration> = {
   '002-properties': properties,
   '003-media': media,
   '004-idempotency': idempotency,
+  '005-pages': pages,
 };

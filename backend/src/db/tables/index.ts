@@ -3,12 +3,14 @@ import type { AccountTables } from './accounts';
 import type { IdempotencyTables } from './idempotency';
 import type { MediaTables } from './media';
 import type { PropertyTables } from './properties';
+import type { PageTables } from './pages';
 
 // prettier-ignore
 type Areas = [
   AccountTables,
   IdempotencyTables,
   MediaTables,
+  PageTables,
   PropertyTables,
 ];
 

@@ -10,6 +10,7 @@ import { lockAccount, staffOf, type Grant } from '../access';
 import type { Context, Staff } from '../context';
 import { discardMedia } from '../media/removal';
 import { newId } from '../newId';
+import { startGuidebook } from '../pages/templates';
 import { guidebookChanged } from './revision';
 
 async function unusedGuestCode(db: Db): Promise<string> {
@@ -47,6 +48,7 @@ export async function createProperty(ctx: Context<Staff>, fields: BodyOf<'POST /
     })
     .execute();
   ctx.propertyId = propertyId;
+  await startGuidebook(ctx, propertyId);
   ctx.publish({ topic: 'access', userId: caller.userId });
   return { propertyId, access: ownerAccess };
 }
