@@ -1,11 +1,22 @@
 import build from './build';
 import { systemChromium } from './lib/browser';
+import { postgresPrograms, startCluster } from './lib/postgres';
 import { MOBILE, runNode, toolPath } from './lib/tools';
 
 const playwright = toolPath('@playwright/test', 'playwright');
 
 const suites: Record<string, (args: string[]) => Promise<void>> = {
   server: (args) => runNode([toolPath('vitest'), 'run', ...args]),
+  async postgres(args) {
+    const programs = postgresPrograms();
+    if (!programs && process.env.CI) throw new Error('CI must have PostgreSQL installed');
+    if (!programs) return console.log('PostgreSQL is not installed, so the server tests ran on SQLite only.');
+    const cluster = await startCluster(programs);
+    await runNode([toolPath('vitest'), 'run', '--dir', 'backend', ...args], {
+      env: { ...process.env, TEST_DATABASE_URL: cluster.url },
+    });
+    cluster.remove();
+  },
   phone: (args) => runNode([toolPath('jest'), ...args], { cwd: MOBILE }),
   async browser(args) {
     await build();

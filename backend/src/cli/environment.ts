@@ -2,12 +2,14 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Writable } from 'node:stream';
 import { createLocalBus } from '../core/bus';
-import { createDiskFiles, createMemoryFiles, MEDIA_FOLDER } from '../core/files';
+import { dataNames, readOrCreate } from '../core/dataFolder';
+import { OperatorError } from '../core/errors';
+import { createDiskFiles, createMemoryFiles } from '../core/files';
 import { createLog } from '../core/logging';
-import { createSigner, loadSecret, randomToken } from '../core/secrets';
+import { createSigner, randomToken } from '../core/secrets';
 import { publicOrigin, type Settings } from '../core/settings';
 import { migrate } from '../db/migrate';
-import { openSqlite, SQLITE_FILE } from '../db/sqlite';
+import { openSqlite } from '../db/sqlite';
 import type { Env } from '../services/context';
 
 export interface EnvOptions {
@@ -16,38 +18,58 @@ export interface EnvOptions {
   logStream?: Writable;
 }
 
-type Storage = Pick<Env, 'store' | 'files' | 'bus' | 'signer'>;
+type Database = Pick<Env, 'store' | 'bus'>;
+type Storage = Database & Pick<Env, 'files' | 'ownsFiles' | 'signer'>;
 
-const memoryStorage = (): Storage => ({
-  store: openSqlite(':memory:'),
-  files: createMemoryFiles(),
-  bus: createLocalBus(),
-  signer: createSigner(randomToken()),
-});
-
-async function lastingStorage({ DATA_DIR, DATABASE_URL }: Settings, log: Env['log']): Promise<Storage> {
-  const mediaDir = join(DATA_DIR, MEDIA_FOLDER);
-  mkdirSync(mediaDir, { recursive: true, mode: 0o700 });
-  const shared = { files: createDiskFiles(mediaDir), signer: createSigner(loadSecret(DATA_DIR)) };
-  if (!DATABASE_URL) return { ...shared, store: openSqlite(join(DATA_DIR, SQLITE_FILE)), bus: createLocalBus() };
-
-  const { openPostgres } = await import('../db/postgres');
-  const onError = (err: Error) => log.warn({ err }, 'lost a database connection');
-  return { ...shared, store: openPostgres(DATABASE_URL, onError), bus: createLocalBus() };
-}
-
-export async function closeEnv({ bus, store }: Pick<Env, 'bus' | 'store'>): Promise<void> {
+export async function closeEnv({ bus, store }: Database): Promise<void> {
   await bus.close();
   await store.close();
+}
+
+async function memoryStorage(): Promise<Storage> {
+  const store = openSqlite(':memory:');
+  await migrate(store.db);
+  return {
+    store,
+    bus: createLocalBus(),
+    files: createMemoryFiles(),
+    ownsFiles: true,
+    signer: createSigner(randomToken()),
+  };
+}
+
+async function openDatabase({ DATA_DIR, DATABASE_URL }: Settings, log: Env['log']): Promise<Database> {
+  if (!DATABASE_URL) return { store: openSqlite(join(DATA_DIR, dataNames.sqlite)), bus: createLocalBus() };
+  const { openPostgres } = await import('../db/postgres');
+  const { openPostgresBus } = await import('../db/postgresBus');
+  const onError = (err: Error) => log.warn({ err }, 'lost a database connection');
+  const bus = await openPostgresBus(DATABASE_URL, onError).catch(({ message, code }: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Can't open the database in DATABASE_URL: ${message || code}.`);
+  });
+  return { bus, store: openPostgres(DATABASE_URL, onError) };
+}
+
+async function lastingStorage(settings: Settings, log: Env['log']): Promise<Storage> {
+  const mediaDir = join(settings.DATA_DIR, dataNames.media);
+  mkdirSync(mediaDir, { recursive: true, mode: 0o700 });
+  const database = await openDatabase(settings, log);
+  try {
+    const databaseId = await migrate(database.store.db);
+    return {
+      ...database,
+      files: createDiskFiles(mediaDir),
+      ownsFiles: readOrCreate(settings.DATA_DIR, dataNames.databaseId, databaseId) === databaseId,
+      signer: createSigner(readOrCreate(settings.DATA_DIR, dataNames.secret, randomToken())),
+    };
+  } catch (error) {
+    await closeEnv(database);
+    throw error;
+  }
 }
 
 /** Opens the database and media that the settings name, migrated to this release. */
 export async function openEnv(settings: Settings, { inMemory, logStream }: EnvOptions = {}): Promise<Env> {
   const log = createLog(settings.LOG_LEVEL, logStream);
-  const storage = inMemory ? memoryStorage() : await lastingStorage(settings, log);
-  await migrate(storage.store.db).catch(async (error: unknown) => {
-    await closeEnv(storage);
-    throw error;
-  });
+  const storage = await (inMemory ? memoryStorage() : lastingStorage(settings, log));
   return { ...storage, settings, log, publicUrl: publicOrigin(settings, settings.PORT) };
 }

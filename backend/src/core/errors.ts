@@ -42,3 +42,6 @@ export const tooManyTries = (message: string, retryAfterSeconds: number) =>
 
 /** A problem that the operator can fix; the command prints its message as one line. */
 export class OperatorError extends Error {}
+
+export const fromNewerRelease = (what: string) =>
+  new OperatorError(`This ${what} was written by a newer release of Guestbook. Upgrade, then try again.`);

@@ -17,14 +17,13 @@ export interface FileStore {
   keysBefore(time: Date): AsyncIterable<string>;
 }
 
-async function syncFolder(path: string) {
+export async function syncFolder(path: string) {
   // Windows cannot open a folder, and journals the rename itself.
   if (process.platform === 'win32') return;
   const folder = await open(path);
   await folder.sync().finally(() => folder.close());
 }
 
-export const MEDIA_FOLDER = 'media';
 export const filePath = (root: string, key: string) => join(root, key.slice(0, 2), key);
 
 export function createDiskFiles(root: string): FileStore {

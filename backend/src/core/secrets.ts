@@ -1,9 +1,5 @@
 import { createHmac, hash, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
-import { existsSync, linkSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { CODE_ALPHABET, CODE_LENGTH } from '@guestbook/domain/codes';
-
-export const SECRET_FILE = 'signing.key';
 
 export const randomToken = () => randomBytes(32).toString('base64url');
 
@@ -11,23 +7,6 @@ export const randomCode = () =>
   Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 
 export const sha256 = (text: string) => hash('sha256', text, 'base64url');
-
-/** Made on first start. Linking it into place lets processes that share the folder agree on one. */
-export function loadSecret(dataDir: string): string {
-  const path = join(dataDir, SECRET_FILE);
-  if (!existsSync(path)) {
-    const draft = `${path}.${randomCode()}`;
-    writeFileSync(draft, randomToken(), { mode: 0o600, flush: true });
-    try {
-      linkSync(draft, path);
-    } catch (error) {
-      if (!existsSync(path)) throw error;
-    } finally {
-      rmSync(draft);
-    }
-  }
-  return readFileSync(path, 'utf8');
-}
 
 export type Signer = ReturnType<typeof createSigner>;
 

@@ -12,8 +12,6 @@ import { LRUCache } from 'lru-cache';
 import type { Store } from './store';
 import type { Db, Tables } from './tables';
 
-export const SQLITE_FILE = 'guestbook.sqlite';
-
 class WriteLockingDriver extends SqliteDriver {
   // A plain BEGIN takes the write lock late, and fails instead of waiting when another process holds it.
   override async beginTransaction(connection: DatabaseConnection) {

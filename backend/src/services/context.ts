@@ -12,6 +12,8 @@ export interface Env {
   settings: Settings;
   store: Store;
   files: FileStore;
+  /** False when the media folder was first used with another database, whose files must not be swept as orphans. */
+  ownsFiles: boolean;
   bus: Bus;
   signer: Signer;
   log: FastifyBaseLogger;

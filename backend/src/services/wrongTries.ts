@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import dayjs from 'dayjs';
+import { sql } from 'kysely';
 import { limits } from '@guestbook/domain/limits';
 import { plural } from '@guestbook/domain/words';
 import { tooManyTries } from '../core/errors';
@@ -26,6 +27,7 @@ async function refuseAtLimit(db: Db, bucket: string, limit: number, what: string
 
 function countTry(env: Env, bucket: string, limit: number, what: string): Promise<string> {
   return env.store.write(async (db) => {
+    if (env.store.engine === 'postgres') await sql`select pg_advisory_xact_lock(hashtext(${bucket}))`.execute(db);
     await refuseAtLimit(db, bucket, limit, what);
     const id = randomUUID();
     await db.insertInto('wrongTries').values({ id, bucket, at: new Date().toISOString() }).execute();

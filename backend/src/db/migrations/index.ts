@@ -4,6 +4,7 @@ import { properties } from './002-properties';
 import { media } from './003-media';
 import { idempotency } from './004-idempotency';
 import { pages } from './005-pages';
+import { housekeeping } from './010-housekeeping';
 
 /** Run in name order. A released migration never changes; add another. */
 export const migrations: Record<string, Migration> = {
@@ -12,4 +13,5 @@ export const migrations: Record<string, Migration> = {
   '003-media': media,
   '004-idempotency': idempotency,
   '005-pages': pages,
+  '010-housekeeping': housekeeping,
 };

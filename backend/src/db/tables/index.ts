@@ -1,5 +1,6 @@
 import type { Kysely, Selectable } from 'kysely';
 import type { AccountTables } from './accounts';
+import type { HousekeepingTables } from './housekeeping';
 import type { IdempotencyTables } from './idempotency';
 import type { MediaTables } from './media';
 import type { PropertyTables } from './properties';
@@ -8,6 +9,7 @@ import type { PageTables } from './pages';
 // prettier-ignore
 type Areas = [
   AccountTables,
+  HousekeepingTables,
   IdempotencyTables,
   MediaTables,
   PageTables,
