@@ -3,6 +3,7 @@ const MB = 1024 * 1024;
 /** Every limit the product enforces. Text limits count characters, not UTF-16 units. */
 export const limits = {
   jsonBytes: MB,
+  batchOperations: 200,
   pageBodyBytes: 200 * 1024,
   nameChars: 80,
   lineChars: 300,

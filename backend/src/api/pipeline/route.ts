@@ -56,6 +56,8 @@ export interface Route<
   discard?(ctx: Context<Callers[Who]>, ready: Ready): Promise<void>;
   /** What a repeat must match besides its parameters and body. */
   fingerprint?(ready: Ready): string;
+  /** May be an operation of `POST /batch`. Such a route has no `prepare`. */
+  batchable?: true;
   /** Overrides the default: every method but GET is a write. */
   writes?: boolean;
   /** Lets a URL signature of this scope stand in for the token. */

@@ -28,6 +28,7 @@ export async function showProperties(
       cover: cover ? showPicture(cover) : null,
       coverImageKey: cover?.id ?? null,
       turnoverStatus: 'needs_cleaning',
+      unreadMessages: 0,
       ...(access.isOwner && { guestCode, codeVersion, guestUrl: `${ctx.env.publicUrl}/g/${guestCode}?via=qr` }),
     };
   });

@@ -1,13 +1,23 @@
 import type { z } from 'zod';
 import { accountEndpoints } from './accounts';
+import { batchEndpoints } from './batch';
+import { checklistEndpoints } from './checklists';
+import { issueEndpoints } from './issues';
 import { mediaEndpoints } from './media';
 import { propertyEndpoints } from './properties';
+import { turnoverEndpoints } from './turnovers';
+import { workspaceEndpoints } from './workspace';
 
 /** The whole API. It validates the server's routes, types the client and generates the OpenAPI document. */
 export const contract = {
   ...accountEndpoints,
+  ...batchEndpoints,
+  ...checklistEndpoints,
+  ...issueEndpoints,
   ...mediaEndpoints,
   ...propertyEndpoints,
+  ...turnoverEndpoints,
+  ...workspaceEndpoints,
 };
 
 type Contract = typeof contract;

@@ -28,6 +28,7 @@ export const property = z.object({
   createdAt: z.string(),
   access: permissions.extend({ isOwner: z.boolean() }).describe("The caller's access"),
   turnoverStatus: z.enum(turnoverStatuses),
+  unreadMessages: z.number().describe('Zero for those who may not read messages'),
   guestCode: z.string().optional().describe('For the owner only'),
   guestUrl: z.string().optional().describe('For the owner only'),
   codeVersion: z.number().optional().describe('For the owner only'),
