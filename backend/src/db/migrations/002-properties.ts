@@ -34,6 +34,7 @@ export const properties = ddl(`
     id text primary key,
     "hostId" text not null references users on delete cascade,
     "userId" text references users on delete cascade,
+    name text not null default '',
     role text not null,
     status text not null,
     "inviteCode" text unique,

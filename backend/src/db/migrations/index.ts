@@ -5,6 +5,7 @@ import { media } from './003-media';
 import { idempotency } from './004-idempotency';
 import { pages } from './005-pages';
 import { housekeeping } from './010-housekeeping';
+import { notifications } from './007-notifications';
 
 /** Run in name order. A released migration never changes; add another. */
 export const migrations: Record<string, Migration> = {
@@ -14,4 +15,5 @@ export const migrations: Record<string, Migration> = {
   '004-idempotency': idempotency,
   '005-pages': pages,
   '010-housekeeping': housekeeping,
+  '007-notifications': notifications,
 };

@@ -3,6 +3,7 @@ import type { AccountTables } from './accounts';
 import type { HousekeepingTables } from './housekeeping';
 import type { IdempotencyTables } from './idempotency';
 import type { MediaTables } from './media';
+import type { NotificationTables } from './notifications';
 import type { PropertyTables } from './properties';
 import type { PageTables } from './pages';
 
@@ -12,6 +13,7 @@ type Areas = [
   HousekeepingTables,
   IdempotencyTables,
   MediaTables,
+  NotificationTables,
   PageTables,
   PropertyTables,
 ];

@@ -35,6 +35,8 @@ export interface PropertyTables {
     id: string;
     hostId: string;
     userId: string | null;
+    /** Whom the host invited, until they join under their own name. */
+    name: Generated<string>;
     role: string;
     status: 'invited' | 'active' | 'removed';
     inviteCode: string | null;

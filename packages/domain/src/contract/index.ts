@@ -4,7 +4,9 @@ import { batchEndpoints } from './batch';
 import { checklistEndpoints } from './checklists';
 import { issueEndpoints } from './issues';
 import { mediaEndpoints } from './media';
+import { notificationEndpoints } from './notifications';
 import { propertyEndpoints } from './properties';
+import { teamEndpoints } from './team';
 import { turnoverEndpoints } from './turnovers';
 import { workspaceEndpoints } from './workspace';
 
@@ -15,7 +17,9 @@ export const contract = {
   ...checklistEndpoints,
   ...issueEndpoints,
   ...mediaEndpoints,
+  ...notificationEndpoints,
   ...propertyEndpoints,
+  ...teamEndpoints,
   ...turnoverEndpoints,
   ...workspaceEndpoints,
 };
