@@ -41,17 +41,18 @@ export const mediaRoutes = [
       file ? receiveFile(env.files, file) : Promise.reject(badInput('Attach a file.', 'file')),
     fingerprint: ({ sentSha256 }) => sentSha256,
     discard: ({ env }, { file }) => env.files.remove(file.storageKey),
-    handle: async (ctx, { body }, propertyId, { file }) =>
-      mediaViewer(ctx)(await recordFile(ctx, propertyId, body, file)),
+    handle: async (ctx, _input, target, { file }) => mediaViewer(ctx)(await recordFile(ctx, target, file)),
   }),
 
   route('POST /media/expected', {
+    batchable: true,
     caller: 'staffOrGuest',
     authorize: (ctx, { body }) => requireMediaTarget(ctx, body),
-    handle: async (ctx, { body }, propertyId) => mediaViewer(ctx)(await expectPhoto(ctx, propertyId, body)),
+    handle: async (ctx, _input, target) => mediaViewer(ctx)(await expectPhoto(ctx, target)),
   }),
 
   route('POST /media/:id/failed', {
+    batchable: true,
     caller: 'staffOrGuest',
     authorize: (ctx, { params }) => requireMedia(ctx, params.id, 'add'),
     handle: (ctx, _input, media) => markFailed(ctx, media),
@@ -65,6 +66,7 @@ export const mediaRoutes = [
   }),
 
   route('DELETE /media/:id', {
+    batchable: true,
     caller: 'staffOrGuest',
     authorize: (ctx, { params }) => requireMedia(ctx, params.id, 'remove'),
     handle: (ctx, _input, media) => removeMedia(ctx, media),

@@ -24,6 +24,7 @@ function operationOf(route: Route) {
   return {
     summary,
     'x-caller': route.caller,
+    'x-batchable': route.batchable,
     security: route.caller === 'anyone' ? [] : [{ bearer: [] }],
     parameters: [
       ...[...route.key.matchAll(/:(\w+)/g)].map(([, name]) => ({

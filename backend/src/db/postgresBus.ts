@@ -17,7 +17,7 @@ export async function openPostgresBus(connectionString: string, onError: (error:
   const self = randomUUID();
   const unsent: LiveEvent[] = [];
   let client: pg.Client | undefined;
-  let retry: NodeJS.Timeout | undefined;
+  let retry: ReturnType<typeof setTimeout> | undefined;
   let sending = false;
   let closed = false;
 

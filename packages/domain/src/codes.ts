@@ -3,7 +3,7 @@ export const CODE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 export const CODE_LENGTH = 8;
 
 const CODE = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`);
-const CODE_IN_LINK = /(?:^|\/)(?:g|join)\/([\p{L}\p{N}-]+)/iu;
+const CODE_IN_LINK = /(?:^|\/)(?:g|join|p)\/([\p{L}\p{N}-]+)/iu;
 
 /** The code in what someone typed or pasted: any case, with spaces or dashes, or inside a link. */
 export function normalizeCode(input: string): string {

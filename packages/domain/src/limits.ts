@@ -24,6 +24,9 @@ export const limits = {
   photosPerTurnover: 300,
   photosPerIssue: 30,
   photosPerStay: 50,
+  photosPerMessage: 4,
+  plansPerStay: 20,
+  itemsPerPlan: 100,
 
   pagesPerProperty: 200,
   placesPerProperty: 500,

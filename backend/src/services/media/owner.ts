@@ -14,12 +14,15 @@ export interface MediaOwner {
   thing: string;
   /** How many it holds. With `latest`, a new image replaces the one that has the same `itemId`. */
   holds: 'latest' | { image: number; video?: number };
-  /** Throws unless the caller may do this with the record's files. A file is seen only by those who may see its record. */
+  /**
+   * Throws unless the caller may do this with the record's files: a file is seen only by those who may see its record.
+   * It returns `ownerId` when the given one is another name for the record.
+   */
   authorize(
     ctx: Context<Staff | Guest>,
     subject: MediaSubject,
     intent: 'view' | 'add' | 'remove',
-  ): Promise<{ propertyId: string }>;
+  ): Promise<{ propertyId: string; ownerId?: string }>;
   /** Runs in the write that expected, stored, failed or removed a file. */
   changed?(ctx: Context<Staff | Guest>, media: Row<'media'>): Promise<void> | void;
 }

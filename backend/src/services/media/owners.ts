@@ -1,3 +1,4 @@
+import type { MediaTarget } from '@guestbook/domain/contract/media';
 import type { MediaOwnerType } from '@guestbook/domain/vocabulary';
 import { notFound } from '../../core/errors';
 import type { Row } from '../../db/tables';
@@ -18,12 +19,12 @@ export function ownerOf(type: MediaOwnerType): MediaOwner {
 
 export async function requireMediaTarget(
   ctx: Context<Staff | Guest>,
-  target: { ownerType: MediaOwnerType; ownerId: string; itemId?: string },
-): Promise<string> {
+  target: MediaTarget,
+): Promise<MediaTarget & { propertyId: string }> {
   const subject = { ownerId: target.ownerId, itemId: target.itemId ?? null };
-  const { propertyId } = await ownerOf(target.ownerType).authorize(ctx, subject, 'add');
+  const { propertyId, ownerId = target.ownerId } = await ownerOf(target.ownerType).authorize(ctx, subject, 'add');
   await lockProperty(ctx, propertyId);
-  return propertyId;
+  return { ...target, ownerId, propertyId };
 }
 
 export async function requireMedia(

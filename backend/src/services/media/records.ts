@@ -10,6 +10,7 @@ import { ownerOf } from './owners';
 import { countMediaBytes, discardMedia } from './removal';
 
 type Sending = Context<Staff | Guest>;
+type Target = MediaTarget & { propertyId: string };
 
 const sentBy = ({ caller }: Sending, row: Row<'media'>) =>
   caller.kind === 'staff' ? row.userId === caller.userId : row.stayId === caller.stayId;
@@ -23,8 +24,8 @@ async function countMedia({ db }: Sending, match: Partial<Row<'media'>>): Promis
   return count;
 }
 
-async function makeRoom(ctx: Sending, propertyId: string, target: MediaTarget, kind: Row<'media'>['kind']) {
-  const { ownerType, ownerId, itemId } = target;
+async function makeRoom(ctx: Sending, target: Target, kind: Row<'media'>['kind']) {
+  const { propertyId, ownerType, ownerId, itemId } = target;
   const { holds, thing } = ownerOf(ownerType);
   const most = (holds === 'latest' ? { image: 1, video: 0 } : holds)[kind];
   if (!most) throw unsupportedFile('Only photos can be added here.');
@@ -39,16 +40,15 @@ async function makeRoom(ctx: Sending, propertyId: string, target: MediaTarget, k
   }
 }
 
-async function insertMedia(ctx: Sending, propertyId: string, target: MediaTarget, file?: StoredFile) {
+async function insertMedia(ctx: Sending, target: Target, file?: StoredFile) {
   const { caller } = ctx;
   const id = await newId(ctx.db, 'media', target.id);
-  await makeRoom(ctx, propertyId, target, file?.kind ?? 'image');
+  await makeRoom(ctx, target, file?.kind ?? 'image');
   return ctx.db
     .insertInto('media')
     .values({
       ...target,
       id,
-      propertyId,
       ...(file ? { ...file, status: 'ready', receivedAt: ctx.now } : { kind: 'image', status: 'uploading', bytes: 0 }),
       takenAt: target.takenAt ?? file?.takenAt,
       ...(caller.kind === 'staff'
@@ -66,9 +66,9 @@ async function announce(ctx: Sending, row: Row<'media'>) {
 }
 
 /** Records a photo that is still on the sender's phone, so that its record need not wait for it. */
-export async function expectPhoto(ctx: Sending, propertyId: string, target: MediaTarget): Promise<Row<'media'>> {
+export async function expectPhoto(ctx: Sending, target: Target): Promise<Row<'media'>> {
   if (ownerOf(target.ownerType).holds === 'latest') throw badInput('Upload this photo directly.', 'ownerType');
-  return announce(ctx, await insertMedia(ctx, propertyId, target));
+  return announce(ctx, await insertMedia(ctx, target));
 }
 
 async function refuseOverQuota({ db, env }: Sending, propertyId: string) {
@@ -81,7 +81,7 @@ async function refuseOverQuota({ db, env }: Sending, propertyId: string) {
   if (used > quota * 1024 ** 3) throw tooLarge(`The host's ${quota} GB of photo and video storage is full.`);
 }
 
-export async function recordFile(ctx: Sending, propertyId: string, target: MediaTarget, file: StoredFile) {
+export async function recordFile(ctx: Sending, target: Target, file: StoredFile) {
   const { db } = ctx;
   const expected =
     target.id && (await db.selectFrom('media').selectAll().where('id', '=', target.id).executeTakeFirst());
@@ -102,10 +102,10 @@ export async function recordFile(ctx: Sending, propertyId: string, target: Media
       .returningAll()
       .executeTakeFirstOrThrow();
   } else {
-    row = await insertMedia(ctx, propertyId, target, file);
+    row = await insertMedia(ctx, target, file);
   }
-  await countMediaBytes(ctx, propertyId, file.bytes);
-  await refuseOverQuota(ctx, propertyId);
+  await countMediaBytes(ctx, target.propertyId, file.bytes);
+  await refuseOverQuota(ctx, target.propertyId);
   return announce(ctx, row);
 }
 
