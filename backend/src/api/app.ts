@@ -7,6 +7,7 @@ import { limits } from '@guestbook/domain/limits';
 import { API_PREFIX } from '@guestbook/domain/routeKey';
 import { version } from '../../../package.json';
 import type { Env } from '../services/context';
+import { serveLive } from './live';
 import { openApiDocument } from './openapi';
 import { sendFailure } from './pipeline/failures';
 import { mountRoutes } from './pipeline/mount';
@@ -48,6 +49,7 @@ export async function createApp(env: Env, webDir: string | undefined): Promise<F
   await app.register(multipart, { limits: { files: 1, fields: 10, fieldSize: 1000, fileSize: limits.videoBytes + 1 } });
   await app.register(rateLimit, { global: false });
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false, customTypes: /^text\/|json$/ });
+  await serveLive(app, env);
 
   app.get('/health', () => ({ status: 'ok' }));
   app.get('/ready', async () => {

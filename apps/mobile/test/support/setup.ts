@@ -8,6 +8,7 @@ jest.mock('@react-native-community/netinfo', () => require('./network').netInfo)
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-notifications', () => require('./notifications').expoNotifications);
 jest.mock('expo-secure-store', () => require('./keychain'));
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -15,6 +16,8 @@ configure({ asyncUtilTimeout: 20_000 });
 beforeEach(() => {
   const { http } = require('@/lib/api/client');
   http.defaults.adapter = require('./network').adapter;
+  globalThis.WebSocket = require('./socket').PhoneSocket;
+  require('./notifications').tray.reset();
 });
 
 afterEach(async () => {

@@ -28,3 +28,9 @@ export function hears(audience: Audience, { topic, userId, propertyId, stayId }:
   const access = propertyId === undefined ? undefined : audience.access.get(propertyId);
   return access !== undefined && may(access, topic === 'message' ? 'viewMessages' : 'view');
 }
+
+/** Whether an event may have ended or changed this access. A guest's ends with a new code, which is a property event. */
+export function unsettles(audience: Audience, event: LiveEvent): boolean {
+  if (event.topic === 'access' && !event.userId) return true;
+  return event.topic === (audience.kind === 'staff' ? 'access' : 'property') && hears(audience, event);
+}
