@@ -1,0 +1,81 @@
+export interface ListedTask {
+  /** The room, or empty. */
+  section: string;
+  text: string;
+}
+
+interface Line {
+  words: string;
+  /** What stood before the words, with numbers and letters made alike: `-`, `1.`, `[]`, or nothing. */
+  marker: string;
+  indent: number;
+  /** Written as a heading: `Kitchen:`, `# Kitchen` or `**Kitchen**`. */
+  titled: boolean;
+  /** The room, when a spreadsheet has it in the column before. */
+  room?: string;
+}
+
+/** One bullet, box or number. Word's bullets are private-use characters, or the letter o and a tab. */
+const MARKER =
+  /^(?:[•◦▪▫■●○‣⁃·►▸➤→☐☑☒□▢❏◻⬜✓✔✅\uF000-\uF0FF]\uFE0F?|\[[\sxX✓]?\]|\(\s?\)|[-–—](?![\d-])|[*+>](?=\s)|\*(?=[^*]+$)|\(?\d{1,3}[.)](?!\d)|\d{1,3}(?=\t|\s[-–]\s\D)|\(?[a-z][.)](?=\s)|o(?=\t| {2})|(?:TRUE|FALSE)(?=\t))\s*/u;
+const MOST_MARKERS = 4;
+const COLUMN_TITLES = /^(?:room|area|section)\t+(?:task|item|job)s?$/i;
+
+const tidy = (words: string) => words.replace(/\s+/g, ' ').trim();
+
+function readLine(raw: string): Line {
+  let rest = raw.trim();
+  const indent = raw.slice(0, raw.length - raw.trimStart().length).replaceAll('\t', '    ').length;
+  let marker = '';
+  for (let count = 0; count < MOST_MARKERS; count++) {
+    const found = MARKER.exec(rest)?.[0];
+    if (!found) break;
+    marker ||= found
+      .trim()
+      .replace(/\d+/, '1')
+      .replace(/[a-z](?=[.)])/, 'a')
+      .replace(/\[.?\]|[☐☑☒✓✔✅]\uFE0F?/u, '[]');
+    rest = rest.slice(found.length);
+  }
+
+  const [first = '', ...others] = rest.split('\t').map(tidy).filter(Boolean);
+  if (others.length > 0)
+    return { words: others.join(', '), marker, indent, titled: false, room: first.replace(/:$/, '') };
+
+  const hashed = /^#{1,6} (.+)$/.exec(first)?.[1];
+  const bold = /^\*\*([^*]+)\*\*(:?)$/.exec(hashed ?? first);
+  const words = bold ? `${bold[1]}${bold[2]}` : (hashed ?? first);
+  const titled = Boolean(hashed) || (Boolean(bold) && !marker) || /[:：]$/.test(words);
+  return { words: words.replace(/ ?[:：]$/, ''), marker, indent, titled };
+}
+
+const shouts = (words: string) => words === words.toUpperCase() && words !== words.toLowerCase();
+
+/**
+ * The rooms and tasks in a list pasted from notes, a document or a spreadsheet. A line is a room when it is written as a
+ * heading or has tasks set under it; a line that could be either stays a task, so that no words are lost.
+ */
+export function readPastedList(pasted: string): ListedTask[] {
+  const lines = pasted
+    .replace(/[\uFEFF\u200B]/g, '')
+    .split(/\r\n|[\n\r\v\u2028\u2029]/)
+    .filter((raw) => !COLUMN_TITLES.test(raw.trim()))
+    .map(readLine)
+    .filter(({ words }) => !/^[-–—_=*\s]*$/.test(words));
+
+  // Without any written heading, the layout tells rooms from tasks.
+  const byLayout = !lines.some((line) => line.titled || line.room);
+  const standsOver = (line: Line, next: Line) =>
+    (!line.marker && Boolean(next.marker)) ||
+    (next.indent > line.indent + 1 && Boolean(next.marker) === Boolean(line.marker)) ||
+    (!line.marker && shouts(line.words) && !shouts(next.words));
+
+  const tasks: ListedTask[] = [];
+  let section = '';
+  lines.forEach((line, index) => {
+    const next = lines[index + 1];
+    if (next && (line.titled || (byLayout && standsOver(line, next)))) section = line.words;
+    else tasks.push({ section: (section = line.room ?? section), text: line.words });
+  });
+  return tasks;
+}

@@ -1,0 +1,78 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { readPastedList } from '../src/pastedList';
+
+const clean = [
+  { section: 'Kitchen', text: 'Wipe the counters' },
+  { section: 'Kitchen', text: 'Empty the fridge' },
+  { section: 'Bathroom', text: 'Fresh towels' },
+];
+
+describe('a pasted list', () => {
+  test.each(
+    Object.entries({
+      plain: 'Kitchen:\nWipe the counters\nEmpty the fridge\nBathroom:\nFresh towels',
+      'mixed markers, CRLF and blank lines':
+        '\uFEFFKitchen:\r\n\r\n- Wipe the counters\r\n☐ Empty the fridge \r\n\r\nBathroom :\r\n1. [ ] Fresh\u00A0towels\r\n',
+      markdown:
+        '# Turnover\n## Kitchen\n- [ ] Wipe the counters\n- [x] Empty the fridge\n---\n**Bathroom**\n* Fresh towels',
+      'a Word list': 'Kitchen\r\n\uF0B7\tWipe the counters\r\no\tEmpty the fridge\r\nBathroom\r\n•\tFresh towels',
+      'nested bullets': '1. Kitchen\n   a) Wipe the counters\n   b) Empty the fridge\n2. Bathroom\n   a) Fresh towels',
+      'rooms in capitals': 'KITCHEN\nWipe the counters\nEmpty the fridge\nBATHROOM\nFresh towels',
+      'two spreadsheet columns':
+        'Room\tTask\nKitchen\tWipe the counters\n\tEmpty the fridge\n\t\nBathroom\tFresh towels\t',
+      'spreadsheet tick boxes':
+        'Kitchen:\nFALSE\tWipe the counters\nTRUE\tEmpty the fridge\nBathroom:\nFALSE\tFresh towels',
+    }),
+  )('reads %s as the clean list', (_form, pasted) => {
+    const read = readPastedList(pasted).map(({ section, text }) => ({ section: section.toLowerCase(), text }));
+    expect(read).toEqual(clean.map(({ section, text }) => ({ section: section.toLowerCase(), text })));
+  });
+
+  test.each([
+    '2 towels on each bed',
+    '1.5 cups of bleach',
+    '-18 is right for the freezer',
+    'Thermostat: set to 68',
+    '2 - 3 logs by the stove',
+    'A/C filter',
+    '<script>alert(1)</script>',
+    '冷蔵庫を空にする',
+  ])('keeps %s whole', (text) => {
+    expect(readPastedList(`Porch:\n${text}\n• ${text}`)).toEqual([
+      { section: 'Porch', text },
+      { section: 'Porch', text },
+    ]);
+  });
+
+  test('with no headings has no rooms', () => {
+    expect(readPastedList('Mop\nDust')).toEqual([
+      { section: '', text: 'Mop' },
+      { section: '', text: 'Dust' },
+    ]);
+    expect(readPastedList(' \n-\n[ ]\n')).toEqual([]);
+  });
+
+  test('gives the same rooms and tasks however it is decorated', () => {
+    const word = fc.constantFrom('Wipe', 'sink', 'café', '冷蔵庫', 'مطبخ', '3', 'TV', '(top)', '🧺', 'and/or');
+    const words = fc.array(word, { minLength: 1, maxLength: 4 }).map((list) => `Do ${list.join(' ')}`);
+    const marker = fc.constantFrom('', '-', '- ', '• ', '•\t', '* ', '1. ', '12) ', '[ ] ', '[]', '☐ ', '- [x] ', '– ');
+    const padding = fc.constantFrom('', ' ', '  ', '\t', '\u00A0');
+    const ending = fc.constantFrom('\n', '\r\n', '\r', '\n\n', ' \r\n \r\n');
+    const line = fc.record({ words, marker, padding, ending });
+    const rooms = fc.array(fc.record({ heading: line, tasks: fc.array(line, { minLength: 1, maxLength: 5 }) }));
+    const typed = (each, colon = '') => each.padding + each.marker + each.words + colon + each.ending;
+
+    fc.assert(
+      fc.property(rooms, (list) => {
+        const pasted = list.map(
+          ({ heading, tasks }) => typed(heading, ':') + tasks.map((task) => typed(task)).join(''),
+        );
+        expect(readPastedList(pasted.join(''))).toEqual(
+          list.flatMap(({ heading, tasks }) => tasks.map((task) => ({ section: heading.words, text: task.words }))),
+        );
+      }),
+      { seed: 4, numRuns: 300 },
+    );
+  });
+});
