@@ -1,0 +1,32 @@
+import type { TurnoverHead } from './contract/turnovers';
+import { momentLabel } from './times';
+import { phaseOf } from './turnoverRules';
+
+/** "45 min", "2 h 5 min". Phones' clocks can disagree, so a span that runs backwards has no label. */
+export function durationLabel(from: string | null, to: string | null): string | undefined {
+  const span = from && to ? Date.parse(to) - Date.parse(from) : -1;
+  if (span < 0) return undefined;
+  const minutes = Math.max(1, Math.round(span / 60_000));
+  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
+  return [hours && `${hours} h`, rest && `${rest} min`].filter(Boolean).join(' ');
+}
+
+/** Who has a turnover, or who did it, as `userId` should read it. */
+export function whoLine(turnover: TurnoverHead, userId: string): string {
+  const { assigneeId, assigneeName, startedById, startedByName, submittedAt, submittedByName } = turnover;
+  if (submittedAt) return `${submittedByName}, ${momentLabel(submittedAt)}`;
+  if (phaseOf(turnover) === 'running')
+    return startedById === userId ? 'You are cleaning' : `${startedByName} is cleaning`;
+  if (assigneeId === userId) return 'Assigned to you';
+  return assigneeName ? `Assigned to ${assigneeName}` : 'Not assigned';
+}
+
+export function openingLine({ openedBy, openedByName, createdAt }: TurnoverHead): string {
+  const cause = {
+    first: 'Property added',
+    checkout: 'Guest checked out',
+    reset: `Reset by ${openedByName}`,
+    new_cleaning: `New cleaning by ${openedByName}`,
+  }[openedBy];
+  return `${cause}, ${momentLabel(createdAt)}`;
+}
