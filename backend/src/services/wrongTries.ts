@@ -57,3 +57,6 @@ export async function tryPassword(env: Env, address: string, email: string, chec
   if (right) await env.store.write((db) => db.deleteFrom('wrongTries').where('id', '=', id).execute());
   return right;
 }
+
+export const countResetRequest = (env: Env, address: string) =>
+  countTry(env, bucketOf(env, 'reset', address), limits.resetRequests, 'reset requests');

@@ -37,7 +37,9 @@ export const limits = {
 
   wrongCodes: 20,
   wrongPasswords: 10,
+  resetRequests: 10,
   wrongTryMinutes: 10,
+  resetLinkMinutes: 60,
 
   sessionDays: 90,
   idempotencyKeyDays: 90,
