@@ -6,6 +6,7 @@ import { idempotency } from './004-idempotency';
 import { pages } from './005-pages';
 import { housekeeping } from './010-housekeeping';
 import { notifications } from './007-notifications';
+import { guestActivity } from './008-guest-activity';
 
 /** Run in name order. A released migration never changes; add another. */
 export const migrations: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const migrations: Record<string, Migration> = {
   '005-pages': pages,
   '010-housekeeping': housekeeping,
   '007-notifications': notifications,
+  '008-guest-activity': guestActivity,
 };

@@ -6,10 +6,12 @@ import type { MediaTables } from './media';
 import type { NotificationTables } from './notifications';
 import type { PropertyTables } from './properties';
 import type { PageTables } from './pages';
+import type { GuestActivityTables } from './guestActivity';
 
 // prettier-ignore
 type Areas = [
   AccountTables,
+  GuestActivityTables,
   HousekeepingTables,
   IdempotencyTables,
   MediaTables,

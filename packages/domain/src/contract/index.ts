@@ -9,10 +9,12 @@ import { propertyEndpoints } from './properties';
 import { teamEndpoints } from './team';
 import { turnoverEndpoints } from './turnovers';
 import { workspaceEndpoints } from './workspace';
+import { analyticsEndpoints } from './analytics';
 
 /** The whole API. It validates the server's routes, types the client and generates the OpenAPI document. */
 export const contract = {
   ...accountEndpoints,
+  ...analyticsEndpoints,
   ...batchEndpoints,
   ...checklistEndpoints,
   ...issueEndpoints,
