@@ -5,11 +5,15 @@ import type { Route } from './pipeline/route';
 import { propertyRoutes } from './properties';
 import { teamRoutes } from './team';
 import { analyticsRoutes } from './analytics';
+import { placeRoutes } from './places';
+import { planRoutes } from './plans';
 
 // prettier-ignore
 export const routes: Route[] = [
   ...accountRoutes,
   ...analyticsRoutes,
+  ...planRoutes,
+  ...placeRoutes,
   ...mediaRoutes,
   ...notificationRoutes,
   ...propertyRoutes,

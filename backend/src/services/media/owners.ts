@@ -6,9 +6,11 @@ import { lockProperty } from '../access';
 import type { Context, Guest, Staff } from '../context';
 import { coverMedia } from '../properties/coverMedia';
 import type { MediaOwner } from './owner';
+import { placeMedia } from '../places/placeMedia';
 
 const owners: Partial<Record<MediaOwnerType, MediaOwner>> = {
   property: coverMedia,
+  place: placeMedia,
 };
 
 export function ownerOf(type: MediaOwnerType): MediaOwner {

@@ -10,11 +10,15 @@ import { teamEndpoints } from './team';
 import { turnoverEndpoints } from './turnovers';
 import { workspaceEndpoints } from './workspace';
 import { analyticsEndpoints } from './analytics';
+import { placeEndpoints } from './places';
+import { planEndpoints } from './plans';
 
 /** The whole API. It validates the server's routes, types the client and generates the OpenAPI document. */
 export const contract = {
   ...accountEndpoints,
   ...analyticsEndpoints,
+  ...planEndpoints,
+  ...placeEndpoints,
   ...batchEndpoints,
   ...checklistEndpoints,
   ...issueEndpoints,
