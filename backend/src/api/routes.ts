@@ -7,6 +7,8 @@ import { teamRoutes } from './team';
 import { analyticsRoutes } from './analytics';
 import { placeRoutes } from './places';
 import { planRoutes } from './plans';
+import { pageRoutes } from './pages';
+import { sharingRoutes } from './sharing';
 
 // prettier-ignore
 export const routes: Route[] = [
@@ -17,5 +19,7 @@ export const routes: Route[] = [
   ...mediaRoutes,
   ...notificationRoutes,
   ...propertyRoutes,
+  ...pageRoutes,
+  ...sharingRoutes,
   ...teamRoutes,
 ];

@@ -7,9 +7,11 @@ import type { Context, Guest, Staff } from '../context';
 import { coverMedia } from '../properties/coverMedia';
 import type { MediaOwner } from './owner';
 import { placeMedia } from '../places/placeMedia';
+import { pageMedia } from '../pages/pageMedia';
 
 const owners: Partial<Record<MediaOwnerType, MediaOwner>> = {
   property: coverMedia,
+  page: pageMedia,
   place: placeMedia,
 };
 

@@ -7,11 +7,13 @@ import { overLimit } from '../../core/errors';
 import { randomCode } from '../../core/secrets';
 import type { Db } from '../../db/tables';
 import { lockAccount, staffOf, type Grant } from '../access';
+import { forgetActivity } from '../analytics/events';
 import type { Context, Staff } from '../context';
 import { discardMedia } from '../media/removal';
 import { newId } from '../newId';
 import { startGuidebook } from '../pages/templates';
 import { guidebookChanged } from './revision';
+import { hostEdited } from './updates';
 
 async function unusedGuestCode(db: Db): Promise<string> {
   const code = randomCode();
@@ -56,7 +58,7 @@ export async function createProperty(ctx: Context<Staff>, fields: BodyOf<'POST /
 export async function updateProperty(ctx: Context<Staff>, propertyId: string, fields: BodyOf<'PATCH /properties/:id'>) {
   if (Object.keys(fields).length === 0) return;
   await ctx.db.updateTable('properties').set(fields).where('id', '=', propertyId).execute();
-  await guidebookChanged(ctx, propertyId);
+  await hostEdited(ctx, propertyId);
 }
 
 export async function replaceGuestCode(ctx: Context<Staff>, propertyId: string): Promise<void> {
@@ -73,6 +75,7 @@ export async function replaceGuestCode(ctx: Context<Staff>, propertyId: string):
 export async function deleteProperty(ctx: Context<Staff>, propertyId: string): Promise<void> {
   for (const userId of (await staffOf(ctx.db, propertyId)).keys()) ctx.publish({ topic: 'access', userId });
   await discardMedia(ctx, { propertyId });
+  await forgetActivity(ctx, propertyId);
   await ctx.db.deleteFrom('properties').where('id', '=', propertyId).execute();
   ctx.publish({ topic: 'property', propertyId });
 }

@@ -12,6 +12,7 @@ import { workspaceEndpoints } from './workspace';
 import { analyticsEndpoints } from './analytics';
 import { placeEndpoints } from './places';
 import { planEndpoints } from './plans';
+import { pageEndpoints } from './pages';
 
 /** The whole API. It validates the server's routes, types the client and generates the OpenAPI document. */
 export const contract = {
@@ -25,6 +26,7 @@ export const contract = {
   ...mediaEndpoints,
   ...notificationEndpoints,
   ...propertyEndpoints,
+  ...pageEndpoints,
   ...teamEndpoints,
   ...turnoverEndpoints,
   ...workspaceEndpoints,
