@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import { corners, sizes, space, tones } from '@/constants/tokens';
+import { useSyncStatus } from '@/lib/hooks/unsent';
+import { statusLooks } from './statusLooks';
+
+/** One quiet line on where this person's work is. It keeps its height, so nothing moves under a thumb. */
+export function SyncLine() {
+  const status = useSyncStatus();
+  if (!status) return <View style={styles.space} />;
+  const { icon, tone } = statusLooks[status.kind];
+  const { text, fill, line } = tones[tone];
+  return (
+    <Tap
+      onPress={() => router.push('/unsent')}
+      style={[styles.line, tone !== 'plain' && [styles.tinted, { backgroundColor: fill, borderColor: line }]]}
+    >
+      <Icon name={icon} size={18} color={text} />
+      <Text step={tone === 'plain' ? 'body' : 'label'} color={text} style={styles.words}>
+        {status.words}
+      </Text>
+      {status.kind !== 'sent' && <Icon name="chevron-forward" size={16} color={text} />}
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  space: { minHeight: sizes.touch },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: space.sm },
+  tinted: { paddingHorizontal: space.md, borderRadius: corners.control, borderWidth: 1 },
+  words: { flexGrow: 1 },
+});

@@ -1,0 +1,133 @@
+import { SectionList, StyleSheet } from 'react-native';
+import { momentLabel } from '@guestbook/domain/times';
+import { plural } from '@guestbook/domain/words';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { confirm, toast, toastError } from '@/components/ui/Overlays';
+import { Pill } from '@/components/ui/Pill';
+import { Screen } from '@/components/ui/Screen';
+import { Column, Inline } from '@/components/ui/Stack';
+import { Empty, Loading } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/tokens';
+import { useSyncStatus, useUnsent, type Entry, type UnsentGroup } from '@/lib/hooks/unsent';
+import { useNotices, useWorkspace } from '@/lib/hooks/workspace';
+import { copyWords, UnsentRow } from './UnsentRow';
+import { UnsentSummary } from './UnsentSummary';
+
+/** The reason that most of a group shares is said once, above it. */
+function mainReason({ data }: UnsentGroup): string | undefined {
+  const counts = new Map<string | undefined, number>();
+  for (const { reason } of data) counts.set(reason, (counts.get(reason) ?? 0) + 1);
+  return [...counts].sort(([, a], [, b]) => b - a)[0]?.[0];
+}
+
+const asText = ({ place, data }: UnsentGroup) =>
+  [place, ...data.map(({ label, text, at }) => `${label} (${momentLabel(at)})${text ? `\n${text}` : ''}`)].join('\n\n');
+
+const idsOf = (entries: Entry[]) => entries.map(({ id }) => id);
+
+export function Unsent() {
+  const status = useSyncStatus();
+  const { groups, retry, discard } = useUnsent();
+  const notices = useNotices();
+  const { refetch } = useWorkspace();
+  const sections = groups.map((group) => ({ ...group, reason: mainReason(group) }));
+
+  async function askToDiscard(entries: Entry[], group: UnsentGroup) {
+    const [only] = entries.length === 1 ? entries : [];
+    const photos = group.data.filter(({ partOf }) => only && partOf === only.id).length;
+    const what = only ? `“${only.label}”${photos ? ` and its ${plural(photos, 'photo')}` : ''}` : 'They';
+    const sure = await confirm({
+      title: only ? 'Discard this?' : `Discard ${plural(entries.length, 'item')}?`,
+      detail: `${what} will be removed from this device and not sent. This can't be undone.`,
+      action: 'Discard',
+      danger: true,
+    });
+    if (sure) await discard(idsOf(entries)).catch(toastError);
+  }
+
+  async function tryNow(entries: Entry[]) {
+    toast('Trying now');
+    await retry(idsOf(entries));
+  }
+
+  const footer = status?.waiting ? <Button kind="main" label="Send now" onPress={() => tryNow([])} /> : undefined;
+  return (
+    <Screen title="Unsent work" back="/home" scroll={false} footer={footer}>
+      {status ? (
+        <SectionList
+          sections={sections}
+          keyExtractor={({ id }) => id}
+          stickySectionHeadersEnabled={false}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            <Column gap="sm">
+              <UnsentSummary status={status} onSaveAgain={refetch} />
+              {notices.map(({ id, place, text, dismiss }) => (
+                <Notice
+                  key={id}
+                  title={place ?? 'A property'}
+                  detail={text}
+                  action={{ label: 'OK', onPress: dismiss }}
+                />
+              ))}
+            </Column>
+          }
+          ListEmptyComponent={
+            status.unreadable ? null : (
+              <Empty icon="cloud-done-outline" title="Nothing is waiting" detail="All your work has been sent." />
+            )
+          }
+          renderSectionHeader={({ section }) => (
+            <Column gap="sm" style={styles.heading}>
+              <Inline style={styles.title}>
+                <Text step="section" heading={2}>
+                  {section.place}
+                </Text>
+                <Pill
+                  tone={section.refused ? 'bad' : 'attention'}
+                  label={`${section.data.length} ${section.refused ? 'not sent' : 'waiting'}`}
+                />
+              </Inline>
+              {section.reason ? (
+                <>
+                  <Notice tone="bad" title={section.reason} detail="It is kept here until you discard it." />
+                  <Inline wrap>
+                    <Button label="Try again" onPress={() => tryNow(section.data)} style={styles.grow} />
+                    <Button label="Copy all" onPress={() => copyWords(asText(section))} style={styles.grow} />
+                    {section.data.length > 1 && (
+                      <Button
+                        kind="danger"
+                        label="Discard all"
+                        onPress={() => askToDiscard(section.data, section)}
+                        style={styles.grow}
+                      />
+                    )}
+                  </Inline>
+                </>
+              ) : null}
+            </Column>
+          )}
+          renderItem={({ item, section }) => (
+            <UnsentRow
+              entry={item}
+              reason={item.reason === section.reason ? undefined : item.reason}
+              onRetry={() => tryNow([item])}
+              onDiscard={() => askToDiscard([item], section)}
+            />
+          )}
+        />
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: space.xxl },
+  heading: { paddingTop: space.xl, paddingBottom: space.xs },
+  title: { justifyContent: 'space-between' },
+  grow: { flexGrow: 1, paddingHorizontal: space.sm },
+});

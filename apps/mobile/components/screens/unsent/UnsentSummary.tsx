@@ -1,0 +1,45 @@
+import { Notice } from '@/components/ui/Notice';
+import type { useSyncStatus } from '@/lib/hooks/unsent';
+
+interface Props {
+  status: NonNullable<ReturnType<typeof useSyncStatus>>;
+  onSaveAgain(): unknown;
+}
+
+/** How things stand, and what, if anything, the person has to do about it. */
+export function UnsentSummary({ status: { waiting, online, troubled, unreadable, copy }, onSaveAgain }: Props) {
+  const sending = online && !troubled;
+  return (
+    <>
+      {waiting ? (
+        <Notice
+          tone={sending ? 'active' : 'attention'}
+          icon={sending ? 'sync-outline' : online ? 'time-outline' : 'cloud-offline-outline'}
+          title={sending ? `Sending ${waiting}` : `${waiting} waiting${online ? '' : ' for signal'}`}
+          detail={
+            sending
+              ? 'Keep the app open until this list is empty.'
+              : `${online ? 'The server is having trouble. ' : ''}Your work is safe on this device and will send by itself. The host doesn't have it yet.`
+          }
+        />
+      ) : null}
+      {unreadable > 0 && (
+        <Notice
+          tone="bad"
+          icon="alert-circle-outline"
+          title="Some work was saved by a newer version of the app"
+          detail="It is kept untouched. Update the app to send it."
+        />
+      )}
+      {copy === 'unsaved' && (
+        <Notice
+          tone="bad"
+          icon="alert-circle-outline"
+          title="Your properties are not saved for offline use"
+          detail="This device's storage may be full. Free some space before you lose signal."
+          action={{ label: 'Save again', onPress: onSaveAgain }}
+        />
+      )}
+    </>
+  );
+}

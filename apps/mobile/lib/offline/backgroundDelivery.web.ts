@@ -1,0 +1,2 @@
+/** A browser sends only while the page is open. */
+export const sendInBackground = async (_on: boolean): Promise<void> => undefined;
