@@ -31,6 +31,9 @@ export const limits = {
   pagesPerProperty: 200,
   placesPerProperty: 500,
   checklistItems: 500,
+  /** With those that only past turnovers show. */
+  referencePhotos: 2000,
+  notesPerThread: 500,
   emergencyContacts: 5,
   propertiesPerAccount: 1000,
   membersPerAccount: 500,

@@ -1,0 +1,86 @@
+import { allows } from '@guestbook/domain/turnoverRules';
+import { notFound } from '../../core/errors';
+import { prepared } from '../../db/prepared';
+import type { Row } from '../../db/tables';
+import { flag } from '../../db/tables/columns';
+import { editionOf, findFormerItem } from '../checklists/editions';
+import type { Context, Staff } from '../context';
+import type { Doing } from '../doing';
+import { remembered } from '../remembered';
+import { workChanged } from './board';
+import { statusConflict } from './conflicts';
+import { changeTurnover, type Job } from './records';
+import { resumeIfUndone, versionSeen } from './starting';
+
+const ticksSoFar = remembered<number>();
+
+/** Ticking again changes nothing, so a tick keeps its first time. Among late ones, a person's last word stands. */
+const storeTick = prepared((db, row: Row<'ticks'>) => {
+  const { turnoverId, itemId, late, authorId, authorName, formerText, checked, version, position, at, receivedAt } = row;
+  const latest = { checked, version, position, at, receivedAt };
+  return db
+    .insertInto('ticks')
+    .values({ turnoverId, itemId, late, authorId, authorName, formerText, ...latest })
+    .onConflict((same) =>
+      same
+        .columns(['turnoverId', 'late', 'itemId', 'authorId'])
+        .doUpdateSet(latest)
+        .whereRef('ticks.checked', '<>', 'excluded.checked'),
+    );
+});
+
+const removeTicks = prepared((db, by: { turnoverId: string; itemId: string; authorId: string; seen: number }) =>
+  db
+    .deleteFrom('ticks')
+    .where('turnoverId', '=', by.turnoverId)
+    .where('late', '=', 0)
+    .where('itemId', '=', by.itemId)
+    .where((eb) => eb('authorId', '=', by.authorId).or('version', '<=', by.seen)),
+);
+
+/** Null for an item of this turnover's checklist; otherwise its words in the edition that the phone had. */
+async function formerTextOf(ctx: Context, { turnover }: Job, itemId: string, { seen }: Doing) {
+  if ((await editionOf(ctx.db, turnover.editionId)).itemIds.has(itemId)) return null;
+  const item = await findFormerItem(ctx.db, turnover.propertyId, itemId, seen);
+  if (!item) throw notFound('checklist item');
+  return item.text;
+}
+
+export async function setTick(ctx: Context<Staff>, job: Job, itemId: string, checked: boolean, doing: Doing) {
+  const { db, caller } = ctx;
+  const { turnover, board } = job;
+  if (allows(turnover, 'start')) {
+    if (doing.seen === undefined) throw await statusConflict(ctx, turnover);
+    if (!checked) return { late: false };
+    await resumeIfUndone(ctx, job, doing);
+  }
+
+  const formerText = await formerTextOf(ctx, job, itemId, doing);
+  const late = !allows(turnover, 'change');
+  const seen = versionSeen(board, doing);
+  const version = await workChanged(ctx, turnover.propertyId);
+  if (!checked && !late) {
+    await removeTicks(db, { turnoverId: turnover.id, itemId, authorId: caller.userId, seen });
+    return { late };
+  }
+
+  const position = ticksSoFar(ctx).get(turnover.id) ?? 0;
+  ticksSoFar(ctx).set(turnover.id, position + 1);
+  await storeTick(db, {
+    turnoverId: turnover.id,
+    itemId,
+    late: flag(late),
+    authorId: caller.userId,
+    authorName: caller.displayName,
+    formerText,
+    checked: flag(checked),
+    version,
+    position,
+    at: doing.at,
+    receivedAt: ctx.now,
+  });
+  if (!late && turnover.lastWorkSaw < board.checkoutVersion && seen >= board.checkoutVersion) {
+    await changeTurnover(ctx, turnover, { lastWorkSaw: seen });
+  }
+  return { late };
+}
