@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { idempotencyKey } from '@guestbook/domain/contract/batch';
 import { errorBody } from '@guestbook/domain/contract/fields';
 import { API_PREFIX, resolveRoute } from '@guestbook/domain/routeKey';
-import { endpointOf, idempotencyKey, isWrite } from './pipeline/operation';
+import { endpointOf, isWrite } from './pipeline/operation';
 import type { Route } from './pipeline/route';
 
 const jsonSchema = (schema: z.ZodType, io: 'input' | 'output') =>

@@ -1,4 +1,9 @@
 import { accountRoutes } from './accounts';
+import { batchRoute } from './batch';
+import { checklistRoutes } from './checklists';
+import { issueRoutes } from './issues';
+import { turnoverRoutes } from './turnovers';
+import { workspaceRoutes } from './workspace';
 import { mediaRoutes } from './media';
 import { notificationRoutes } from './notifications';
 import type { Route } from './pipeline/route';
@@ -16,6 +21,10 @@ export const routes: Route[] = [
   ...analyticsRoutes,
   ...planRoutes,
   ...placeRoutes,
+  ...checklistRoutes,
+  ...issueRoutes,
+  ...turnoverRoutes,
+  ...workspaceRoutes,
   ...mediaRoutes,
   ...notificationRoutes,
   ...propertyRoutes,
@@ -23,3 +32,4 @@ export const routes: Route[] = [
   ...sharingRoutes,
   ...teamRoutes,
 ];
+routes.push(batchRoute(routes));

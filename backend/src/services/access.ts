@@ -1,6 +1,7 @@
 import { may, ownerAccess, permissionFlags, permissionsFrom } from '@guestbook/domain/permissions';
 import type { Access, Action, PermissionFlag } from '@guestbook/domain/permissions';
 import { notAllowed, notFound } from '../core/errors';
+import { prepared } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
 import type { Context, Guest, Staff } from './context';
 
@@ -40,8 +41,8 @@ export async function lockAccount(ctx: Context, userId: string): Promise<void> {
   await ctx.db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
 }
 
-export async function accessTo(db: Db, userId: string, propertyId: string): Promise<Access | undefined> {
-  const row = await db
+const accessRows = (db: Db, userId: string, propertyIds: string[]) =>
+  db
     .selectFrom('properties')
     .leftJoin('members', (on) =>
       on
@@ -52,11 +53,31 @@ export async function accessTo(db: Db, userId: string, propertyId: string): Prom
     .leftJoin('assignments', (on) =>
       on.onRef('assignments.memberId', '=', 'members.id').onRef('assignments.propertyId', '=', 'properties.id'),
     )
-    .select(['properties.ownerId', 'assignments.memberId', ...flagColumns])
-    .where('properties.id', '=', propertyId)
-    .executeTakeFirst();
+    .select(['properties.id', 'properties.ownerId', 'assignments.memberId', ...flagColumns])
+    .where('properties.id', 'in', propertyIds);
+
+const selectAccess = prepared((db, { userId, propertyId }: { userId: string; propertyId: string }) =>
+  accessRows(db, userId, [propertyId]),
+);
+
+function accessIn(row: Awaited<ReturnType<typeof selectAccess>>[number] | undefined, userId: string) {
   if (row?.ownerId === userId) return ownerAccess;
   return row?.memberId ? memberAccess(row) : undefined;
+}
+
+export async function accessTo(db: Db, userId: string, propertyId: string): Promise<Access | undefined> {
+  return accessIn((await selectAccess(db, { userId, propertyId }))[0], userId);
+}
+
+/** Those of the properties that a user can see, with their access to each. */
+export async function accessToEach(db: Db, userId: string, propertyIds: string[]): Promise<Map<string, Access>> {
+  const rows = propertyIds.length > 0 ? await accessRows(db, userId, propertyIds).execute() : [];
+  return new Map(
+    rows.flatMap((row) => {
+      const access = accessIn(row, userId);
+      return access ? [[row.id, access] as const] : [];
+    }),
+  );
 }
 
 /** 404 unless the caller can see the property, 403 unless they may do `action` there. */

@@ -1,11 +1,12 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { idempotencyKey } from '@guestbook/domain/contract/batch';
 import { limits, megabytes } from '@guestbook/domain/limits';
 import { API_PREFIX, resolveRoute } from '@guestbook/domain/routeKey';
 import { badInput, tooLarge, tooManyTries } from '../../core/errors';
 import { callerOfSignature, callerOfToken } from '../../services/callers';
 import { nobody, type Caller, type Env } from '../../services/context';
-import { admit, endpointOf, idempotencyKey, isWrite, parse, parseInput, runOperation } from './operation';
+import { admit, endpointOf, isWrite, parse, parseInput, runOperation, successStatus } from './operation';
 import { RawReply, type Origin, type Route } from './route';
 
 declare module 'fastify' {
@@ -85,7 +86,7 @@ export function mountRoutes(app: FastifyInstance, env: Env, routes: Route[]): vo
         const key = header === undefined ? undefined : parse(idempotencyKey, header);
         const result = await runOperation(env, request.caller ?? nobody, route, { ...input, file }, key);
         if (result instanceof RawReply) return sendRaw(reply, result);
-        return reply.code(endpoint.status ?? (result === undefined ? 204 : 200)).send(result);
+        return reply.code(successStatus(route, result)).send(result);
       },
     });
   }

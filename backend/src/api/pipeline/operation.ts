@@ -12,9 +12,8 @@ export const endpointOf = (key: RouteKey): Endpoint => contract[key];
 
 export const isWrite = (route: Route) => route.writes ?? !route.key.startsWith('GET ');
 
-export const idempotencyKey = z
-  .string()
-  .regex(/^[ -~]{1,200}$/, { error: 'An idempotency key is 1 to 200 plain characters.' });
+export const successStatus = ({ key }: Route, result: unknown) =>
+  endpointOf(key).status ?? (result === undefined ? 204 : 200);
 
 const pathParams = z.record(z.string(), z.string().regex(/^[^\0]*$/, { error: 'This address is not valid.' }));
 
@@ -28,13 +27,14 @@ export function parse<Schema extends z.ZodType>(schema: Schema, value: unknown):
 
 export function parseInput(
   route: Route,
-  { address, headers }: Origin,
+  { address, headers, clockErrorMs }: Origin,
   raw: { params?: unknown; query?: unknown; body?: unknown },
 ): AnyInput {
   const { query, body } = endpointOf(route.key);
   return {
     address,
     headers,
+    clockErrorMs,
     params: parse(pathParams, { ...(raw.params as object) }),
     query: query && parse(query, raw.query ?? {}),
     body: body && parse(body, raw.body ?? {}),
@@ -78,5 +78,6 @@ export async function runOperation(env: Env, caller: Caller, route: Route, input
     },
   );
   if (!outcome.applied) await route.discard?.(reading, ready);
+  if (outcome.result instanceof Refusal) throw outcome.result;
   return outcome.result;
 }

@@ -1,6 +1,7 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { Readable } from 'node:stream';
 import type { BodyOf, ParamsOf, QueryOf, ResultOf, RouteKey } from '@guestbook/domain/contract';
+import type { Refusal } from '../../core/errors';
 import type { Context, Guest, Nobody, Staff } from '../../services/context';
 
 interface Callers {
@@ -14,6 +15,8 @@ interface Callers {
 export interface Origin {
   address: string;
   headers: IncomingHttpHeaders;
+  /** How far ahead the sender's clock is, when a batch tells. */
+  clockErrorMs?: number;
 }
 
 export interface Input<K extends RouteKey> extends Origin {
@@ -45,13 +48,16 @@ export interface Route<
   authorize(ctx: Context<Callers[Who]>, input: Input<K>): Grant | Promise<Grant>;
   /** Slow work (hashing, images) that must not hold the transaction. It runs once `authorize` has passed. */
   prepare?(ctx: Context<Callers[Who]>, input: Input<K>): Promise<Ready>;
-  /** In a write this runs in a transaction, once per idempotency key. */
+  /**
+   * In a write this runs in a transaction, once per idempotency key.
+   * A refusal that it throws undoes its changes; one that it returns keeps them.
+   */
   handle(
     ctx: Context<Callers[Who]>,
     input: Input<K>,
     grant: Grant,
     ready: Ready,
-  ): ResultOf<K> | RawReply | Promise<ResultOf<K> | RawReply>;
+  ): ResultOf<K> | RawReply | Refusal | Promise<ResultOf<K> | RawReply | Refusal>;
   /** Undoes `prepare` when the write failed or was a repeat. */
   discard?(ctx: Context<Callers[Who]>, ready: Ready): Promise<void>;
   /** What a repeat must match besides its parameters and body. */

@@ -4,6 +4,7 @@ import { properties } from './002-properties';
 import { media } from './003-media';
 import { idempotency } from './004-idempotency';
 import { pages } from './005-pages';
+import { turnovers } from './006-turnovers';
 import { housekeeping } from './010-housekeeping';
 import { notifications } from './007-notifications';
 import { guestActivity } from './008-guest-activity';
@@ -15,6 +16,7 @@ export const migrations: Record<string, Migration> = {
   '003-media': media,
   '004-idempotency': idempotency,
   '005-pages': pages,
+  '006-turnovers': turnovers,
   '010-housekeeping': housekeeping,
   '007-notifications': notifications,
   '008-guest-activity': guestActivity,

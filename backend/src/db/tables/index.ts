@@ -7,6 +7,7 @@ import type { NotificationTables } from './notifications';
 import type { PropertyTables } from './properties';
 import type { PageTables } from './pages';
 import type { GuestActivityTables } from './guestActivity';
+import type { TurnoverTables } from './turnovers';
 
 // prettier-ignore
 type Areas = [
@@ -18,6 +19,7 @@ type Areas = [
   NotificationTables,
   PageTables,
   PropertyTables,
+  TurnoverTables,
 ];
 
 type Merged<List> = List extends [infer First, ...infer Rest] ? First & Merged<Rest> : unknown;

@@ -39,7 +39,12 @@ export async function loadEditions(db: Db, ids: (string | null)[]): Promise<(id:
   const unread = [...found].filter(([, edition]) => !edition).map(([id]) => id);
   for (const row of await selectEditions(db, unread)) {
     const items = itemsOf(row);
-    const edition = { propertyId: row.propertyId, version: row.version, items, itemIds: new Set(items.map(({ id }) => id)) };
+    const edition = {
+      propertyId: row.propertyId,
+      version: row.version,
+      items,
+      itemIds: new Set(items.map(({ id }) => id)),
+    };
     parsed.set(row.id, edition);
     found.set(row.id, edition);
   }
@@ -49,7 +54,12 @@ export async function loadEditions(db: Db, ids: (string | null)[]): Promise<(id:
 export const editionOf = async (db: Db, id: string | null): Promise<Edition> =>
   (id && parsed.get(id)) || (await loadEditions(db, [id]))(id);
 
-export async function latestEditionId(db: Db, propertyId: string, kind: ChecklistKind, version = Number.MAX_SAFE_INTEGER) {
+export async function latestEditionId(
+  db: Db,
+  propertyId: string,
+  kind: ChecklistKind,
+  version = Number.MAX_SAFE_INTEGER,
+) {
   return (await selectLatestId(db, { propertyId, kind, version }))[0]?.id ?? null;
 }
 
@@ -62,8 +72,16 @@ export async function editionIdAt(db: Db, board: Row<'boards'>, version: number)
 export const readChecklist = async (db: Db, propertyId: string, kind: ChecklistKind) =>
   (await editionOf(db, await latestEditionId(db, propertyId, kind))).items;
 
-/** An item of the turnover checklist as it was at `version`, or as it is now. */
-export async function findFormerItem(db: Db, propertyId: string, itemId: string, version?: number) {
-  const { items } = await editionOf(db, await latestEditionId(db, propertyId, 'turnover', version));
-  return items.find(({ id }) => id === itemId);
+/** An item in the newest edition that had it. */
+export async function findFormerItem(db: Db, propertyId: string, itemId: string): Promise<StoredItem | undefined> {
+  const editions = await db
+    .selectFrom('editions')
+    .select('items')
+    .where('propertyId', '=', propertyId)
+    .where('kind', '=', 'turnover')
+    .where('items', 'like', `%"id":${JSON.stringify(itemId)}%`)
+    .orderBy('version', 'desc')
+    .limit(1)
+    .execute();
+  return editions.flatMap(itemsOf).find(({ id }) => id === itemId);
 }

@@ -3,8 +3,14 @@ import { requireProperty, type Grant } from '../access';
 import { isStaff, type Context } from '../context';
 import { issueChanged } from './changes';
 
-const issueFrom = ({ db }: Context, sourceId: string) =>
-  db.selectFrom('issues').select('propertyId').where('sourceId', '=', sourceId).executeTakeFirst();
+/** Clients choose ids, so it looks only in the file's property, which the media routes have put in the context. */
+const issueFrom = ({ db, propertyId = '' }: Context, sourceId: string) =>
+  db
+    .selectFrom('issues')
+    .select('propertyId')
+    .where('sourceId', '=', sourceId)
+    .where('propertyId', '=', propertyId)
+    .executeTakeFirst();
 
 /** The photos of a checkout or message that reported an issue are seen by all staff who see the issue. */
 export async function seenThroughIssue(ctx: Context, sourceId: string): Promise<Grant | undefined> {
@@ -20,7 +26,11 @@ export async function sourcePhotoChanged(ctx: Context, { ownerId, propertyId }: 
 /** Call before a stay's files are discarded: photos sent with its reports become those issues' own. */
 export async function keepIssuePhotos(ctx: Context, stayId: string): Promise<void> {
   const { db } = ctx;
-  const issues = await db.selectFrom('issues').select(['id', 'propertyId', 'sourceId']).where('stayId', '=', stayId).execute();
+  const issues = await db
+    .selectFrom('issues')
+    .select(['id', 'propertyId', 'sourceId'])
+    .where('stayId', '=', stayId)
+    .execute();
   for (const { id, propertyId, sourceId } of issues) {
     await db
       .updateTable('media')

@@ -4,12 +4,18 @@ import { notFound } from '../../core/errors';
 import type { Row } from '../../db/tables';
 import { lockProperty } from '../access';
 import type { Context, Guest, Staff } from '../context';
+import { checklistMedia } from '../checklists/checklistMedia';
+import { issueMedia } from '../issues/issueMedia';
+import { turnoverMedia } from '../turnovers/turnoverMedia';
 import { coverMedia } from '../properties/coverMedia';
 import type { MediaOwner } from './owner';
 import { placeMedia } from '../places/placeMedia';
 import { pageMedia } from '../pages/pageMedia';
 
 const owners: Partial<Record<MediaOwnerType, MediaOwner>> = {
+  checklist: checklistMedia,
+  issue: issueMedia,
+  turnover: turnoverMedia,
   property: coverMedia,
   page: pageMedia,
   place: placeMedia,

@@ -12,6 +12,7 @@ import type { Context, Staff } from '../context';
 import { discardMedia } from '../media/removal';
 import { newId } from '../newId';
 import { startGuidebook } from '../pages/templates';
+import { openFirstTurnover } from '../turnovers/opening';
 import { guidebookChanged } from './revision';
 import { hostEdited } from './updates';
 
@@ -51,6 +52,7 @@ export async function createProperty(ctx: Context<Staff>, fields: BodyOf<'POST /
     .execute();
   ctx.propertyId = propertyId;
   await startGuidebook(ctx, propertyId);
+  await openFirstTurnover(ctx, propertyId);
   ctx.publish({ topic: 'access', userId: caller.userId });
   return { propertyId, access: ownerAccess };
 }

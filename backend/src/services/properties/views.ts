@@ -1,12 +1,22 @@
 import type { QueryOf } from '@guestbook/domain/contract';
 import type { Property } from '@guestbook/domain/contract/properties';
-import type { Access } from '@guestbook/domain/permissions';
+import { may, type Access } from '@guestbook/domain/permissions';
 import { notFound } from '../../core/errors';
 import { pageOf, readCursor } from '../../db/paging';
+import { preparedForIds } from '../../db/prepared';
 import type { Row } from '../../db/tables';
 import { accessByProperty, propertyIdsWhere, type Grant } from '../access';
 import type { Context, Staff } from '../context';
 import { mediaByOwner, pictureViewer } from '../media/views';
+import { unreadByProperty } from '../messages/unread';
+
+const selectStatuses = preparedForIds((db, ids) =>
+  db
+    .selectFrom('boards')
+    .innerJoin('turnovers', 'turnovers.id', 'boards.turnoverId')
+    .select(['boards.propertyId', 'status'])
+    .where('boards.propertyId', 'in', ids),
+);
 
 /** Properties as the caller sees them, in a fixed number of queries however many there are. */
 export async function showProperties(
@@ -16,6 +26,8 @@ export async function showProperties(
 ): Promise<Property[]> {
   const ids = rows.map(({ id }) => id);
   const covers = await mediaByOwner(ctx.db, 'property', ids);
+  const unread = await unreadByProperty(ctx.db, ids);
+  const statuses = new Map((await selectStatuses(ctx.db, ids)).map((row) => [row.propertyId, row.status]));
   const showPicture = pictureViewer(ctx);
 
   return rows.flatMap(({ guestCode, codeVersion, revision: _revision, mediaBytes: _mediaBytes, ...row }) => {
@@ -27,8 +39,8 @@ export async function showProperties(
       access,
       cover: cover ? showPicture(cover) : null,
       coverImageKey: cover?.id ?? null,
-      turnoverStatus: 'needs_cleaning',
-      unreadMessages: 0,
+      turnoverStatus: statuses.get(row.id) ?? 'needs_cleaning',
+      unreadMessages: (may(access, 'viewMessages') && unread.get(row.id)) || 0,
       ...(access.isOwner && { guestCode, codeVersion, guestUrl: `${ctx.env.publicUrl}/g/${guestCode}?via=qr` }),
     };
   });

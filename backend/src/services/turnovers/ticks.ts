@@ -16,7 +16,8 @@ const ticksSoFar = remembered<number>();
 
 /** Ticking again changes nothing, so a tick keeps its first time. Among late ones, a person's last word stands. */
 const storeTick = prepared((db, row: Row<'ticks'>) => {
-  const { turnoverId, itemId, late, authorId, authorName, formerText, checked, version, position, at, receivedAt } = row;
+  const { turnoverId, itemId, late, authorId, authorName, formerText, checked, version, position, at, receivedAt } =
+    row;
   const latest = { checked, version, position, at, receivedAt };
   return db
     .insertInto('ticks')
@@ -38,10 +39,10 @@ const removeTicks = prepared((db, by: { turnoverId: string; itemId: string; auth
     .where((eb) => eb('authorId', '=', by.authorId).or('version', '<=', by.seen)),
 );
 
-/** Null for an item of this turnover's checklist; otherwise its words in the edition that the phone had. */
-async function formerTextOf(ctx: Context, { turnover }: Job, itemId: string, { seen }: Doing) {
+/** Null for an item of this turnover's checklist; otherwise its words in another edition, which the phone may have had. */
+async function formerTextOf(ctx: Context, { turnover }: Job, itemId: string) {
   if ((await editionOf(ctx.db, turnover.editionId)).itemIds.has(itemId)) return null;
-  const item = await findFormerItem(ctx.db, turnover.propertyId, itemId, seen);
+  const item = await findFormerItem(ctx.db, turnover.propertyId, itemId);
   if (!item) throw notFound('checklist item');
   return item.text;
 }
@@ -55,7 +56,7 @@ export async function setTick(ctx: Context<Staff>, job: Job, itemId: string, che
     await resumeIfUndone(ctx, job, doing);
   }
 
-  const formerText = await formerTextOf(ctx, job, itemId, doing);
+  const formerText = await formerTextOf(ctx, job, itemId);
   const late = !allows(turnover, 'change');
   const seen = versionSeen(board, doing);
   const version = await workChanged(ctx, turnover.propertyId);

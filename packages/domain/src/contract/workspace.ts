@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Endpoints } from './endpoint';
 import { id, listOf, paging } from './fields';
 import { issue } from './issues';
+import { accessDetails } from './pages';
 import { property } from './properties';
 import { turnover, turnoverHead } from './turnovers';
 
@@ -20,14 +21,6 @@ export const propertySummary = property
     urgentIssues: z.number(),
   });
 export type PropertySummary = z.infer<typeof propertySummary>;
-
-export const accessDetails = z.object({
-  doorAccess: z.string(),
-  parking: z.string(),
-  wifiName: z.string(),
-  wifiPassword: z.string(),
-});
-export type AccessDetails = z.infer<typeof accessDetails>;
 
 /** All that a phone needs to work at one property with no signal. */
 export const propertyDetail = z.object({
@@ -55,7 +48,7 @@ export const workspaceEndpoints = {
   'GET /workspace': {
     summary: 'A summary of every property that the caller can see',
     query: paging(1000, 1000),
-    response: listOf(propertySummary),
+    response: listOf(propertySummary).extend({ onTeam: z.boolean().describe("The caller is on some host's team") }),
   },
   'GET /workspace/details': {
     summary: 'The detail of some properties. One that the caller can no longer see is left out.',

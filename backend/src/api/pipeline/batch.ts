@@ -1,0 +1,71 @@
+import { CompiledQuery } from 'kysely';
+import type { BatchOperation, BatchResult } from '@guestbook/domain/contract/batch';
+import { badInput, Refusal } from '../../core/errors';
+import type { Context } from '../../services/context';
+import { asRefusal } from './failures';
+import { admit, applyWrite, parseInput, successStatus } from './operation';
+import type { Origin, Route } from './route';
+
+const SAVE = CompiledQuery.raw('savepoint operations');
+const UNDO = CompiledQuery.raw('rollback to operations');
+const RELEASE = CompiledQuery.raw('release operations');
+
+export interface Batch {
+  routes: Map<string, Route>;
+  origin: Origin;
+  operations: BatchOperation[];
+}
+
+const refused = (refusal: Refusal): BatchResult => ({ status: refusal.status, ...refusal.toBody() });
+
+const isPassing = (result: BatchResult | undefined) => !!result && (result.status === 429 || result.status >= 500);
+
+async function apply(ctx: Context, { routes, origin }: Batch, operation: BatchOperation): Promise<BatchResult> {
+  const route = routes.get(operation.route);
+  if (!route) throw badInput('This cannot be sent in a batch.', 'route');
+  admit(route, ctx.caller);
+  const { result } = await applyWrite(ctx, route, parseInput(route, origin, operation), operation.key);
+  return result instanceof Refusal ? refused(result) : { status: successStatus(route, result), body: result };
+}
+
+/** Applies operations under one savepoint. If one throws, all of them are undone, and it says which. */
+async function attempt(outer: Context, batch: Batch, operations: BatchOperation[]) {
+  const results: BatchResult[] = [];
+  const effects: (() => void)[] = [];
+  // A context of its own, so that what it remembers, locks and announces goes with its savepoint.
+  const ctx: Context = {
+    ...outer,
+    afterCommit: (effect) => void effects.push(() => outer.afterCommit(effect)),
+    publish: (event) => void effects.push(() => outer.publish(event)),
+  };
+  await ctx.db.executeQuery(SAVE);
+  try {
+    for (const operation of operations) results.push(await apply(ctx, batch, operation));
+  } catch (error) {
+    // A full disk ends the whole transaction, savepoint and all.
+    await ctx.db.executeQuery(UNDO).catch(() => Promise.reject(error as Error));
+    await ctx.db.executeQuery(RELEASE);
+    const refusal = asRefusal(error);
+    if (refusal.status >= 500) ctx.env.log.error({ err: error }, 'an operation of a batch failed');
+    return { failedAt: results.length, failure: refused(refusal) };
+  }
+  await ctx.db.executeQuery(RELEASE);
+  for (const effect of effects) effect();
+  return { results };
+}
+
+/**
+ * Gives the results that one savepoint an operation would give, at less cost, because refusals are rare:
+ * after one, the operations before it run a second time without it.
+ */
+export async function runBatch(ctx: Context, batch: Batch, operations = batch.operations): Promise<BatchResult[]> {
+  const results: BatchResult[] = [];
+  while (results.length < operations.length && !isPassing(results.at(-1))) {
+    const rest = operations.slice(results.length);
+    const outcome = await attempt(ctx, batch, rest);
+    if (outcome.results) return [...results, ...outcome.results];
+    results.push(...(await runBatch(ctx, batch, rest.slice(0, outcome.failedAt))));
+    if (!isPassing(results.at(-1))) results.push(outcome.failure);
+  }
+  return results;
+}
