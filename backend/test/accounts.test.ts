@@ -75,3 +75,27 @@ test("another host's property does not exist", async () => {
   expect((await ben.send('DELETE /properties/:id', { params: { id } })).status).toBe(404);
   expect((await ben.call('GET /properties')).items).toEqual([]);
 });
+
+test('a name changes freely; an email needs the password and must be free', async () => {
+  const [ana, ben] = await Promise.all([signUp(server.url), signUp(server.url)]);
+  const change = (body) => ana.send('PATCH /account', { body });
+  expect((await change({ displayName: ' Ana Ruiz ', email: ana.user.email })).body.displayName).toBe('Ana Ruiz');
+  const email = 'Moved@Example.com';
+  expect((await change({ email })).body.error.fields).toHaveProperty('password');
+  expect((await change({ email, password: 'a guess' })).body.error.code).toBe('wrong_password');
+  expect((await change({ email: ben.user.email, password: PASSWORD })).status).toBe(409);
+  await change({ email, password: PASSWORD });
+  expect((await post('POST /auth/login', { email, password: PASSWORD })).body.user.id).toBe(ana.user.id);
+});
+
+test('changing the password needs the current one, and ends every other session', async () => {
+  const ana = await signUp(server.url);
+  const signIn = (password) => post('POST /auth/login', { email: ana.user.email, password });
+  const other = new Client(server.url, (await signIn(PASSWORD)).body.token);
+  const password = 'a brand new password';
+  const change = (currentPassword) => ana.send('POST /account/password', { body: { currentPassword, password } });
+  expect((await change('a guess')).body.error.fields).toHaveProperty('currentPassword');
+  expect((await change(PASSWORD)).status).toBe(204);
+  const answers = [ana.send('GET /account'), other.send('GET /account'), signIn(PASSWORD), signIn(password)];
+  expect((await Promise.all(answers)).map(({ status }) => status)).toEqual([200, 401, 401, 200]);
+});

@@ -29,13 +29,15 @@ function send(socket: WebSocket, message: LiveMessage) {
 /** Says why, and does not wait long for a peer that has gone. */
 function close(socket: WebSocket, code: number) {
   socket.close(code);
-  setTimeout(() => socket.terminate(), GOODBYE_MS).unref();
+  const deadline = setTimeout(() => socket.terminate(), GOODBYE_MS);
+  socket.once('close', () => clearTimeout(deadline));
 }
 
 /** The WebSocket that tells open screens what changed. Call it before any route is added. */
 export async function serveLive(app: FastifyInstance, env: Env): Promise<void> {
   const hub = createHub(env);
   const unanswered = new WeakSet<WebSocket>();
+  let heartbeat: ReturnType<typeof setInterval> | undefined;
 
   await app.register(websocket, {
     options: { maxPayload: HELLO_BYTES },
@@ -48,14 +50,15 @@ export async function serveLive(app: FastifyInstance, env: Env): Promise<void> {
     },
   });
 
-  const heartbeat = setInterval(() => {
+  function beat() {
     for (const socket of app.websocketServer.clients) {
       if (unanswered.has(socket)) socket.terminate();
       unanswered.add(socket);
       socket.ping();
       send(socket, { signal: 'beat' });
     }
-  }, BEAT_MS).unref();
+  }
+  app.server.once('listening', () => (heartbeat = setInterval(beat, BEAT_MS)));
 
   const rateLimit = { max: env.settings.RATE_LIMIT_PER_MINUTE, timeWindow: 60_000 };
   app.get(LIVE_PATH, { websocket: true, config: { rateLimit } }, (socket) => {

@@ -1,6 +1,7 @@
 import type { Env } from './context';
 import { keepHouse } from './housekeeping';
 import { removeDiscardedFiles } from './media/removal';
+import { mailUnread } from './notifications/mail';
 
 /** Work that the server does by itself. Several processes may run one at the same time, so each claims what it takes. */
 interface Chore {
@@ -11,6 +12,7 @@ interface Chore {
 export const chores = {
   discardedFiles: { everySeconds: 60, run: (env) => removeDiscardedFiles(env) },
   housekeeping: { everySeconds: 600, run: keepHouse },
+  unreadMail: { everySeconds: 15, run: mailUnread },
 } satisfies Record<string, Chore>;
 
 /** Runs each chore soon after start and then on its interval. Returns the way to stop them. */

@@ -17,3 +17,10 @@ export async function endSession(ctx: Context<Staff>): Promise<void> {
   await ctx.db.deleteFrom('sessions').where('id', '=', ctx.caller.sessionId).execute();
   ctx.publish({ topic: 'access', userId: ctx.caller.userId });
 }
+
+/** Ends a user's sessions, except the one that asks. */
+export async function endSessions(ctx: Context, userId: string): Promise<void> {
+  const asking = ctx.caller.kind === 'staff' ? ctx.caller.sessionId : '';
+  await ctx.db.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', asking).execute();
+  ctx.publish({ topic: 'access', userId });
+}

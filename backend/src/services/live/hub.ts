@@ -39,19 +39,15 @@ export function createHub(env: Env) {
     }
   }
 
-  async function currentAudience(line: Line): Promise<Audience> {
-    const began = performance.now();
-    const audience = await localPushGateway(readContext(env, nobody)).register(line.token);
-    const outdated = recent.after(began)?.some((event) => unsettles(audience, event)) ?? true;
-    return outdated && open.has(line) ? currentAudience(line) : audience;
-  }
-
   /** Reads the line's access afresh, then sends `first` and whatever it has missed `since`. */
-  async function check(line: Line, first: LiveMessage, since: number) {
+  async function check(line: Line, first: LiveMessage, since: number): Promise<void> {
     unindex(line);
+    const began = performance.now();
     try {
-      const audience = await currentAudience(line);
+      const audience = await localPushGateway(readContext(env, nobody)).register(line.token);
       if (!open.has(line)) return;
+      const outdated = recent.after(began)?.some((event) => unsettles(audience, event)) ?? true;
+      if (outdated) return check(line, first, since);
       const [own = ''] = channelsOf(audience);
       if ((channels.get(own)?.size ?? 0) >= SOCKETS_PER_CALLER) return line.close(closeCodes.tooMany);
       index(line, audience);

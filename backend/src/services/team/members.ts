@@ -1,11 +1,12 @@
 import type { BodyOf } from '@guestbook/domain/contract';
-import { permissionFlags, type PermissionFlag, type Permissions } from '@guestbook/domain/permissions';
+import { may, permissionFlags, type PermissionFlag, type Permissions } from '@guestbook/domain/permissions';
 import { badInput, notFound } from '../../core/errors';
 import type { Row } from '../../db/tables';
 import { flag, type Flag } from '../../db/tables/columns';
 import { lockAccount } from '../access';
 import type { Context, Staff } from '../context';
 import { withdrawNotifications } from '../notifications/inbox';
+import { releaseAssignments } from '../turnovers/assignment';
 import { assignedTo, permissionsOf } from './views';
 
 type Member = Row<'members'>;
@@ -62,7 +63,9 @@ async function heldAssignments(ctx: Context, member: Member): Promise<string[]> 
 /** Takes back whatever a user held at these properties that `can` no longer allows. With no `can`, that is everything. */
 async function revoke(ctx: Context, userId: string | null, propertyIds: string[], can?: Permissions) {
   if (!userId || propertyIds.length === 0) return;
-  await withdrawNotifications(ctx.db, userId, propertyIds, can && { isOwner: false, ...can });
+  const access = can && { isOwner: false, ...can };
+  await withdrawNotifications(ctx.db, userId, propertyIds, access);
+  if (!access || !may(access, 'runTurnovers')) await releaseAssignments(ctx, userId, propertyIds);
 }
 
 export async function changeMember(ctx: Context<Staff>, member: Member, change: BodyOf<'PATCH /team/:id'>) {
