@@ -5,20 +5,22 @@ interface Job {
   name: string;
   turnover: TurnoverHead;
   urgentIssues: number;
+  /** The submit is still on this device. */
+  submitUnsent?: boolean;
 }
 
 export const isOverdue = (turnover: TurnoverHead, now: number) =>
   turnover.dueAt !== null && Date.parse(turnover.dueAt) < now && allows(turnover, 'change');
 
-export const isJobOf = (turnover: TurnoverHead, userId: string) =>
+const isJobOf = (turnover: TurnoverHead, userId: string) =>
   allows(turnover, 'change') && (turnover.assigneeId === userId || turnover.startedById === userId);
 
 /** The parts of the first screen, top to bottom. */
-export const urgencyGroups = ['mine', 'attention', 'open', 'ready'] as const;
+const urgencyGroups = ['mine', 'attention', 'open', 'ready'] as const;
 export type UrgencyGroup = (typeof urgencyGroups)[number];
 
-function groupOf({ turnover, urgentIssues }: Job, userId: string, now: number): UrgencyGroup {
-  if (isJobOf(turnover, userId)) return 'mine';
+function groupOf({ turnover, urgentIssues, submitUnsent }: Job, userId: string, now: number): UrgencyGroup {
+  if (submitUnsent || isJobOf(turnover, userId)) return 'mine';
   const phase = phaseOf(turnover);
   if (isOverdue(turnover, now) || urgentIssues > 0 || phase === 'unconfirmed') return 'attention';
   return phase === 'ready' ? 'ready' : 'open';

@@ -1,0 +1,41 @@
+import { IconButton } from '@/components/ui/Button';
+import { toast, toastError } from '@/components/ui/Overlays';
+import { Sheet } from '@/components/ui/Sheet';
+import { Column, Inline } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { copyText } from '@/lib/device/share';
+import type { PropertyWork } from '@/lib/hooks/workspace';
+
+export function AccessSheet({ work: { accessDetails, summary }, onClose }: { work: PropertyWork; onClose(): void }) {
+  const details = Object.entries({
+    Door: accessDetails?.doorAccess,
+    Parking: accessDetails?.parking,
+    'WiFi network': accessDetails?.wifiName,
+    'WiFi password': accessDetails?.wifiPassword,
+    Address: summary.address,
+  });
+  return (
+    <Sheet title="Access" onClose={onClose}>
+      {!accessDetails?.doorAccess && <Text tone="secondary">The host has not added door details yet.</Text>}
+      {details.map(([label, value]) =>
+        value ? (
+          <Inline key={label}>
+            <Column grow gap="hair">
+              <Text step="label" tone="secondary">
+                {label}
+              </Text>
+              <Text step={value.length > 40 ? 'reading' : 'section'} selectable>
+                {value}
+              </Text>
+            </Column>
+            <IconButton
+              icon="copy-outline"
+              label={`Copy ${label}`}
+              onPress={() => copyText(value).then(() => toast('Copied'), toastError)}
+            />
+          </Inline>
+        ) : null,
+      )}
+    </Sheet>
+  );
+}

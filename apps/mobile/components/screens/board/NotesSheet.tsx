@@ -1,0 +1,35 @@
+import { useState } from 'react';
+import { may } from '@guestbook/domain/permissions';
+import { plural } from '@guestbook/domain/words';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useFieldActions } from '@/lib/hooks/fieldActions';
+import type { PropertyWork } from '@/lib/hooks/workspace';
+import { NoteComposer, NoteThread } from '../turnover/Notes';
+
+/** Few enough that the newest is in view above the field. */
+const LATEST = 4;
+
+export function NotesSheet({ work: { turnover, summary, unsent }, onClose }: { work: PropertyWork; onClose(): void }) {
+  const { addNote } = useFieldActions(summary.id);
+  const [all, setAll] = useState(false);
+  const notes = turnover.noteEntries;
+  const earlier = all ? 0 : Math.max(0, notes.length - LATEST);
+  return (
+    <Sheet
+      title="Notes"
+      onClose={onClose}
+      footer={may(summary.access, 'writeTurnoverNotes') && <NoteComposer draft={`note/${summary.id}`} send={addNote} />}
+    >
+      {earlier > 0 && (
+        <Button kind="link" label={`Show ${plural(earlier, 'earlier note')}`} onPress={() => setAll(true)} />
+      )}
+      {notes.length > 0 ? (
+        <NoteThread notes={notes.slice(earlier)} unsent={unsent} />
+      ) : (
+        <Text tone="secondary">No notes yet. The host and the team see what is written here; guests never do.</Text>
+      )}
+    </Sheet>
+  );
+}

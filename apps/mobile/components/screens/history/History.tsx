@@ -1,0 +1,85 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { FlatList, StyleSheet } from 'react-native';
+import type { Turnover } from '@guestbook/domain/contract/turnovers';
+import { momentLabel } from '@guestbook/domain/times';
+import { durationLabel, openingLine } from '@guestbook/domain/turnoverWords';
+import { plural } from '@guestbook/domain/words';
+import { Icon } from '@/components/ui/Icon';
+import { Screen } from '@/components/ui/Screen';
+import { Column, Inline } from '@/components/ui/Stack';
+import { Empty, Loaded } from '@/components/ui/States';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import { colors, space } from '@/constants/tokens';
+import { useTurnoverHistory } from '@/lib/hooks/turnovers';
+import { useWorkspace } from '@/lib/hooks/workspace';
+import { MoreRows } from '../turnover/MoreRows';
+import { StatusPills } from '../turnover/Standing';
+
+const joined = (parts: unknown[]) => parts.filter(Boolean).join(' · ');
+
+function HistoryRow({ turnover }: { turnover: Turnover }) {
+  const { startedAt, submittedAt, items, checkedItemIds, media, noteEntries } = turnover;
+  const when = momentLabel(submittedAt ?? startedAt ?? turnover.createdAt);
+  const who = turnover.submittedByName ?? turnover.startedByName;
+  const counts = joined([
+    startedAt && items.length && `${checkedItemIds.length} of ${plural(items.length, 'task')}`,
+    media.length && plural(media.length, 'photo'),
+    noteEntries.length && plural(noteEntries.length, 'note'),
+  ]);
+  return (
+    <Tap onPress={() => router.push(`/turnovers/${turnover.id}`)} style={styles.row}>
+      <Column grow gap="xs">
+        <Inline wrap gap="xs">
+          <Text step="row" style={styles.when}>
+            {when.charAt(0).toUpperCase() + when.slice(1)}
+          </Text>
+          <StatusPills turnover={turnover} />
+        </Inline>
+        <Text>{who ? joined([who, durationLabel(startedAt, submittedAt)]) : openingLine(turnover)}</Text>
+        {counts ? <Text tone="secondary">{counts}</Text> : null}
+      </Column>
+      <Icon name="chevron-forward" size={18} color={colors.secondary} />
+    </Tap>
+  );
+}
+
+export function History() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useTurnoverHistory(id);
+  const name = useWorkspace().data?.find((property) => property.id === id)?.name;
+  return (
+    <Screen title="History" subtitle={name} back={`/properties/${id}/turnover`} scroll={false}>
+      <Loaded query={query}>
+        {(turnovers) =>
+          turnovers.some(({ startedAt }) => startedAt) ? (
+            <FlatList
+              data={turnovers}
+              keyExtractor={(turnover) => turnover.id}
+              renderItem={({ item }) => <HistoryRow turnover={item} />}
+              ListFooterComponent={<MoreRows query={query} />}
+            />
+          ) : (
+            <Empty
+              icon="time-outline"
+              title="No turnovers yet"
+              detail="Each cleaning is kept here, with its ticks, photos and notes."
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  when: { marginRight: space.xs },
+});

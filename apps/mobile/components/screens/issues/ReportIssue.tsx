@@ -1,0 +1,205 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useRef, useState } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+import { issueFields } from '@guestbook/domain/contract/issues';
+import { issueKindLabels, issueKinds, type IssueKind } from '@guestbook/domain/issueWords';
+import { limits } from '@guestbook/domain/limits';
+import { may } from '@guestbook/domain/permissions';
+import { roomNames } from '@guestbook/domain/rooms';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chips } from '@/components/ui/Choices';
+import { Field, Labelled } from '@/components/ui/Field';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { confirm, toast, toastError } from '@/components/ui/Overlays';
+import { SwitchRow } from '@/components/ui/Row';
+import { goBack, Screen } from '@/components/ui/Screen';
+import { Column, Inline } from '@/components/ui/Stack';
+import { Empty, Loaded } from '@/components/ui/States';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import { Thumbnails } from '@/components/ui/Thumbnails';
+import { colors, corners, space } from '@/constants/tokens';
+import { useFieldActions } from '@/lib/hooks/fieldActions';
+import { reportPhotos, useReportPhotos } from '@/lib/hooks/reportDraft';
+import { useConnection, useUser } from '@/lib/hooks/session';
+import { useDraft } from '@/lib/hooks/useDraft';
+import { usePropertyWork, type PropertyWork } from '@/lib/hooks/workspace';
+import { AddPhoto } from '../media/AddPhoto';
+import { useErrand } from '../turnover/useErrand';
+import { kindIcons } from './IssueRow';
+import { KnownIssues } from './KnownIssues';
+
+const TITLE = 'Report an issue';
+const BLANK = { kind: undefined as IssueKind | undefined, description: '', room: '', urgent: false };
+const examples = { damage: 'Broken, stained or missing', maintenance: 'Not working or worn out' };
+
+function KindChoice({ value, onChange }: { value: IssueKind | undefined; onChange(kind: IssueKind): void }) {
+  return (
+    <Inline role="radiogroup" aria-label="Kind of issue" style={styles.kinds}>
+      {issueKinds.map((kind) => (
+        <Tap
+          key={kind}
+          role="radio"
+          aria-checked={kind === value}
+          onPress={() => onChange(kind)}
+          style={[styles.kind, kind === value && styles.chosen]}
+        >
+          <Icon name={kindIcons[kind]} size={24} />
+          <Text step="row">{issueKindLabels[kind]}</Text>
+          <Text step="caption" tone="plain">
+            {examples[kind]}
+          </Text>
+        </Tap>
+      ))}
+    </Inline>
+  );
+}
+
+function ReportForm({ work }: { work: PropertyWork }) {
+  const { id: propertyId, name } = work.summary;
+  const board = `/properties/${propertyId}/turnover` as const;
+  const userId = useUser().id;
+  const { reportIssue } = useFieldActions(propertyId);
+  const { value: report, set, clear, loaded } = useDraft(userId, `report/${propertyId}`, BLANK);
+  const photos = useReportPhotos(userId, propertyId).data;
+  const errand = useErrand({ kind: 'report', propertyId });
+  const description = useRef<TextInput>(null);
+  const [state, setState] = useState<{ tried?: boolean; busy?: boolean; failure?: string }>({});
+
+  const parsed = issueFields.safeParse(report);
+  const errorIn = (field: keyof typeof BLANK) =>
+    state.tried ? parsed.error?.issues.find(({ path }) => path[0] === field)?.message : undefined;
+  const rooms = roomNames(work.turnover.items);
+  const kept = photos ?? [];
+
+  async function leave() {
+    clear();
+    await reportPhotos
+      .remove(
+        userId,
+        propertyId,
+        kept.map(({ path }) => path),
+      )
+      .catch(toastError);
+    goBack(board);
+  }
+
+  async function send() {
+    setState({ tried: true, busy: parsed.success });
+    if (!parsed.success) return report.kind && description.current?.focus();
+    try {
+      await reportIssue({ ...parsed.data, turnoverId: work.turnover.id }, kept);
+    } catch (error) {
+      return setState({ failure: (error as Error).message });
+    }
+    toast(useConnection.getState().online ? 'Issue reported' : 'Saved. It sends when there is signal.');
+    setState({ busy: true });
+    await leave();
+  }
+
+  async function discard() {
+    const detail = 'Its words and photos are removed from this device.';
+    if (await confirm({ title: 'Discard this report?', detail, action: 'Discard', danger: true })) await leave();
+  }
+
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={name}
+      back={board}
+      footer={
+        <>
+          {state.failure && <Notice tone="bad" title={state.failure} />}
+          <Button kind="main" label="Send report" busy={state.busy} disabled={!loaded || !photos} onPress={send} />
+        </>
+      }
+    >
+      <KnownIssues work={work} />
+      <Labelled label="What kind?" error={errorIn('kind')}>
+        <KindChoice
+          value={report.kind}
+          onChange={(kind) => {
+            set({ ...report, kind });
+            if (!report.description) description.current?.focus();
+          }}
+        />
+      </Labelled>
+      <Field
+        ref={description}
+        label="What is wrong?"
+        multiline
+        value={report.description}
+        onChangeText={(words) => set({ ...report, description: words })}
+        error={errorIn('description')}
+      />
+      <Column gap="sm">
+        <Thumbnails
+          photos={kept.map(({ path, uri }) => ({
+            id: path,
+            uri,
+            onRemove: () => reportPhotos.remove(userId, propertyId, [path]).catch(toastError),
+          }))}
+        />
+        <AddPhoto room={limits.photosPerIssue - kept.length} {...errand} />
+      </Column>
+      <Column gap="hair">
+        <Field
+          label="Room (optional)"
+          value={report.room}
+          onChangeText={(room) => set({ ...report, room })}
+          error={errorIn('room')}
+        />
+        {rooms.length > 0 && (
+          <Chips
+            scroll
+            label="Rooms"
+            options={rooms.map((room) => ({ value: room, label: room }))}
+            value={report.room}
+            onChange={(room) => set({ ...report, room: room === report.room ? '' : room })}
+          />
+        )}
+      </Column>
+      <Card rows>
+        <SwitchRow
+          title="Urgent"
+          detail="It needs fixing before the next guests arrive."
+          value={report.urgent}
+          onChange={(urgent) => set({ ...report, urgent })}
+        />
+      </Card>
+      {(report !== BLANK || kept.length > 0) && <Button kind="link" label="Discard this report" onPress={discard} />}
+    </Screen>
+  );
+}
+
+export function ReportIssue() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = usePropertyWork(id);
+  if (query.data && may(query.data.summary.access, 'reportIssues')) return <ReportForm work={query.data} />;
+  return (
+    <Screen title={TITLE} back="/home">
+      <Loaded query={query}>
+        {() => (
+          <Empty icon="lock-closed-outline" title="You can't report issues here" detail="Ask the host to allow it." />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  kinds: { alignItems: 'stretch' },
+  kind: {
+    flex: 1,
+    justifyContent: 'flex-start',
+    gap: space.hair,
+    padding: space.md,
+    backgroundColor: colors.card,
+    borderRadius: corners.card,
+    borderWidth: 1,
+    borderColor: colors.control,
+  },
+  chosen: { backgroundColor: colors.linkTint, borderColor: colors.link },
+});

@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { may } from '@guestbook/domain/permissions';
+import { allows } from '@guestbook/domain/turnoverRules';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { Column, Inline } from '@/components/ui/Stack';
+import { Loaded } from '@/components/ui/States';
+import { Icon } from '@/components/ui/Icon';
+import { colors } from '@/constants/tokens';
+import { useNow } from '@/lib/hooks/useNow';
+import { usePropertyWork } from '@/lib/hooks/workspace';
+import { AssignSheet } from './AssignSheet';
+import { ConfirmOrder } from './ConfirmOrder';
+import { ResetSheet } from './ResetSheet';
+import { StatusPills, TaskProgress, WhoAndWhen } from './Standing';
+import { TurnoverMenu, type MenuSheet } from './TurnoverMenu';
+
+/** A property's current turnover and everything that leads from it, for the property's own screen. */
+export function TurnoverCard({ propertyId }: { propertyId: string }) {
+  const query = usePropertyWork(propertyId);
+  const now = useNow();
+  const [sheet, setSheet] = useState<MenuSheet>();
+  const close = () => setSheet(undefined);
+  return (
+    <Loaded query={query}>
+      {(work) => {
+        const { turnover, summary } = work;
+        return (
+          <Column gap="sm">
+            <Card onPress={() => router.push(`/properties/${propertyId}/turnover`)}>
+              <Inline>
+                <Inline grow wrap gap="xs">
+                  <StatusPills turnover={turnover} unsent={work.submitUnsent} />
+                </Inline>
+                <Text step="label" color={colors.link}>
+                  Open board
+                </Text>
+                <Icon name="chevron-forward" size={18} color={colors.link} />
+              </Inline>
+              <WhoAndWhen turnover={turnover} now={now} />
+              {turnover.startedAt && <TaskProgress done={turnover.checkedItemIds.length} of={turnover.items.length} />}
+            </Card>
+            {allows(turnover, 'confirm') && !work.submitUnsent && (
+              <ConfirmOrder
+                turnover={turnover}
+                mayDecide={may(summary.access, 'manageTurnovers')}
+                onReset={() => setSheet('reset')}
+              />
+            )}
+            <Card rows>
+              <TurnoverMenu work={work} onSheet={setSheet} />
+            </Card>
+            {sheet === 'assign' && <AssignSheet work={work} onClose={close} />}
+            {sheet === 'reset' && <ResetSheet turnoverId={turnover.id} onClose={close} />}
+          </Column>
+        );
+      }}
+    </Loaded>
+  );
+}

@@ -1,0 +1,58 @@
+import { router, type Href } from 'expo-router';
+import { may } from '@guestbook/domain/permissions';
+import { allows } from '@guestbook/domain/turnoverRules';
+import { plural } from '@guestbook/domain/words';
+import { Pill } from '@/components/ui/Pill';
+import { Row } from '@/components/ui/Row';
+import type { PropertyWork } from '@/lib/hooks/workspace';
+
+export type MenuSheet = 'assign' | 'reset';
+
+interface Props {
+  work: PropertyWork;
+  /** Called with nothing when a row leads to another screen. */
+  onSheet(sheet: MenuSheet | undefined): void;
+}
+
+/** The rows that lead from a turnover, each only for those who may use it. */
+export function TurnoverMenu({ work: { summary, turnover, nextItems, usualCleanerName }, onSheet }: Props) {
+  const manages = may(summary.access, 'manageTurnovers');
+  const tasks = (nextItems ?? turnover.items).length;
+  const go = (href: Href) => () => {
+    onSheet(undefined);
+    router.push(href);
+  };
+  return (
+    <>
+      {manages && allows(turnover, 'change') && (
+        <Row
+          icon="person-outline"
+          title="Cleaner and due time"
+          detail={usualCleanerName ? `Usually ${usualCleanerName}` : undefined}
+          onPress={() => onSheet('assign')}
+        />
+      )}
+      {manages && allows(turnover, 'reset') && (
+        <Row icon="refresh-outline" title="Reset to Needs Cleaning" onPress={() => onSheet('reset')} />
+      )}
+      {manages && (
+        <Row
+          icon="checkbox-outline"
+          title="Checklist"
+          detail={tasks ? plural(tasks, 'task') : 'No tasks yet'}
+          onPress={go(`/properties/${summary.id}/checklist`)}
+        />
+      )}
+      <Row icon="time-outline" title="History" onPress={go(`/properties/${summary.id}/history`)} />
+      <Row
+        icon="construct-outline"
+        title="Issues"
+        trailing={summary.openIssues > 0 && <Pill tone="bad" label={`${summary.openIssues} open`} />}
+        onPress={go(`/properties/${summary.id}/issues`)}
+      />
+      {may(summary.access, 'reportIssues') && (
+        <Row icon="warning-outline" title="Report an issue" onPress={go(`/properties/${summary.id}/report`)} />
+      )}
+    </>
+  );
+}

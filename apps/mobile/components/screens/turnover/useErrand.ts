@@ -1,0 +1,20 @@
+import type { Picked } from '@/lib/device/picker';
+import { forgetErrand, noteErrand, type Errand } from '@/lib/hooks/cameraErrand';
+import { useFieldActions } from '@/lib/hooks/fieldActions';
+import { reportPhotos } from '@/lib/hooks/reportDraft';
+import { useUser } from '@/lib/hooks/session';
+
+/** The `onOpen` and `onPicked` of a photo picker, for photos that must not be lost. */
+export function useErrand(errand: Errand) {
+  const userId = useUser().id;
+  const actions = useFieldActions(errand.propertyId);
+  return {
+    onOpen: () => noteErrand(userId, errand),
+    async onPicked(photos: Picked[]) {
+      if (errand.kind === 'turnover') await actions.addPhotos(errand.turnoverId, photos, errand.itemId);
+      else if (errand.kind === 'issue') await actions.addIssuePhotos(errand.issueId, photos);
+      else await reportPhotos.add(userId, errand.propertyId, photos);
+      await forgetErrand(userId);
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import type { Media } from '@guestbook/domain/contract/media';
+import { issuesApi } from '@/lib/api/issues';
+import { mediaUrl, reachableUrl } from '@/lib/api/media';
+import { turnoversApi } from '@/lib/api/turnovers';
+import { openUrl } from '@/lib/device/openUrl';
+
+/** The record is read again because the signature in a saved address may have expired. */
+function openReport(record: Promise<{ reportUrl: string }>) {
+  const zone = encodeURIComponent(Intl.DateTimeFormat().resolvedOptions().timeZone);
+  return openUrl(record.then(({ reportUrl }) => `${reachableUrl(reportUrl)}&tz=${zone}`));
+}
+
+export const printTurnover = (id: string) => openReport(turnoversApi.read(id));
+
+export const printIssue = (id: string) => openReport(issuesApi.read(id));
+
+export const downloadPhoto = (photo: Media) => openUrl(`${mediaUrl(photo)}&download=1`);

@@ -1,0 +1,44 @@
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { turnoversApi } from '@/lib/api/turnovers';
+import { refreshProperty } from './fieldSync';
+
+export const useTurnover = (id: string) =>
+  useQuery({ queryKey: ['turnover', id], queryFn: () => turnoversApi.read(id), meta: { topics: ['turnover'] } });
+
+export const useTurnoverHistory = (propertyId: string) =>
+  useInfiniteQuery({
+    queryKey: ['turnovers', propertyId],
+    queryFn: ({ pageParam }) => turnoversApi.history(propertyId, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.next,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+    meta: { topics: ['turnover'], propertyId },
+  });
+
+export const useAssignable = (propertyId: string) =>
+  useQuery({
+    queryKey: ['assignable', propertyId],
+    queryFn: async () => (await turnoversApi.assignable(propertyId)).items,
+    meta: { topics: ['team'] },
+  });
+
+/** Only what is given changes. */
+interface Plan {
+  assigneeId?: string | null;
+  dueAt?: string | null;
+  usualCleanerId?: string | null;
+}
+
+export const usePlanTurnover = (propertyId: string, turnoverId: string) =>
+  useMutation({
+    async mutationFn({ usualCleanerId, ...plan }: Plan) {
+      if (Object.values(plan).some((value) => value !== undefined)) await turnoversApi.plan(turnoverId, plan);
+      if (usualCleanerId !== undefined) await turnoversApi.setUsualCleaner(propertyId, usualCleanerId);
+    },
+    onSuccess: () => refreshProperty(propertyId),
+  });
+
+export const useResetTurnover = (id: string) =>
+  useMutation({ mutationFn: (note: string) => turnoversApi.reset(id, note) });
+
+export const useConfirmTurnover = (id: string) => useMutation({ mutationFn: () => turnoversApi.confirm(id) });
