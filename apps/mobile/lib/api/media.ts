@@ -15,13 +15,15 @@ export const mediaUrl = ({ url }: { url: string }, width?: ImageWidth) =>
 export async function uploadMedia(
   target: MediaTarget & { id: string },
   uri: string,
-  { token, onProgress }: Pick<CallOptions, 'token'> & { onProgress?(fraction: number): void } = {},
+  { token, signal, onProgress }: Pick<CallOptions, 'token' | 'signal'> & { onProgress?(fraction: number): void } = {},
 ): Promise<Media> {
   const form = new FormData();
   for (const [name, value] of Object.entries(target)) if (value) form.append(name, value);
   form.append('file', await formPart(uri));
 
   const stalled = new AbortController();
+  if (signal?.aborted) stalled.abort();
+  signal?.addEventListener('abort', () => stalled.abort());
   const wait = () => setTimeout(() => stalled.abort(), TIMEOUT_MS);
   let timer = wait();
   try {

@@ -69,7 +69,13 @@ export async function recoverPhotos(): Promise<Picked[]> {
 
 /** Refuses a video that the server would refuse, before any of it is sent. */
 export async function pickVideo(): Promise<Picked | undefined> {
-  const asset = (await ImagePicker.launchImageLibraryAsync({ mediaTypes: 'videos' })).assets?.[0];
+  const { assets } = await ImagePicker.launchImageLibraryAsync({
+    mediaTypes: 'videos',
+    // iPhones film in HEVC, which many guests' browsers cannot play, and keep older videos only in iCloud.
+    preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    shouldDownloadFromNetwork: true,
+  });
+  const asset = assets?.[0];
   if (!asset) return undefined;
   // The picker reports milliseconds on phones and seconds in browsers.
   const seconds = (asset.duration ?? 0) / (Platform.OS === 'web' ? 1 : 1000);
