@@ -4,14 +4,7 @@ import { limits } from '../limits';
 import { plural } from '../words';
 import type { Endpoints } from './endpoint';
 import { id, listOf, paging, requiredText, text } from './fields';
-
-const permissions = z.object({
-  canRunTurnovers: z.boolean(),
-  canReportIssues: z.boolean(),
-  canViewMessages: z.boolean(),
-  canViewAccess: z.boolean(),
-  canManageTurnovers: z.boolean(),
-});
+import { permissions } from './properties';
 
 export const teamMember = permissions.extend({
   id: z.string(),
@@ -57,9 +50,9 @@ export const memberFields = permissions.extend({
     .overwrite((ids) => [...new Set(ids)]),
 });
 
-export const inviteCode = requiredText('Enter the code from your invitation.', limits.lineChars).overwrite(
-  normalizeCode,
-);
+const noCode = 'Enter the code from your invitation.';
+export const inviteCode = requiredText(noCode, limits.lineChars).overwrite(normalizeCode).min(1, { error: noCode });
+export const acceptInput = z.object({ inviteCode });
 
 export const teamEndpoints = {
   'GET /team': {
@@ -81,7 +74,7 @@ export const teamEndpoints = {
   'DELETE /team/:id': { summary: 'Remove a member, or cancel an invitation' },
   'POST /team/:id/renew': { summary: 'Give an invitation a new code and a new week', response: teamMember },
   'GET /invitations/:code': { summary: 'What an invitation offers', response: invitation },
-  'POST /team/accept': { summary: 'Join a team', body: z.object({ inviteCode }), response: membership },
+  'POST /team/accept': { summary: 'Join a team', body: acceptInput, response: membership },
   'GET /memberships': { summary: 'The teams that the caller is on', query: paging(200), response: listOf(membership) },
   'DELETE /memberships/:id': { summary: 'Leave a team' },
   'GET /properties/:id/staff': {

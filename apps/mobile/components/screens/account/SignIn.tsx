@@ -1,30 +1,23 @@
-import { Redirect, router } from 'expo-router';
-import { signInInput } from '@guestbook/domain/contract/accounts';
+import { Redirect, router, useLocalSearchParams, type Href } from 'expo-router';
 import { Button } from '@/components/ui/Button';
-import { FormField } from '@/components/ui/FormField';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { signIn, useSession } from '@/lib/hooks/session';
-import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
-import { PasswordField } from './PasswordField';
+import { useSession } from '@/lib/hooks/session';
+import { SignInForm } from './SignInForm';
+
+/** Anyone can write `next` into a link, so it is followed only to a plain path of this app. */
+const OWN_PATH = /^(\/[\w-]+)+$/;
 
 export function SignIn() {
   const { session } = useSession();
-  const form = useSchemaForm({ schema: signInInput, initial: { email: '', password: '' }, save: signIn });
-  if (session) return <Redirect href="/home" />;
+  const { next = '' } = useLocalSearchParams<{ next?: string }>();
+  const returning = OWN_PATH.test(next);
+  if (session) return <Redirect href={returning ? (next as Href) : '/home'} />;
   return (
     <Screen title="Sign in" back="/">
-      <FormField control={form.control} name="email" label="Email" exact inputMode="email" autoComplete="email" />
-      <PasswordField
-        control={form.control}
-        name="password"
-        label="Password"
-        autoComplete="current-password"
-        onSubmitEditing={form.submit}
-      />
-      {form.failure && <Notice tone="bad" title={form.failure} />}
-      <Button kind="main" label="Sign in" busy={form.saving} onPress={form.submit} />
-      <Button kind="link" label="Create an account" onPress={() => router.replace('/sign-up')} />
+      {returning && <Notice icon="lock-closed-outline" title="Sign in to carry on" />}
+      <SignInForm action="Sign in" />
+      <Button label="Create an account" onPress={() => router.replace('/sign-up')} />
     </Screen>
   );
 }

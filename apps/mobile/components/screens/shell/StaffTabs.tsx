@@ -1,14 +1,39 @@
 import { Tabs } from 'expo-router';
-import { BottomBar } from '@/components/ui/BottomBar';
+import { may, type Action } from '@guestbook/domain/permissions';
+import { BottomBar, type BarItem } from '@/components/ui/BottomBar';
 import { AboveBarContext } from '@/components/ui/Screen';
+import { useWorkspace } from '@/lib/hooks/workspace';
 
-const tabs = [
+interface Tab extends Pick<BarItem, 'label' | 'icon'> {
+  name: string;
+  /** The tab shows for people who may do this at some property, and for new accounts, who have none yet. */
+  needs?: Action;
+  counts?: 'openIssues' | 'unreadMessages';
+}
+
+const tabs: Tab[] = [
   { name: 'home', label: 'Properties', icon: 'home-outline' },
-  { name: 'issues', label: 'Issues', icon: 'construct-outline' },
-  { name: 'inbox', label: 'Inbox', icon: 'chatbubbles-outline' },
-  { name: 'team', label: 'Team', icon: 'people-outline' },
+  { name: 'issues', label: 'Issues', icon: 'construct-outline', counts: 'openIssues' },
+  { name: 'inbox', label: 'Inbox', icon: 'chatbubbles-outline', needs: 'viewMessages', counts: 'unreadMessages' },
+  { name: 'team', label: 'Team', icon: 'people-outline', needs: 'own' },
   { name: 'settings', label: 'Settings', icon: 'settings-outline' },
-] as const;
+];
+
+function Bar({ current, open }: { current: string | undefined; open(name: string): void }) {
+  const { data: properties } = useWorkspace();
+  const works = ({ needs }: Tab) =>
+    !needs || properties?.length === 0 || properties?.some(({ access }) => may(access, needs));
+  const items = tabs
+    .filter((tab) => tab.name === current || works(tab))
+    .map(({ name, label, icon, counts }) => ({
+      label,
+      icon,
+      count: counts && properties?.reduce((sum, property) => sum + property[counts], 0),
+      current: name === current,
+      onPress: () => open(name),
+    }));
+  return <BottomBar items={items} />;
+}
 
 export function StaffTabs() {
   return (
@@ -16,13 +41,7 @@ export function StaffTabs() {
       <Tabs
         screenOptions={{ headerShown: false }}
         tabBar={({ state, navigation }) => (
-          <BottomBar
-            items={tabs.map(({ name, ...tab }) => ({
-              ...tab,
-              current: state.routes[state.index]?.name === name,
-              onPress: () => navigation.navigate(name),
-            }))}
-          />
+          <Bar current={state.routes[state.index]?.name} open={(name) => navigation.navigate(name)} />
         )}
       />
     </AboveBarContext>

@@ -1,0 +1,85 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { normalizeCode } from '@guestbook/domain/codes';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { toast } from '@/components/ui/Overlays';
+import { Screen } from '@/components/ui/Screen';
+import { Empty, Loaded } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { useSession } from '@/lib/hooks/session';
+import { useInvitation, useJoinTeam } from '@/lib/hooks/team';
+import { SignInForm } from '../account/SignInForm';
+import { SignUpForm } from '../account/SignUpForm';
+import { PlaceOnTeam } from './PlaceOnTeam';
+
+/** Signing up claims the invitation by itself; signing in, or being signed in, is followed by a claim. */
+function Acceptance({ code, hostName }: { code: string; hostName: string }) {
+  const { session } = useSession();
+  const [hasAccount, setHasAccount] = useState(false);
+  const claim = useJoinTeam();
+
+  function arrive() {
+    toast(`You are on ${hostName}'s team`);
+    router.dismissTo('/home');
+  }
+  const join = () => claim.mutate(code, { onSuccess: arrive });
+
+  if (session) {
+    return (
+      <>
+        {claim.error && <Notice tone="bad" title={claim.error.message} />}
+        <Button kind="main" label="Join the team" busy={claim.isPending} onPress={join} />
+        <Text tone="secondary" center>
+          You are signed in as {session.user.email}.
+        </Text>
+      </>
+    );
+  }
+  return (
+    <>
+      {hasAccount ? (
+        <SignInForm action="Sign in and join" onDone={join} />
+      ) : (
+        <SignUpForm action="Create account and join" inviteCode={code} onDone={arrive} />
+      )}
+      <Button
+        kind="link"
+        label={hasAccount ? 'Create an account' : 'I already have an account'}
+        onPress={() => setHasAccount(!hasAccount)}
+      />
+    </>
+  );
+}
+
+export function Join() {
+  const code = normalizeCode(useLocalSearchParams<{ code: string }>().code);
+  const { session } = useSession();
+  const query = useInvitation(code);
+  const dead = query.error && 'status' in query.error && query.error.status === 404;
+  return (
+    <Screen title="Join a team" back="/">
+      {dead ? (
+        <Empty
+          icon="mail-open-outline"
+          title="This invitation can't be used"
+          detail={query.error?.message}
+          action={
+            session
+              ? { label: 'See my properties', onPress: () => router.dismissTo('/home') }
+              : { label: 'Sign in', onPress: () => router.replace('/sign-in') }
+          }
+        />
+      ) : (
+        <Loaded query={query}>
+          {(invitation) => (
+            <>
+              <PlaceOnTeam title={`${invitation.hostName} invited you`} place={invitation} />
+              <Acceptance code={code} hostName={invitation.hostName} />
+            </>
+          )}
+        </Loaded>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { TeamMember } from '@guestbook/domain/contract/team';
+import { teamApi } from '@/lib/api/team';
+import { queryClient } from './queryClient';
+
+export type MemberFields = Parameters<typeof teamApi.change>[1];
+
+const MEMBERS = ['team'];
+
+export const useMembers = () => useQuery({ queryKey: MEMBERS, queryFn: teamApi.members, meta: { topics: ['team'] } });
+
+/** Puts a saved member into the list, so that the next screen need not wait for the reload. */
+function remember(member: TeamMember) {
+  queryClient.setQueryData<TeamMember[]>(MEMBERS, (members) => {
+    if (!members?.some(({ id }) => id === member.id)) return [...(members ?? []), member];
+    return members.map((other) => (other.id === member.id ? member : other));
+  });
+}
+
+export const useInvite = () => useMutation({ mutationFn: teamApi.invite, onSuccess: remember });
+
+export const useChangeMember = (id: string) =>
+  useMutation({ mutationFn: (fields: MemberFields) => teamApi.change(id, fields), onSuccess: remember });
+
+export const useRenewInvitation = () => useMutation({ mutationFn: teamApi.renew, onSuccess: remember });
+
+export const useRemoveMember = () => useMutation({ mutationFn: teamApi.remove });
+
+const invitationQuery = (code: string) => ({ queryKey: ['invitation', code], queryFn: () => teamApi.invitation(code) });
+
+/** Read once: after it is claimed, reading it again would only say that it has been used. */
+export const useInvitation = (code: string) =>
+  useQuery({ ...invitationQuery(code), staleTime: 'static', gcTime: 1000 });
+
+/** Rejects with the reason if a typed or scanned code is no open invitation. */
+export const checkInvitation = (code: string) => queryClient.fetchQuery({ ...invitationQuery(code), staleTime: 0 });
+
+export const useJoinTeam = () => useMutation({ mutationFn: teamApi.accept });
+
+export const useMemberships = () => useQuery({ queryKey: ['memberships'], queryFn: teamApi.memberships });
+
+export const useLeaveTeam = () => useMutation({ mutationFn: teamApi.leave });
