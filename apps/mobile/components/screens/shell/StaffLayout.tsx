@@ -1,13 +1,12 @@
 import { Redirect, Stack, usePathname } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Session } from '@guestbook/domain/contract/accounts';
 import { Loading } from '@/components/ui/States';
 import { useAlerts } from '@/lib/hooks/alerts';
 import { useFieldSync } from '@/lib/hooks/fieldSync';
 import { useLive } from '@/lib/hooks/live';
 import { UserContext, useSession } from '@/lib/hooks/session';
+import { CameraRecovery } from '../turnover/CameraRecovery';
 import { stackOptions } from './stackOptions';
 
 /** Sign-in leads back here, unless this is the start, or Settings, where people sign out on purpose. */
@@ -31,12 +30,9 @@ export function StaffLayout() {
   if (!session) return <ToSignIn />;
   return (
     <UserContext key={session.user.id} value={session.user}>
-      <GestureHandlerRootView style={styles.fill}>
-        <Stack screenOptions={stackOptions} />
-      </GestureHandlerRootView>
+      <Stack screenOptions={stackOptions} />
       <Background session={session} />
+      <CameraRecovery />
     </UserContext>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });
