@@ -20,3 +20,4 @@ export { TurnoverRecord } from './history/TurnoverRecord';
 export { IssueDetail } from './issues/IssueDetail';
 export { Issues } from './issues/Issues';
 export { ReportIssue } from './issues/ReportIssue';
+export { ChecklistEditor } from './checklist/ChecklistEditor';

@@ -1,10 +1,95 @@
+import { router } from 'expo-router';
+import { plural } from '@guestbook/domain/words';
+import { AddButton, Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { Empty } from '@/components/ui/States';
+import { Column } from '@/components/ui/Stack';
+import { Empty, Loaded, Loading } from '@/components/ui/States';
+import { space } from '@/constants/tokens';
+import { useMemberships } from '@/lib/hooks/team';
+import { useWorkspace, type PropertyRow } from '@/lib/hooks/workspace';
+import { AlertsOffer } from '../notifications/AlertsOffer';
+import { Bell } from '../notifications/Bell';
+import { SyncLine } from '../unsent/SyncLine';
+import { PropertyList } from './PropertyList';
+import { statusOf } from './StatusCounts';
+
+const addProperty = () => router.push('/properties/new');
+
+function OtherWaysIn({ withAdd }: { withAdd: boolean }) {
+  return (
+    <Column gap="hair">
+      <Button kind="link" label="Enter an invitation code" onPress={() => router.push('/join')} />
+      {withAdd && <Button kind="link" label="Add a property of your own" onPress={addProperty} />}
+    </Column>
+  );
+}
+
+function NoProperties() {
+  const memberships = useMemberships();
+  if (memberships.isPending) return <Loading />;
+  const onTeam = Boolean(memberships.data?.length);
+  return (
+    <>
+      {onTeam ? (
+        <>
+          <SyncLine />
+          <Empty
+            icon="people-outline"
+            title="No properties assigned yet"
+            detail="They appear here as soon as your host assigns them to you."
+          />
+        </>
+      ) : (
+        <Empty
+          icon="home-outline"
+          title="Add your first property"
+          detail="Write its guidebook, share it with a QR code, and see when it is ready for the next guests."
+          action={{ label: 'Add property', onPress: addProperty }}
+        />
+      )}
+      <OtherWaysIn withAdd={onTeam} />
+    </>
+  );
+}
+
+function readiness(properties: PropertyRow[]) {
+  if (properties.length < 2) return undefined;
+  const ready = properties.filter((property) => statusOf(property) === 'ready').length;
+  return `${ready} of ${plural(properties.length, 'property', 'properties')} ready for guests`;
+}
 
 export function Home() {
+  const query = useWorkspace();
+  const all = query.data ?? [];
+  const hosts = all.some(({ access }) => access.isOwner);
   return (
-    <Screen title="Properties">
-      <Empty icon="home-outline" title="Add your first property" />
+    <Screen
+      title="Properties"
+      subtitle={readiness(all)}
+      scroll={all.length === 0}
+      actions={<Bell />}
+      floating={hosts && <AddButton label="Add property" onPress={addProperty} />}
+    >
+      <Loaded query={query}>
+        {(properties) =>
+          properties.length === 0 ? (
+            <NoProperties />
+          ) : (
+            <PropertyList
+              properties={properties}
+              refresh={query.refetch}
+              footer={
+                <Column style={end}>
+                  <AlertsOffer />
+                  {!hosts && <OtherWaysIn withAdd />}
+                </Column>
+              }
+            />
+          )
+        }
+      </Loaded>
     </Screen>
   );
 }
+
+const end = { paddingTop: space.sm };

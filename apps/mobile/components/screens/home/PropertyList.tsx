@@ -29,7 +29,7 @@ const groupTitles: Record<UrgencyGroup, string> = {
 interface Props {
   properties: PropertyRow[];
   refresh(): Promise<unknown>;
-  footer: ReactElement | null;
+  footer: ReactElement;
 }
 
 export function PropertyList({ properties, refresh, footer }: Props) {
