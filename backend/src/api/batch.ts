@@ -1,5 +1,4 @@
-import { inWrite, isStaff } from '../services/context';
-import { readDetails } from '../services/workspace/details';
+import { inWrite } from '../services/context';
 import { runBatch } from './pipeline/batch';
 import { anyCaller, route, type Route } from './pipeline/route';
 
@@ -10,10 +9,11 @@ export function batchRoute(all: Route[]): Route {
     caller: 'staffOrGuest',
     writes: false,
     authorize: anyCaller,
-    async handle(ctx, { address, headers, body: { operations, sentAt, refresh } }) {
-      const origin = { address, headers, clockErrorMs: sentAt ? Date.parse(sentAt) - Date.parse(ctx.now) : 0 };
+    async handle(ctx, { address, headers, body: { operations, sentAt } }) {
+      const clockErrorMs = sentAt ? Date.parse(sentAt) - Date.parse(ctx.now) : 0;
+      const origin = { address, headers, batch: { clockErrorMs } };
       const results = await inWrite(ctx.env, ctx.caller, (write) => runBatch(write, { routes, origin, operations }));
-      return { results, ...(refresh && isStaff(ctx) && { details: await readDetails(ctx, refresh) }) };
+      return { results };
     },
   });
 }

@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts';
 import { batchRoute } from './batch';
 import { checklistRoutes } from './checklists';
 import { issueRoutes } from './issues';
+import { reportRoutes } from './reports';
 import { turnoverRoutes } from './turnovers';
 import { workspaceRoutes } from './workspace';
 import { mediaRoutes } from './media';
@@ -23,6 +24,7 @@ export const routes: Route[] = [
   ...placeRoutes,
   ...checklistRoutes,
   ...issueRoutes,
+  ...reportRoutes,
   ...turnoverRoutes,
   ...workspaceRoutes,
   ...mediaRoutes,

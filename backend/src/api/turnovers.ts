@@ -5,16 +5,18 @@ import { doing } from '../services/doing';
 import { planTurnover, setUsualCleaner } from '../services/turnovers/assignment';
 import { confirmTurnover, resetTurnover, submitTurnover } from '../services/turnovers/finishing';
 import { addTurnoverNote } from '../services/turnovers/notes';
-import { currentTurnover, requireTurnover } from '../services/turnovers/records';
+import { currentTurnover, requireTurnover, type Job } from '../services/turnovers/records';
 import { startNextCleaning, startTurnover, undoStart } from '../services/turnovers/starting';
 import { setTick } from '../services/turnovers/ticks';
 import { listTurnovers, showTurnover } from '../services/turnovers/views';
-import { route } from './pipeline/route';
+import { route, stepRoute } from './pipeline/route';
 
 const mayAtTurnover =
   (action: Action) =>
   (ctx: Context<Staff>, { params }: { params: { id: string } }) =>
     requireTurnover(ctx, params.id, action);
+
+const showJob = (ctx: Context<Staff>, { turnover }: Job) => showTurnover(ctx, turnover);
 
 export const turnoverRoutes = [
   route('GET /properties/:id/turnover', {
@@ -50,24 +52,16 @@ export const turnoverRoutes = [
     },
   }),
 
-  route('POST /turnovers/:id/start', {
-    batchable: true,
-    caller: 'staff',
+  stepRoute('POST /turnovers/:id/start', {
     authorize: mayAtTurnover('runTurnovers'),
-    async handle(ctx, input, job) {
-      await startTurnover(ctx, job, doing(ctx, input));
-      return showTurnover(ctx, job.turnover);
-    },
+    handle: (ctx, input, job) => startTurnover(ctx, job, doing(ctx, input)),
+    show: showJob,
   }),
 
-  route('POST /turnovers/:id/undo-start', {
-    batchable: true,
-    caller: 'staff',
+  stepRoute('POST /turnovers/:id/undo-start', {
     authorize: mayAtTurnover('runTurnovers'),
-    async handle(ctx, _input, job) {
-      await undoStart(ctx, job);
-      return showTurnover(ctx, job.turnover);
-    },
+    handle: (ctx, _input, job) => undoStart(ctx, job),
+    show: showJob,
   }),
 
   route('PUT /turnovers/:id/items/:itemId', {
@@ -85,11 +79,10 @@ export const turnoverRoutes = [
       addTurnoverNote(ctx, turnover, { ...input.body, kind: 'note', at: doing(ctx, input).at }),
   }),
 
-  route('POST /turnovers/:id/submit', {
-    batchable: true,
-    caller: 'staff',
+  stepRoute('POST /turnovers/:id/submit', {
     authorize: mayAtTurnover('runTurnovers'),
     handle: (ctx, input, job) => submitTurnover(ctx, job, input.body, doing(ctx, input)),
+    show: showJob,
   }),
 
   route('POST /turnovers/:id/confirm', {

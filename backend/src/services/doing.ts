@@ -14,9 +14,9 @@ export interface Doing {
  */
 export function doing(
   { now }: Context,
-  { body: { at, seen }, clockErrorMs = 0 }: { body: { at?: string; seen?: number }; clockErrorMs?: number },
+  { body: { at, seen }, batch }: { body: { at?: string; seen?: number }; batch?: { clockErrorMs: number } },
 ): Doing {
   if (!at) return { at: now, seen };
-  const time = Math.min(Math.max(Date.parse(at) - clockErrorMs, seen ?? 0), Date.parse(now));
+  const time = Math.min(Math.max(Date.parse(at) - (batch?.clockErrorMs ?? 0), seen ?? 0), Date.parse(now));
   return { at: new Date(time).toISOString(), seen };
 }

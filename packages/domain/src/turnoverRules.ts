@@ -38,7 +38,7 @@ export const allows = (turnover: TurnoverState, step: TurnoverStep) =>
 
 /** What stands between a turnover and a complete submit. A photo that is still uploading counts; a failed one does not. */
 export function missingWork<Item extends { id: string; photoRequired: boolean }>(turnover: {
-  items: Item[];
+  items: readonly Item[];
   checkedItemIds: string[];
   media: { itemId: string | null; status: string }[];
 }): { unchecked: Item[]; withoutPhoto: Item[] } {

@@ -12,8 +12,8 @@ export const endpointOf = (key: RouteKey): Endpoint => contract[key];
 
 export const isWrite = (route: Route) => route.writes ?? !route.key.startsWith('GET ');
 
-export const successStatus = ({ key }: Route, result: unknown) =>
-  endpointOf(key).status ?? (result === undefined ? 204 : 200);
+export const successStatus = ({ key, show }: Route, result: unknown) =>
+  endpointOf(key).status ?? (result === undefined && !show ? 204 : 200);
 
 const pathParams = z.record(z.string(), z.string().regex(/^[^\0]*$/, { error: 'This address is not valid.' }));
 
@@ -27,14 +27,14 @@ export function parse<Schema extends z.ZodType>(schema: Schema, value: unknown):
 
 export function parseInput(
   route: Route,
-  { address, headers, clockErrorMs }: Origin,
+  { address, headers, batch }: Origin,
   raw: { params?: unknown; query?: unknown; body?: unknown },
 ): AnyInput {
   const { query, body } = endpointOf(route.key);
   return {
     address,
     headers,
-    clockErrorMs,
+    batch,
     params: parse(pathParams, { ...(raw.params as object) }),
     query: query && parse(query, raw.query ?? {}),
     body: body && parse(body, raw.body ?? {}),
@@ -52,12 +52,14 @@ export function admit(route: Route, caller: Caller): void {
 export async function applyWrite(ctx: Context, route: Route, input: AnyInput, key?: string, ready?: unknown) {
   const grant = await route.authorize(ctx, input);
   const content = [route.key, input.params, input.query, input.body, route.fingerprint?.(ready)];
+  const show = input.batch ? undefined : route.show;
   let applied = false;
   const result = await once(ctx, key, content, async () => {
     applied = true;
-    return route.handle(ctx, input, grant, ready);
+    return (await route.handle(ctx, input, grant, ready)) ?? show?.(ctx, grant);
   });
-  return { result, applied };
+  // A repeat of what a batch did has no stored result.
+  return { result: result ?? (await show?.(ctx, grant)), applied };
 }
 
 /** Everything that happens between a parsed request and its result. */

@@ -15,8 +15,8 @@ interface Callers {
 export interface Origin {
   address: string;
   headers: IncomingHttpHeaders;
-  /** How far ahead the sender's clock is, when a batch tells. */
-  clockErrorMs?: number;
+  /** Set for an operation of a batch, with how far ahead its sender's clock is. */
+  batch?: { clockErrorMs: number };
 }
 
 export interface Input<K extends RouteKey> extends Origin {
@@ -58,6 +58,8 @@ export interface Route<
     grant: Grant,
     ready: Ready,
   ): ResultOf<K> | RawReply | Refusal | Promise<ResultOf<K> | RawReply | Refusal>;
+  /** Set by `stepRoute`: reads the result, which `handle` leaves out. */
+  show?(ctx: Context<Callers[Who]>, grant: Grant): Promise<ResultOf<K>>;
   /** Undoes `prepare` when the write failed or was a repeat. */
   discard?(ctx: Context<Callers[Who]>, ready: Ready): Promise<void>;
   /** What a repeat must match besides its parameters and body. */
@@ -76,6 +78,16 @@ export function route<K extends RouteKey, Who extends keyof Callers, Grant, Read
   declaration: Omit<Route<K, Who, Grant, Ready>, 'key'>,
 ): Route {
   return { key, ...declaration } as unknown as Route;
+}
+
+/** A write whose result is a large record, which a batch has no use for and so neither reads nor stores. */
+export function stepRoute<K extends RouteKey, Grant>(
+  key: K,
+  declaration: Required<Pick<Route<K, 'staff', Grant>, 'authorize' | 'show'>> & {
+    handle(ctx: Context<Staff>, input: Input<K>, grant: Grant): Promise<Refusal | void>;
+  },
+): Route {
+  return { key, caller: 'staff', batchable: true, ...declaration } as unknown as Route;
 }
 
 /** For routes that touch only the caller's own records, or none that are private. */

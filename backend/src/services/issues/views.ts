@@ -84,6 +84,11 @@ export async function listIssues(ctx: Context<Staff>, { cursor, limit, ...filter
   return { ...page, items: page.items.map(await issueViewer(ctx, page.items)) };
 }
 
+export async function issuesOfTurnover(ctx: Context<Staff>, turnoverId: string): Promise<Issue[]> {
+  const rows = await issueRows(ctx.db).where('turnoverId', '=', turnoverId).orderBy('issues.createdAt').execute();
+  return rows.map(await issueViewer(ctx, rows));
+}
+
 const selectOpenIssues = preparedForIds((db, propertyIds) => {
   const ranked = db
     .selectFrom('issues')

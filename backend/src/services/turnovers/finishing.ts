@@ -1,18 +1,19 @@
-import type { Turnover } from '@guestbook/domain/contract/turnovers';
 import { allows, missingWork, orderInDoubt } from '@guestbook/domain/turnoverRules';
 import { plural } from '@guestbook/domain/words';
 import { conflict, type Refusal } from '../../core/errors';
+import { prepared } from '../../db/prepared';
+import type { Row } from '../../db/tables';
 import { flag } from '../../db/tables/columns';
+import { editionOf } from '../checklists/editions';
 import type { Context, Staff } from '../context';
 import type { Doing } from '../doing';
-import { appendNote } from '../notes';
+import { appendNote, notesBySubject } from '../notes';
 import { notify } from '../notifications/notify';
 import { requireStep, statusConflict } from './conflicts';
 import { addTurnoverNote } from './notes';
 import { openNextTurnover } from './opening';
-import { changeTurnover, type Job, type TurnoverRow } from './records';
+import { changeTurnover, photosOf, type Job, type TurnoverRow } from './records';
 import { resumeIfUndone } from './starting';
-import { headOf, joinNotes, showTurnover } from './views';
 
 const NAMED_ITEMS = 3;
 const IN_DOUBT = 'It may have been cleaned before the last guest checked out. Confirm it or reset it.';
@@ -24,9 +25,21 @@ function listed(what: string, items: { text: string }[]): string {
   return `${plural(items.length, 'item')} ${what}: ${names.join(', ')}${more}. `;
 }
 
-function whatIsMissing(shown: Turnover): string {
-  const { unchecked, withoutPhoto } = missingWork(shown);
+const selectTicked = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('ticks').select('itemId').where('turnoverId', '=', id).where('late', '=', 0),
+);
+
+async function whatIsMissing({ db }: Context, turnover: TurnoverRow, media: Row<'media'>[]): Promise<string> {
+  const { items } = await editionOf(db, turnover.editionId);
+  const checkedItemIds = (await selectTicked(db, turnover)).map(({ itemId }) => itemId);
+  const { unchecked, withoutPhoto } = missingWork({ items, checkedItemIds, media });
   return listed('not ticked', unchecked) + listed('without a required photo', withoutPhoto);
+}
+
+/** A refused submit has left its note already, and may be sent again. */
+async function isNewNote({ db, caller }: Context<Staff>, turnover: TurnoverRow, note: string): Promise<boolean> {
+  const thread = (await notesBySubject(db, [turnover]))(turnover);
+  return !thread.some(({ kind, authorId, text }) => kind === 'submit' && authorId === caller.userId && text === note);
 }
 
 async function whyNotSubmit(ctx: Context, job: Job, unexcused: string, seen?: number): Promise<Refusal | undefined> {
@@ -48,18 +61,14 @@ export async function submitTurnover(
   job: Job,
   { incomplete, note }: { incomplete?: boolean; note?: string },
   doing: Doing,
-): Promise<Turnover | Refusal> {
+): Promise<Refusal | void> {
   const { caller, now } = ctx;
   const { turnover, board } = job;
   await resumeIfUndone(ctx, job, doing);
-  const shown = await showTurnover(ctx, turnover);
-  const missing = whatIsMissing(shown);
-  const keptBefore = shown.noteEntries.some(
-    ({ kind, authorId, text }) => kind === 'submit' && authorId === caller.userId && text === note,
-  );
-  const newNote = note && !keptBefore ? ({ kind: 'submit', text: note, at: doing.at } as const) : undefined;
+  const photos = await photosOf(ctx.db, [turnover.id]);
+  const newNote = note && (await isNewNote(ctx, turnover, note)) && ({ kind: 'submit', text: note, at: doing.at } as const);
 
-  const refusal = await whyNotSubmit(ctx, job, incomplete ? '' : missing, doing.seen);
+  const refusal = await whyNotSubmit(ctx, job, incomplete ? '' : await whatIsMissing(ctx, turnover, photos), doing.seen);
   if (refusal) {
     if (newNote) await addTurnoverNote(ctx, turnover, newNote);
     return refusal;
@@ -68,18 +77,17 @@ export async function submitTurnover(
   const inDoubt =
     doing.seen !== undefined &&
     orderInDoubt({ checkout: board.checkoutVersion, lastWorkSaw: turnover.lastWorkSaw, submitSaw: doing.seen });
-  const noteEntries = newNote ? [...shown.noteEntries, await appendNote(ctx, turnover, newNote)] : shown.noteEntries;
+  if (newNote) await appendNote(ctx, turnover, newNote);
   await changeTurnover(ctx, turnover, {
     status: inDoubt ? 'needs_cleaning' : 'ready',
     submittedAt: turnover.startedAt && turnover.startedAt > doing.at ? turnover.startedAt : doing.at,
     submittedByName: caller.displayName,
     submitReceivedAt: now,
     incomplete: flag(incomplete ?? false),
-    timelyPhotoIds: JSON.stringify(shown.media.map(({ id }) => id)),
+    timelyPhotoIds: JSON.stringify(photos.map(({ id }) => id)),
   });
   const text = [inDoubt && IN_DOUBT, incomplete && 'Incomplete.', note].filter(Boolean).join(' ');
   await notify(ctx, { kind: 'turnover_submitted', propertyId: turnover.propertyId, subjectId: turnover.id, text });
-  return { ...shown, ...headOf(turnover), noteEntries, notes: joinNotes(noteEntries) };
 }
 
 export async function confirmTurnover(ctx: Context<Staff>, turnover: TurnoverRow): Promise<void> {

@@ -1,5 +1,4 @@
 import type { QueryOf } from '@guestbook/domain/contract';
-import type { Note } from '@guestbook/domain/contract/notes';
 import type { Tick, Turnover, TurnoverHead } from '@guestbook/domain/contract/turnovers';
 import { pageOf, readCursor } from '../../db/paging';
 import { groupBy } from '../../db/prepared';
@@ -35,8 +34,6 @@ export function headOf(row: TurnoverRow): TurnoverHead {
   };
 }
 
-export const joinNotes = (notes: Note[]) => notes.map(({ text }) => text).join('\n\n');
-
 function showTick({ itemId, checked, authorId, authorName, at, receivedAt, late, formerText }: Row<'ticks'>): Tick {
   return { itemId, checked: checked === 1, authorId, authorName, at, receivedAt, late: late === 1, formerText };
 }
@@ -63,7 +60,7 @@ export async function turnoverViewer(ctx: Context<Staff>, rows: TurnoverRow[], b
       checkedItemIds: [...new Set(counted.map(({ itemId }) => itemId))],
       ticks: ownTicks,
       noteEntries,
-      notes: joinNotes(noteEntries),
+      notes: noteEntries.map(({ text }) => text).join('\n\n'),
       media: photos.get(row.id)?.map((photo) => ({ ...showMedia(photo), late: timely?.has(photo.id) === false })) ?? [],
       reportUrl: reportUrl(ctx, 'turnovers', row.id),
     };

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { limits } from '../limits';
 import type { Endpoints } from './endpoint';
 import { errorBody, moment } from './fields';
-import { detailIds, propertyDetail } from './workspace';
 
 export const idempotencyKey = z
   .string()
@@ -16,7 +15,7 @@ export const batchOperation = z.object({
 });
 export type BatchOperation = z.infer<typeof batchOperation>;
 
-/** What the same call would have answered alone: `body` below 400, otherwise `error`. */
+/** What the same call would have answered alone: `error` from 400 up, otherwise `body`, but none for a start or submit. */
 export const batchResult = z.object({
   status: z.number(),
   body: z.unknown().optional(),
@@ -34,8 +33,7 @@ export const batchEndpoints = {
         .array(batchOperation)
         .max(limits.batchOperations, { error: `A batch can hold ${limits.batchOperations} operations.` }),
       sentAt: moment.optional().describe("The phone's clock now. Each `at` is corrected by its error."),
-      refresh: detailIds.optional().describe('For staff: properties whose detail is wanted after the writes'),
     }),
-    response: z.object({ results: z.array(batchResult), details: z.array(propertyDetail).optional() }),
+    response: z.object({ results: z.array(batchResult) }),
   },
 } satisfies Endpoints;

@@ -101,8 +101,8 @@ export const turnoverEndpoints = {
   'POST /turnovers/:id/notes': { summary: 'Add a note, at any time', body: noteInput, response: note, status: 201 },
   'POST /turnovers/:id/submit': {
     summary:
-      'Submit. 409 `unfinished`, `not_started`, `already_submitted` or `was_reset`, each of which still keeps the ' +
-      'note. If the work may be from before a checkout, the result has `submittedAt` but stays `needs_cleaning`.',
+      'Submit. 409 `unfinished`, `not_started`, `already_submitted`, `was_reset` or `cleaning_again`, each of ' +
+      'which still keeps the note. If the work may be from before a checkout, the result has `submittedAt` but stays `needs_cleaning`.',
     body: z
       .object({ incomplete: z.boolean().optional(), note: text().optional(), ...fromSavedCopy })
       .refine((body) => !body.incomplete || body.note, { path: ['note'], error: 'Say what was left undone, and why.' }),

@@ -40,7 +40,7 @@ export const propertyDetail = z.object({
 });
 export type PropertyDetail = z.infer<typeof propertyDetail>;
 
-export const detailIds = z
+const detailIds = z
   .array(id)
   .max(DETAILS_PER_REQUEST, { error: `Ask for at most ${DETAILS_PER_REQUEST} properties at a time.` });
 
