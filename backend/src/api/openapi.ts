@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idempotencyKey } from '@guestbook/domain/contract/batch';
 import { errorBody } from '@guestbook/domain/contract/fields';
 import { API_PREFIX, resolveRoute } from '@guestbook/domain/routeKey';
-import { endpointOf, isWrite } from './pipeline/operation';
+import { endpointOf, isWrite, paramNames } from './pipeline/operation';
 import type { Route } from './pipeline/route';
 
 const jsonSchema = (schema: z.ZodType, io: 'input' | 'output') =>
@@ -28,7 +28,7 @@ function operationOf(route: Route) {
     'x-batchable': route.batchable,
     security: route.caller === 'anyone' ? [] : [{ bearer: [] }],
     parameters: [
-      ...[...route.key.matchAll(/:(\w+)/g)].map(([, name]) => ({
+      ...paramNames(route.key).map((name) => ({
         name,
         in: 'path',
         required: true,

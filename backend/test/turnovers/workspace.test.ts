@@ -16,8 +16,10 @@ test('a member gets only their properties, and access details and unread counts 
   const guest = await addGuest(ana.url, site.property);
   await guest.call('POST /messages', { body: { category: 'question', text: 'Towels?' } });
 
-  expect(await cleo.call('GET /workspace')).toMatchObject({ onTeam: true, items: [{ id: site.id, unreadMessages: 0 }] });
-  const { items } = await cleo.call('GET /workspace/details', { query: { ids: [hidden.id, site.id, randomUUID()].join() } });
+  expect(await cleo.call('GET /workspace')).toMatchObject({ items: [{ id: site.id, unreadMessages: 0 }] });
+  const { items } = await cleo.call('GET /workspace/details', {
+    query: { ids: [hidden.id, site.id, randomUUID()].join() },
+  });
   expect(items).toMatchObject([{ summary: { id: site.id }, accessDetails: { doorAccess: '0042#' } }]);
   expect(JSON.stringify(items)).not.toContain(site.property.guestCode);
   expect(await site.detail(plumber)).toMatchObject({ accessDetails: null, summary: { unreadMessages: 1 } });
@@ -71,7 +73,9 @@ test('the list pages, and it and the details take as many queries for eight prop
     const queries = vi.spyOn(DefaultQueryExecutor.prototype, 'executeQuery');
     await host.call('GET /workspace');
     const { items } = await host.call('GET /workspace/details', { query: { ids: ids.join() } });
-    const made = queries.mock.calls.filter(([query]) => /boards|issues|media|ticks|notes|members/.test(query.sql)).length;
+    const made = queries.mock.calls.filter(([query]) =>
+      /boards|issues|media|ticks|notes|members/.test(query.sql),
+    ).length;
     queries.mockRestore();
     expect(items.map(({ previous, issues }) => [previous.status, issues.length])).toEqual(ids.map(() => ['ready', 1]));
     return made;

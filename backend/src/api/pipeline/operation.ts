@@ -10,12 +10,24 @@ type AnyInput = Input<RouteKey>;
 
 export const endpointOf = (key: RouteKey): Endpoint => contract[key];
 
+export const paramNames = (key: RouteKey) => key.match(/(?<=:)\w+/g) ?? [];
+
 export const isWrite = (route: Route) => route.writes ?? !route.key.startsWith('GET ');
 
 export const successStatus = ({ key, show }: Route, result: unknown) =>
   endpointOf(key).status ?? (result === undefined && !show ? 204 : 200);
 
-const pathParams = z.record(z.string(), z.string().regex(/^[^\0]*$/, { error: 'This address is not valid.' }));
+const badAddress = { error: 'This address is not valid.' };
+const pathPart = z.string(badAddress).regex(/^[^\0]*$/, badAddress);
+const paramSchemas = new Map<string, z.ZodType>();
+
+/** A batch names its parameters itself, so none is taken for granted. */
+function pathParams({ key }: Route): z.ZodType {
+  let schema = paramSchemas.get(key);
+  if (!schema)
+    paramSchemas.set(key, (schema = z.object(Object.fromEntries(paramNames(key).map((name) => [name, pathPart])))));
+  return schema;
+}
 
 export function parse<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {
   const parsed = schema.safeParse(value);
@@ -35,7 +47,7 @@ export function parseInput(
     address,
     headers,
     batch,
-    params: parse(pathParams, { ...(raw.params as object) }),
+    params: parse(pathParams(route), raw.params ?? {}),
     query: query && parse(query, raw.query ?? {}),
     body: body && parse(body, raw.body ?? {}),
   } as AnyInput;

@@ -32,23 +32,29 @@ export const turnovers = ddl(`
     "dueAt" text,
     "createdAt" text not null,
     "openedBy" text not null,
+    "openedById" text references users on delete set null,
     "openedByName" text,
     "startedAt" text,
     "startedById" text references users on delete set null,
     "startedByName" text,
     "lastWorkSaw" bigint not null,
     "submittedAt" text,
+    "submittedById" text references users on delete set null,
     "submittedByName" text,
     "submitReceivedAt" text,
     incomplete integer not null,
     "checkoutAt" text,
     "confirmedAt" text,
+    "confirmedById" text references users on delete set null,
     "confirmedByName" text,
     "replacedAt" text,
     "timelyPhotoIds" text
   );
   create unique index turnovers_sequence on turnovers ("propertyId", sequence);
   create index turnovers_assignee on turnovers ("assigneeId") where "assigneeId" is not null;
+  create index turnovers_opener on turnovers ("openedById") where "openedById" is not null;
+  create index turnovers_submitter on turnovers ("submittedById") where "submittedById" is not null;
+  create index turnovers_confirmer on turnovers ("confirmedById") where "confirmedById" is not null;
   create index turnovers_starter on turnovers ("startedById") where "startedById" is not null;
 
   create table "turnoverAliases" (
@@ -90,12 +96,14 @@ export const turnovers = ddl(`
     "createdAt" text not null,
     "receivedAt" text not null,
     "resolvedAt" text,
+    "resolvedById" text references users on delete set null,
     "resolvedByName" text
   );
   create index issues_property on issues ("propertyId", status, "createdAt", id, urgent);
   create index issues_turnover on issues ("turnoverId") where "turnoverId" is not null;
   create index issues_source on issues ("sourceId") where "sourceId" is not null;
   create index issues_user on issues ("userId") where "userId" is not null;
+  create index issues_resolver on issues ("resolvedById") where "resolvedById" is not null;
   create index issues_stay on issues ("stayId") where "stayId" is not null;
 
   create table notes (

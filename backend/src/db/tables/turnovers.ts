@@ -22,6 +22,9 @@ export interface TurnoverTables {
   turnovers: Omit<TurnoverHead, 'incomplete'> & {
     propertyId: string;
     sequence: number;
+    openedById: string | null;
+    submittedById: string | null;
+    confirmedById: string | null;
     /** Fixed by the start; until then the board's edition applies. */
     editionId: string | null;
     incomplete: Flag;
@@ -48,6 +51,7 @@ export interface TurnoverTables {
     sourceId: string | null;
     userId: string | null;
     stayId: string | null;
+    resolvedById: string | null;
   };
   /** The threads of turnovers and issues. */
   notes: Omit<Note, 'late'> & { propertyId: string; subjectId: string; position: number; late: Flag };

@@ -74,9 +74,15 @@ export async function setIssueStatus(ctx: Context<Staff>, issue: Row<'issues'>, 
       ? conflict('already_resolved', `${issue.resolvedByName} already resolved this issue.`)
       : conflict('already_open', 'This issue is already open.');
   }
+  const resolver = resolved ? ctx.caller : undefined;
   await ctx.db
     .updateTable('issues')
-    .set({ status, resolvedAt: resolved ? ctx.now : null, resolvedByName: resolved ? ctx.caller.displayName : null })
+    .set({
+      status,
+      resolvedAt: resolved ? ctx.now : null,
+      resolvedById: resolver?.userId ?? null,
+      resolvedByName: resolver?.displayName ?? null,
+    })
     .where('id', '=', issue.id)
     .execute();
   await addIssueNote(ctx, issue, { kind: resolved ? 'resolved' : 'reopened', text: note });

@@ -55,12 +55,14 @@ async function issueViewer(ctx: Context<Staff>, rows: IssueRow[]) {
   const notesOf = await notesBySubject(ctx.db, rows);
   const showMedia = mediaViewer(ctx);
 
-  return ({ sourceId, userId, stayId, ...row }: IssueRow): Issue => ({
+  return ({ sourceId, userId, stayId, resolvedById: _resolvedById, ...row }: IssueRow): Issue => ({
     ...row,
     urgent: row.urgent === 1,
     reporterId: userId ?? stayId,
     noteEntries: notesOf(row),
-    media: [`source ${sourceId}`, `own ${row.id}`].flatMap((owner) => photos.get(`${row.propertyId} ${owner}`) ?? []).map(showMedia),
+    media: [`source ${sourceId}`, `own ${row.id}`]
+      .flatMap((owner) => photos.get(`${row.propertyId} ${owner}`) ?? [])
+      .map(showMedia),
     reportUrl: reportUrl(ctx, 'issues', row.id),
   });
 }

@@ -66,9 +66,15 @@ export async function submitTurnover(
   const { turnover, board } = job;
   await resumeIfUndone(ctx, job, doing);
   const photos = await photosOf(ctx.db, [turnover.id]);
-  const newNote = note && (await isNewNote(ctx, turnover, note)) && ({ kind: 'submit', text: note, at: doing.at } as const);
+  const newNote =
+    note && (await isNewNote(ctx, turnover, note)) && ({ kind: 'submit', text: note, at: doing.at } as const);
 
-  const refusal = await whyNotSubmit(ctx, job, incomplete ? '' : await whatIsMissing(ctx, turnover, photos), doing.seen);
+  const refusal = await whyNotSubmit(
+    ctx,
+    job,
+    incomplete ? '' : await whatIsMissing(ctx, turnover, photos),
+    doing.seen,
+  );
   if (refusal) {
     if (newNote) await addTurnoverNote(ctx, turnover, newNote);
     return refusal;
@@ -81,6 +87,7 @@ export async function submitTurnover(
   await changeTurnover(ctx, turnover, {
     status: inDoubt ? 'needs_cleaning' : 'ready',
     submittedAt: turnover.startedAt && turnover.startedAt > doing.at ? turnover.startedAt : doing.at,
+    submittedById: caller.userId,
     submittedByName: caller.displayName,
     submitReceivedAt: now,
     incomplete: flag(incomplete ?? false),
@@ -92,8 +99,8 @@ export async function submitTurnover(
 
 export async function confirmTurnover(ctx: Context<Staff>, turnover: TurnoverRow): Promise<void> {
   await requireStep(ctx, turnover, 'confirm');
-  const confirmedByName = ctx.caller.displayName;
-  await changeTurnover(ctx, turnover, { status: 'ready', confirmedAt: ctx.now, confirmedByName });
+  const { userId: confirmedById, displayName: confirmedByName } = ctx.caller;
+  await changeTurnover(ctx, turnover, { status: 'ready', confirmedAt: ctx.now, confirmedById, confirmedByName });
 }
 
 /** A due time still ahead carries over, because the next guest is still coming. */
@@ -101,6 +108,7 @@ export async function resetTurnover(ctx: Context<Staff>, turnover: TurnoverRow, 
   await requireStep(ctx, turnover, 'reset');
   const next = await openNextTurnover(ctx, turnover, {
     openedBy: 'reset',
+    openedById: ctx.caller.userId,
     openedByName: ctx.caller.displayName,
     dueAt: turnover.dueAt && turnover.dueAt > ctx.now ? turnover.dueAt : null,
   });

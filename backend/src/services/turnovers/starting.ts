@@ -60,7 +60,12 @@ export async function startNextCleaning(ctx: Context<Staff>, job: Job, id: strin
 
   let turnover: TurnoverRow;
   if (allows(known, 'openNext')) {
-    turnover = await openNextTurnover(ctx, known, { id, openedBy: 'new_cleaning', openedByName: ctx.caller.displayName });
+    turnover = await openNextTurnover(ctx, known, {
+      id,
+      openedBy: 'new_cleaning',
+      openedById: ctx.caller.userId,
+      openedByName: ctx.caller.displayName,
+    });
     await notify(ctx, { kind: 'cleaning_started', propertyId: turnover.propertyId, subjectId: turnover.id });
   } else {
     if (!known.replacedAt && !id) throw await statusConflict(ctx, known);

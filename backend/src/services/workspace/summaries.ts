@@ -107,12 +107,5 @@ export async function listSummaries(ctx: Context<Staff>, { cursor, limit }: Quer
     const access = accessOf.get(id);
     return access ? show(row, access) : [];
   });
-  const membership = await db
-    .selectFrom('members')
-    .select('id')
-    .where('userId', '=', caller.userId)
-    .where('status', '=', 'active')
-    .limit(1)
-    .executeTakeFirst();
-  return { ...page, items, onTeam: membership !== undefined };
+  return { ...page, items };
 }

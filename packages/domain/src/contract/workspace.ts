@@ -48,7 +48,7 @@ export const workspaceEndpoints = {
   'GET /workspace': {
     summary: 'A summary of every property that the caller can see',
     query: paging(1000, 1000),
-    response: listOf(propertySummary).extend({ onTeam: z.boolean().describe("The caller is on some host's team") }),
+    response: listOf(propertySummary),
   },
   'GET /workspace/details': {
     summary: 'The detail of some properties. One that the caller can no longer see is left out.',
