@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts';
+import { guestRoutes } from './guest';
 import { batchRoute } from './batch';
 import { checklistRoutes } from './checklists';
 import { issueRoutes } from './issues';
@@ -19,6 +20,7 @@ import { sharingRoutes } from './sharing';
 // prettier-ignore
 export const routes: Route[] = [
   ...accountRoutes,
+  ...guestRoutes,
   ...analyticsRoutes,
   ...planRoutes,
   ...placeRoutes,

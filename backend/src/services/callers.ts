@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { limits } from '@guestbook/domain/limits';
 import { notSignedIn, Refusal } from '../core/errors';
 import { sha256 } from '../core/secrets';
+import { prepared } from '../db/prepared';
 import type { Env, Guest, Staff } from './context';
 
 const HOUR = 3_600_000;
@@ -59,13 +60,16 @@ async function staffOfSession(env: Env, column: 'id' | 'tokenHash', value: strin
   return { kind: 'staff', userId: session.userId, sessionId: session.id, displayName: session.displayName };
 }
 
-async function guestOfClaim(env: Env, [propertyId = '', stayId = '', version]: string[]): Promise<Guest> {
-  const row = await env.store.db
+const readClaim = prepared((db, { propertyId, stayId }: Omit<StayClaim, 'codeVersion'>) =>
+  db
     .selectFrom('properties')
     .leftJoin('stays', (on) => on.on('stays.id', '=', stayId))
-    .select(['properties.codeVersion', 'revision', 'stays.id as stayId', 'checkedOutAt'])
-    .where('properties.id', '=', propertyId)
-    .executeTakeFirst();
+    .select(['guestCode', 'properties.codeVersion', 'revision', 'stays.id as stayId', 'checkedOutAt'])
+    .where('properties.id', '=', propertyId),
+);
+
+async function guestOfClaim(env: Env, [propertyId = '', stayId = '', version]: string[]): Promise<Guest> {
+  const [row] = await readClaim(env.store.db, { propertyId, stayId });
   if (!row) throw new Refusal(410, 'property_deleted', 'The host has removed this guidebook.');
   if (row.codeVersion > Number(version)) {
     throw new Refusal(
@@ -78,6 +82,5 @@ async function guestOfClaim(env: Env, [propertyId = '', stayId = '', version]: s
   if (!row.stayId || row.codeVersion !== Number(version)) {
     throw new Refusal(401, 'session_ended', 'Open the guidebook again with its code.');
   }
-  const { codeVersion, revision, checkedOutAt } = row;
-  return { kind: 'guest', stayId, propertyId, codeVersion, revision, checkedOutAt };
+  return { ...row, kind: 'guest', stayId, propertyId };
 }

@@ -32,6 +32,7 @@ export interface Guest {
   kind: 'guest';
   stayId: string;
   propertyId: string;
+  guestCode: string;
   codeVersion: number;
   /** The property's revision when the request arrived. */
   revision: number;

@@ -16,6 +16,7 @@ async function sweepExpired({ store }: Env) {
   await store.write(async (db) => {
     await db.deleteFrom('sessions').where('lastUsedAt', '<', sessionCutoff()).execute();
     await db.deleteFrom('wrongTries').where('at', '<', wrongTryCutoff()).execute();
+    await db.deleteFrom('passwordResets').where('expiresAt', '<', new Date().toISOString()).execute();
     await db
       .deleteFrom('members')
       .where('status', '=', 'invited')

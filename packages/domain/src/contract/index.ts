@@ -3,6 +3,7 @@ import { accountEndpoints } from './accounts';
 import { batchEndpoints } from './batch';
 import { checklistEndpoints } from './checklists';
 import { issueEndpoints } from './issues';
+import { guestEndpoints } from './guest';
 import { mediaEndpoints } from './media';
 import { notificationEndpoints } from './notifications';
 import { propertyEndpoints } from './properties';
@@ -23,6 +24,7 @@ export const contract = {
   ...batchEndpoints,
   ...checklistEndpoints,
   ...issueEndpoints,
+  ...guestEndpoints,
   ...mediaEndpoints,
   ...notificationEndpoints,
   ...propertyEndpoints,

@@ -10,10 +10,12 @@ interface Props {
   /** Runs just before the camera opens, when Android may close the app. */
   onOpen?(): unknown;
   onPicked(photos: Picked[]): unknown;
+  /** Runs last, whether photos were picked or not. */
+  onEnd?(): void;
 }
 
 /** Picks and compresses photos, and says why when it cannot. */
-export function usePhotoPicker({ room, onOpen, onPicked }: Props) {
+export function usePhotoPicker({ room, onOpen, onPicked, onEnd }: Props) {
   const [busy, setBusy] = useState<PhotoSource>();
   async function pick(source: PhotoSource) {
     setBusy(source);
@@ -21,10 +23,13 @@ export function usePhotoPicker({ room, onOpen, onPicked }: Props) {
       await onOpen?.();
       const photos = await pickPhotos(source, room);
       if (photos.length > 0) await onPicked(photos);
+      return true;
     } catch (error) {
       toastError(error);
+      return false;
     } finally {
       setBusy(undefined);
+      onEnd?.();
     }
   }
   return { pick, busy };
