@@ -7,5 +7,6 @@ export const propertiesApi = {
   update: (id: string, body: RequestOf<'PATCH /properties/:id'>['body']) =>
     call('PATCH /properties/:id', { params: { id }, body }),
   remove: (id: string) => call('DELETE /properties/:id', { params: { id } }),
+  sharing: (id: string) => call('GET /properties/:id/share', { params: { id } }),
   replaceCode: (id: string) => call('POST /properties/:id/code', { params: { id } }),
 };

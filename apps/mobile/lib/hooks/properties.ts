@@ -1,5 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import type { RequestOf } from '@guestbook/domain/contract';
+import type { Property } from '@guestbook/domain/contract/properties';
+import { reachableUrl } from '@/lib/api/media';
 import { propertiesApi } from '@/lib/api/properties';
+import { queryClient } from './queryClient';
+
+const remember = (property: Property) => void queryClient.setQueryData(['property', property.id], property);
 
 export const useProperty = (id: string) =>
   useQuery({
@@ -7,3 +13,27 @@ export const useProperty = (id: string) =>
     queryFn: () => propertiesApi.read(id),
     meta: { topics: ['property'], propertyId: id },
   });
+
+/** Creates a property when there is no `id`. */
+export const useSaveProperty = (id?: string) =>
+  useMutation({
+    mutationFn: (fields: RequestOf<'PATCH /properties/:id'>['body']) =>
+      id ? propertiesApi.update(id, fields) : propertiesApi.create({ name: '', ...fields }),
+    onSuccess: remember,
+  });
+
+export const useDeleteProperty = (id: string) => useMutation({ mutationFn: () => propertiesApi.remove(id) });
+
+export const useReplaceCode = (id: string) =>
+  useMutation({ mutationFn: () => propertiesApi.replaceCode(id), onSuccess: remember });
+
+export const useSharing = (id: string) =>
+  useQuery({
+    queryKey: ['sharing', id],
+    queryFn: () => propertiesApi.sharing(id),
+    staleTime: 0,
+    meta: { topics: ['property'], propertyId: id },
+  });
+
+/** Asked for at the tap, because the link expires. */
+export const freshSignUrl = async (id: string) => reachableUrl((await propertiesApi.sharing(id)).signUrl);

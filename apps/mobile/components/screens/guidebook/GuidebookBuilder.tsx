@@ -1,0 +1,125 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { pageFields, type OutlinePage } from '@guestbook/domain/contract/pages';
+import { limits } from '@guestbook/domain/limits';
+import { pagePrompts } from '@guestbook/domain/pageTemplates';
+import { Button } from '@/components/ui/Button';
+import { FormField } from '@/components/ui/FormField';
+import { Notice } from '@/components/ui/Notice';
+import { toastError } from '@/components/ui/Overlays';
+import { Pill } from '@/components/ui/Pill';
+import { Switch } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
+import { SortableList } from '@/components/ui/SortableList';
+import { Inline } from '@/components/ui/Stack';
+import { Loaded } from '@/components/ui/States';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/tokens';
+import { useAddPage, useArrangedPages, useOutline } from '@/lib/hooks/pages';
+import { useProperty } from '@/lib/hooks/properties';
+import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
+
+export const shownCount = (pages: OutlinePage[]) =>
+  `${pages.filter(({ visible }) => visible).length} of ${pages.length} pages shown to guests`;
+
+export function GuidebookBuilder() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const outline = useOutline(id);
+  const [adding, setAdding] = useState(false);
+  return (
+    <Screen
+      title="Guidebook"
+      subtitle={useProperty(id).data?.name}
+      back={`/properties/${id}`}
+      scroll={false}
+      actions={<Button kind="link" label="Preview" onPress={() => router.push(`/properties/${id}/preview`)} />}
+    >
+      <Loaded query={outline}>{({ pages }) => <Pages id={id} saved={pages} onAdd={() => setAdding(true)} />}</Loaded>
+      {adding && <NewPage propertyId={id} onClose={() => setAdding(false)} />}
+    </Screen>
+  );
+}
+
+function Pages({ id, saved, onAdd }: { id: string; saved: OutlinePage[]; onAdd(): void }) {
+  const { pages, arrange } = useArrangedPages(id, saved, toastError);
+  return (
+    <SortableList
+      items={pages}
+      labelOf={({ title }) => title}
+      onReorder={(order) => arrange({ order: order.map((page) => page.id) })}
+      renderItem={(page) => <PageRow page={page} onSwitch={(visible) => arrange({ pageId: page.id, visible })} />}
+      scrolls={{
+        header: <Text tone="secondary">{shownCount(pages)}. Tap one to write it.</Text>,
+        footer: pages.length < limits.pagesPerProperty && <Button icon="add" label="Add a page" onPress={onAdd} />,
+      }}
+    />
+  );
+}
+
+function PageRow({ page, onSwitch }: { page: OutlinePage; onSwitch(visible: boolean): void }) {
+  const { id, propertyId, type, title, excerpt, empty, visible } = page;
+  const address = type === 'arrival' ? 'arrival' : (`pages/${id}` as const);
+  return (
+    <Inline style={styles.row}>
+      <Tap
+        aria-label={`Edit ${title}${empty ? ', empty' : ''}`}
+        onPress={() => router.push(`/properties/${propertyId}/${address}`)}
+        style={styles.words}
+      >
+        <Inline wrap style={styles.titleLine}>
+          <Text step="row">{title}</Text>
+          {empty && (
+            <View>
+              <Pill label="Empty" tone={visible ? 'attention' : 'plain'} />
+            </View>
+          )}
+        </Inline>
+        <Text tone="secondary" numberOfLines={2}>
+          {excerpt || pagePrompts[type]}
+        </Text>
+      </Tap>
+      <Switch label={`Show ${title}`} value={visible} onChange={onSwitch} />
+    </Inline>
+  );
+}
+
+const newPageFields = pageFields.pick({ title: true });
+
+function NewPage({ propertyId, onClose }: { propertyId: string; onClose(): void }) {
+  const adding = useAddPage(propertyId);
+  const form = useSchemaForm({
+    schema: newPageFields,
+    initial: { title: '' },
+    async save({ title }) {
+      const page = await adding.mutateAsync(title);
+      onClose();
+      router.push(`/properties/${propertyId}/pages/${page.id}`);
+    },
+  });
+  return (
+    <Sheet
+      title="New page"
+      onClose={onClose}
+      footer={<Button kind="main" label="Add page" busy={form.saving} onPress={form.submit} />}
+    >
+      <FormField
+        control={form.control}
+        name="title"
+        label="Title"
+        hint="The hot tub, the wood stove, trash day: anything that guests ask about."
+        autoFocus
+        onSubmitEditing={form.submit}
+      />
+      {form.failure && <Notice tone="bad" title={form.failure} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingRight: space.md },
+  words: { flex: 1, gap: space.hair, paddingVertical: space.md },
+  titleLine: { rowGap: 0 },
+});

@@ -1,0 +1,130 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { propertyFields, type Property } from '@guestbook/domain/contract/properties';
+import { defaultTheme } from '@guestbook/domain/themeTokens';
+import { Button } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Card';
+import { Field } from '@/components/ui/Field';
+import { confirm, toast, toastError } from '@/components/ui/Overlays';
+import type { Picked } from '@/lib/device/picker';
+import { useDeleteProperty, useProperty, useSaveProperty } from '@/lib/hooks/properties';
+import { mediaUrl, startUploads, useRemoveMedia, useUploads } from '@/lib/hooks/uploads';
+import { useEdits } from '@/lib/hooks/useEdits';
+import { PinField } from '../places/PinField';
+import { CoverButtons, CoverUploads, coverTarget } from './Cover';
+import { AwaitingRecord, EditorScreen, useFinish } from './EditorScreen';
+import { LookFields } from './LookFields';
+import { LookPreview } from './LookPreview';
+
+const blank = { name: '', address: '', lat: null, lng: null, ...defaultTheme };
+
+export function NewProperty() {
+  return <PropertyForm />;
+}
+
+export function PropertyEditor() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useProperty(id);
+  if (!query.data) return <AwaitingRecord title="Edit property" back={`/properties/${id}`} query={query} />;
+  return <PropertyForm property={query.data} />;
+}
+
+/** A saved property's cover uploads at once. A new one's waits here for the property to exist. */
+function useCover(property?: Property) {
+  const [waiting, setWaiting] = useState<Picked>();
+  const uploading = useUploads(coverTarget(property?.id ?? '')).filter(({ failure }) => !failure);
+  const removal = useRemoveMedia();
+  const stored = property?.cover;
+
+  async function remove() {
+    if (!stored) return setWaiting(undefined);
+    const question = { title: 'Remove the cover photo?', detail: 'Guests see your colour in its place.' };
+    if (await confirm({ ...question, action: 'Remove', danger: true })) {
+      removal.mutate(stored.id, { onError: toastError });
+    }
+  }
+
+  return {
+    waiting,
+    uri: (waiting ?? uploading.at(-1))?.uri ?? (stored ? mediaUrl(stored, 800) : undefined),
+    pick: (picked: Picked[]) => (property ? startUploads(coverTarget(property.id), picked) : setWaiting(picked[0])),
+    remove: waiting || stored ? remove : undefined,
+  };
+}
+
+function PropertyForm({ property }: { property?: Property }) {
+  const back = property ? (`/properties/${property.id}` as const) : '/home';
+  const edits = useEdits({
+    schema: propertyFields,
+    saved: property ? propertyFields.parse(property) : blank,
+    draft: property ? `property/${property.id}/details` : 'new property',
+  });
+  const saving = useSaveProperty(property?.id);
+  const cover = useCover(property);
+  const finish = useFinish(back);
+  const { values } = edits;
+
+  async function save() {
+    const saved = edits.validate() && (await edits.send(saving.mutateAsync));
+    if (!saved) return;
+    if (property) return finish('Saved');
+    if (cover.waiting) startUploads(coverTarget(saved.id), [cover.waiting]);
+    finish('Property added', () => router.replace(`/properties/${saved.id}`));
+  }
+
+  return (
+    <EditorScreen
+      title={property ? 'Edit property' : 'New property'}
+      back={back}
+      edits={edits}
+      saving={saving.isPending}
+      onSave={save}
+    >
+      <Field label="Name" placeholder="What guests know it as" autoCapitalize="words" {...edits.text('name')} />
+      <Field
+        label="Address"
+        hint="Optional. Guests can open it in their maps app."
+        autoComplete="street-address"
+        {...edits.text('address')}
+      />
+      <PinField
+        value={values.lat === null || values.lng === null ? null : { lat: values.lat, lng: values.lng }}
+        onChange={(pin) => edits.set({ lat: pin?.lat ?? null, lng: pin?.lng ?? null })}
+      />
+      <Section title="How guests see it">
+        <LookPreview {...values} coverUri={cover.uri} />
+        {property && <CoverUploads propertyId={property.id} />}
+        <CoverButtons onPicked={cover.pick} onRemove={cover.remove} />
+      </Section>
+      <LookFields look={values} colorError={edits.errors.themeColor} onChange={edits.set} />
+      {property && <DeleteProperty property={property} onDeleted={edits.discard} />}
+    </EditorScreen>
+  );
+}
+
+function DeleteProperty({ property, onDeleted }: { property: Property; onDeleted(): void }) {
+  const deletion = useDeleteProperty(property.id);
+  async function remove() {
+    const sure = await confirm({
+      title: `Delete ${property.name}?`,
+      detail:
+        'Its guidebook, turnovers, issues, messages and photos are deleted for good, and its guest code stops working.',
+      action: 'Delete for good',
+      danger: true,
+    });
+    if (!sure) return;
+    await deletion.mutateAsync();
+    onDeleted();
+    router.dismissTo('/home');
+    toast('Property deleted');
+  }
+  return (
+    <Button
+      kind="danger"
+      icon="trash-outline"
+      label="Delete property"
+      busy={deletion.isPending}
+      onPress={() => remove().catch(toastError)}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import type { Outline } from '@guestbook/domain/contract/pages';
+import type { PageType } from '@guestbook/domain/pageTypes';
+
+export interface NextStep {
+  label: string;
+  why: string;
+  /** Below the property's own address. */
+  path: 'arrival' | 'share' | `pages/${string}`;
+}
+
+/** The one thing that a host should do next, until guests have opened the current code. */
+export function nextStep({ pages, hasDoorAccess, hasWifi, devices }: Outline): NextStep | undefined {
+  const page = (type: PageType) => pages.find((one) => one.type === type);
+  const [arrival, wifi] = [page('arrival'), page('wifi')];
+  if (devices > 0) return undefined;
+  if (!hasDoorAccess) {
+    return { label: 'Add the door code', why: 'It is the first thing that guests look for.', path: 'arrival' };
+  }
+  if (!arrival?.visible) {
+    return { label: 'Show the arrival details', why: "Guests can't see the door code yet.", path: 'arrival' };
+  }
+  if (!hasWifi && wifi?.awaitingContent) {
+    return { label: 'Add the WiFi', why: 'Guests can then join with one scan.', path: `pages/${wifi.id}` };
+  }
+  return { label: 'Share with guests', why: 'No guest has opened this code yet.', path: 'share' };
+}
