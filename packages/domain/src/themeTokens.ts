@@ -10,4 +10,4 @@ export const themeColors = {
   Sky: '#BFE0F2',
 } as const;
 
-export const defaultThemeColor = themeColors.Pine;
+export const defaultTheme = { themeFont: 'serif', themeColor: themeColors.Pine, layout: 'list' } as const;

@@ -6,11 +6,10 @@ import { queryClient } from './queryClient';
 const followsProperty = (propertyId: string) => ({ topics: ['property' as const], propertyId });
 const remember = (page: Page) => void queryClient.setQueryData(['page', page.id], page);
 
-export const useOutline = (propertyId: string, enabled = true) =>
+export const useOutline = (propertyId: string) =>
   useQuery({
     queryKey: ['outline', propertyId],
     queryFn: () => pagesApi.outline(propertyId),
-    enabled,
     meta: followsProperty(propertyId),
   });
 

@@ -1,6 +1,7 @@
 import type { Outline } from '@guestbook/domain/contract/pages';
 import type { PageType } from '@guestbook/domain/pageTypes';
 import type { Db } from '../../db/tables';
+import { readChecklist } from '../checklists/editions';
 import { readArrival } from './arrival';
 import { countDevices } from './devices';
 import { pageSwitches } from './views';
@@ -27,6 +28,7 @@ export async function readOutline(db: Db, propertyId: string): Promise<Outline> 
   const hasWifi = wifiName !== '' || wifiPassword !== '';
   const filledElsewhere: Partial<Record<PageType, boolean>> = {
     wifi: hasWifi,
+    checkout_list: (await readChecklist(db, propertyId, 'checkout')).length > 0,
     arrival: Object.values(arrival).some(({ length }) => length > 0),
   };
 

@@ -1,7 +1,7 @@
 import type { BodyOf } from '@guestbook/domain/contract';
 import { limits } from '@guestbook/domain/limits';
 import { ownerAccess } from '@guestbook/domain/permissions';
-import { defaultThemeColor } from '@guestbook/domain/themeTokens';
+import { defaultTheme } from '@guestbook/domain/themeTokens';
 import { plural } from '@guestbook/domain/words';
 import { overLimit } from '../../core/errors';
 import { randomCode } from '../../core/secrets';
@@ -39,9 +39,7 @@ export async function createProperty(ctx: Context<Staff>, fields: BodyOf<'POST /
     .insertInto('properties')
     .values({
       address: '',
-      themeFont: 'serif',
-      themeColor: defaultThemeColor,
-      layout: 'list',
+      ...defaultTheme,
       ...fields,
       id: propertyId,
       ownerId: caller.userId,

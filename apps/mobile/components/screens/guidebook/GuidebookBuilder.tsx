@@ -22,7 +22,7 @@ import { useAddPage, useArrangedPages, useOutline } from '@/lib/hooks/pages';
 import { useProperty } from '@/lib/hooks/properties';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 
-export const shownCount = (pages: OutlinePage[]) =>
+const shownCount = (pages: OutlinePage[]) =>
   `${pages.filter(({ visible }) => visible).length} of ${pages.length} pages shown to guests`;
 
 export function GuidebookBuilder() {
