@@ -1,0 +1,46 @@
+type Rgb = number[];
+
+const READABLE = 4.6;
+const WHITE: Rgb = [255, 255, 255];
+const BLACK: Rgb = [0, 0, 0];
+
+const rgbOf = (hex: string): Rgb => [1, 3, 5].map((at) => Number.parseInt(hex.slice(at, at + 2), 16));
+const hexOf = (rgb: Rgb) => `#${rgb.map((part) => part.toString(16).padStart(2, '0')).join('')}`;
+const mix = (from: Rgb, to: Rgb, share: number) =>
+  from.map((part, index) => Math.round(part + ((to[index] ?? 0) - part) * share));
+
+/** As WCAG defines them. */
+function luminance(rgb: Rgb): number {
+  const [red = 0, green = 0, blue = 0] = rgb.map((part) =>
+    part <= 10 ? part / 255 / 12.92 : ((part / 255 + 0.055) / 1.055) ** 2.4,
+  );
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+function contrast(one: Rgb, other: Rgb): number {
+  const ratio = (luminance(one) + 0.05) / (luminance(other) + 0.05);
+  return Math.max(ratio, 1 / ratio);
+}
+
+/** The colour, darkened by `from` or more, until it can be read on `ground`. */
+function darkenedFor(ground: Rgb, color: Rgb, from = 0): Rgb {
+  for (let share = from; share < 1; share += 0.04) {
+    const darker = mix(color, BLACK, share);
+    if (contrast(darker, ground) >= READABLE) return darker;
+  }
+  return BLACK;
+}
+
+/** Colours made from the host's own, such that text keeps a contrast of 4.5:1 whichever they pick. */
+export function paletteOf(themeColor: string) {
+  const main = rgbOf(themeColor);
+  const pale = mix(main, WHITE, 0.88);
+  // Never paler than the page, so that the accent can be read on both.
+  const tint = luminance(pale) > 0.9 ? mix(pale, BLACK, 0.04) : pale;
+  return {
+    main: themeColor,
+    onMain: hexOf(contrast(main, WHITE) >= 4.5 ? WHITE : darkenedFor(main, main, 0.8)),
+    accent: hexOf(darkenedFor(tint, main)),
+    tint: hexOf(tint),
+  };
+}
