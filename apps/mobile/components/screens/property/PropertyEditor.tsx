@@ -10,7 +10,6 @@ import type { Picked } from '@/lib/device/picker';
 import { useDeleteProperty, useProperty, useSaveProperty } from '@/lib/hooks/properties';
 import { mediaUrl, startUploads, useRemoveMedia, useUploads } from '@/lib/hooks/uploads';
 import { useEdits } from '@/lib/hooks/useEdits';
-import { PinField } from '../places/PinField';
 import { CoverButtons, CoverUploads, coverTarget } from './Cover';
 import { AwaitingRecord, EditorScreen, useFinish } from './EditorScreen';
 import { LookFields } from './LookFields';
@@ -86,10 +85,6 @@ function PropertyForm({ property }: { property?: Property }) {
         hint="Optional. Guests can open it in their maps app."
         autoComplete="street-address"
         {...edits.text('address')}
-      />
-      <PinField
-        value={values.lat === null || values.lng === null ? null : { lat: values.lat, lng: values.lng }}
-        onChange={(pin) => edits.set({ lat: pin?.lat ?? null, lng: pin?.lng ?? null })}
       />
       <Section title="How guests see it">
         <LookPreview {...values} coverUri={cover.uri} />
