@@ -16,12 +16,16 @@ import { placeRoutes } from './places';
 import { planRoutes } from './plans';
 import { pageRoutes } from './pages';
 import { sharingRoutes } from './sharing';
+import { messageRoutes } from './messages';
+import { checkoutRoutes } from './checkouts';
 
 // prettier-ignore
 export const routes: Route[] = [
   ...accountRoutes,
   ...guestRoutes,
   ...analyticsRoutes,
+  ...checkoutRoutes,
+  ...messageRoutes,
   ...planRoutes,
   ...placeRoutes,
   ...checklistRoutes,

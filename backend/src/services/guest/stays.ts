@@ -5,8 +5,7 @@ import { sha256 } from '../../core/secrets';
 import { lockProperty } from '../access';
 import { recordEvent } from '../analytics/events';
 import type { Context, Guest } from '../context';
-import { keepIssuePhotos } from '../issues/guestPhotos';
-import { discardMedia } from '../media/removal';
+import { forgetThread } from '../messages/removal';
 import { codeNotFound, type propertyOfCode } from './lookup';
 
 /** Coming back this long after checkout is a new visit. */
@@ -62,9 +61,6 @@ export async function markCheckedOut({ db, caller, now }: Context<Guest>): Promi
 }
 
 export async function deleteStay(ctx: Context<Guest>): Promise<void> {
-  const { propertyId, stayId } = ctx.caller;
-  await keepIssuePhotos(ctx, stayId);
-  await discardMedia(ctx, { propertyId, stayId, ownerType: 'message' });
-  await ctx.db.deleteFrom('stays').where('id', '=', stayId).execute();
-  ctx.publish({ topic: 'message', propertyId, stayId });
+  await forgetThread(ctx);
+  await ctx.db.deleteFrom('stays').where('id', '=', ctx.caller.stayId).execute();
 }

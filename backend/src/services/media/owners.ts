@@ -11,12 +11,16 @@ import { coverMedia } from '../properties/coverMedia';
 import type { MediaOwner } from './owner';
 import { placeMedia } from '../places/placeMedia';
 import { pageMedia } from '../pages/pageMedia';
+import { messageMedia } from '../messages/messageMedia';
+import { checkoutMedia } from '../checkouts/checkoutMedia';
 
 const owners: Partial<Record<MediaOwnerType, MediaOwner>> = {
   checklist: checklistMedia,
   issue: issueMedia,
   turnover: turnoverMedia,
   property: coverMedia,
+  checkout: checkoutMedia,
+  message: messageMedia,
   page: pageMedia,
   place: placeMedia,
 };

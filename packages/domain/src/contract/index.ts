@@ -14,11 +14,15 @@ import { analyticsEndpoints } from './analytics';
 import { placeEndpoints } from './places';
 import { planEndpoints } from './plans';
 import { pageEndpoints } from './pages';
+import { messageEndpoints } from './messages';
+import { checkoutEndpoints } from './checkouts';
 
 /** The whole API. It validates the server's routes, types the client and generates the OpenAPI document. */
 export const contract = {
   ...accountEndpoints,
   ...analyticsEndpoints,
+  ...checkoutEndpoints,
+  ...messageEndpoints,
   ...planEndpoints,
   ...placeEndpoints,
   ...batchEndpoints,

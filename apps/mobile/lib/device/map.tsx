@@ -1,0 +1,64 @@
+import Constants from 'expo-constants';
+import { Platform, type StyleProp, type ViewStyle } from 'react-native';
+import MapView, { Marker, type LatLng, type Region } from 'react-native-maps';
+import { pinAt, type Pin } from '@guestbook/domain/pins';
+
+export interface MapProps {
+  pins: (Pin & { id: string; title?: string })[];
+  /** Where to look while there are no pins. */
+  around?: Pin | null;
+  /** Lets a tap on the map, or a drag of a pin, choose a spot. */
+  onDrop?(pin: Pin): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Google's map crashes on Android without a key. */
+export const hasMap = (): boolean => Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasMapKey === true;
+
+const NEIGHBOURHOOD_DEGREES = 0.02;
+
+function span(values: number[], most: number) {
+  const [low, high] = [Math.min(...values), Math.max(...values)];
+  return { middle: (low + high) / 2, delta: Math.min(most, Math.max(NEIGHBOURHOOD_DEGREES, (high - low) * 1.5)) };
+}
+
+function regionOf(pins: Pin[]): Region | undefined {
+  if (pins.length === 0) return undefined;
+  const lat = span(
+    pins.map((pin) => pin.lat),
+    170,
+  );
+  const lng = span(
+    pins.map((pin) => pin.lng),
+    350,
+  );
+  return { latitude: lat.middle, longitude: lng.middle, latitudeDelta: lat.delta, longitudeDelta: lng.delta };
+}
+
+/** It frames its pins when it mounts: give it a new `key` to frame them again. Show it only where `hasMap()`. */
+export function PinMap({ pins, around, onDrop, style }: MapProps) {
+  const drop =
+    onDrop &&
+    (({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: LatLng } }) =>
+      onDrop(pinAt(coordinate.latitude, coordinate.longitude)));
+  return (
+    <MapView
+      style={style}
+      initialRegion={regionOf(pins.length === 0 && around ? [around] : pins)}
+      userInterfaceStyle="light"
+      onPress={drop}
+      // On Android a tap on a named shop or park arrives here instead.
+      onPoiClick={drop}
+    >
+      {pins.map(({ id, lat, lng, title }) => (
+        <Marker
+          key={id}
+          coordinate={{ latitude: lat, longitude: lng }}
+          title={title}
+          draggable={Boolean(drop)}
+          onDragEnd={drop}
+        />
+      ))}
+    </MapView>
+  );
+}
