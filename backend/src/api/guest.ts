@@ -1,18 +1,24 @@
 import { id } from '@guestbook/domain/contract/fields';
+import { SIGNATURE_HEADER } from '@guestbook/domain/savedGuidebook';
 import { badInput, notFound } from '../core/errors';
 import { requireStay } from '../services/access';
-import { guestToken } from '../services/callers';
-import { inWrite } from '../services/context';
-import { editionOf, etagOf, guidebookJson } from '../services/guest/edition';
+import { guestToken, urlSignature } from '../services/callers';
+import { inWrite, type Env, type Guest } from '../services/context';
+import { editionOf, etagOf, guidebookJson, type Edition } from '../services/guest/edition';
 import { buildGuidebook, visiblePages } from '../services/guest/guidebook';
 import { propertyOfCode } from '../services/guest/lookup';
 import { deleteStay, openStay } from '../services/guest/stays';
-import { pictureViewer } from '../services/media/views';
+import { MEDIA_SCOPE, pictureViewer } from '../services/media/views';
 import { anyCaller, RawReply, route } from './pipeline/route';
 import { ownsProperty } from './properties';
 
-const json = (etag: string, text: string) =>
-  new RawReply(200, { etag, 'content-type': 'application/json; charset=utf-8' }, text);
+const headersFor = (env: Env, edition: Edition, guest: Guest) => ({
+  etag: etagOf(edition, guest),
+  [SIGNATURE_HEADER]: urlSignature(env, guest, MEDIA_SCOPE),
+});
+
+const json = (headers: RawReply['headers'], text: string) =>
+  new RawReply(200, { ...headers, 'content-type': 'application/json; charset=utf-8' }, text);
 
 export const guestRoutes = [
   route('GET /guest/property/:code', {
@@ -24,10 +30,9 @@ export const guestRoutes = [
       const guest = await inWrite(env, caller, (ctx) => openStay(ctx, property, deviceId, query.via));
       const edition = await editionOf(env, guest);
       const stay = JSON.stringify({ token: guestToken(env, guest), stayId: guest.stayId });
-      return json(
-        etagOf(edition, guest),
-        `${stay.slice(0, -1)},${(await guidebookJson(env, edition, guest)).slice(1)}`,
-      );
+      const about = headersFor(env, edition, guest);
+      const guidebook = await guidebookJson(env, edition, guest, about[SIGNATURE_HEADER]);
+      return json(about, `${stay.slice(0, -1)},${guidebook.slice(1)}`);
     },
   }),
 
@@ -36,9 +41,9 @@ export const guestRoutes = [
     authorize: requireStay,
     async handle({ env }, { headers }, guest) {
       const edition = await editionOf(env, guest);
-      const etag = etagOf(edition, guest);
-      if (headers['if-none-match']?.includes(etag.slice(2))) return new RawReply(304, { etag });
-      return json(etag, await guidebookJson(env, edition, guest));
+      const about = headersFor(env, edition, guest);
+      if (headers['if-none-match']?.includes(about.etag.slice(2))) return new RawReply(304, about);
+      return json(about, await guidebookJson(env, edition, guest, about[SIGNATURE_HEADER]));
     },
   }),
 

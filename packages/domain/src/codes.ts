@@ -19,3 +19,11 @@ export function codeNotFoundMessage(code: string): string {
 
 /** `K7MPX4QD` as `K7MP X4QD`, for reading aloud. */
 export const spacedCode = (code: string) => `${code.slice(0, 4)} ${code.slice(4)}`;
+
+/** The code in a guidebook's QR code, which holds a link to it on `origin`. Any other QR code has none. */
+export function guestCodeInQr(text: string, origin: string): string | undefined {
+  const link = text.trim().toLowerCase();
+  const code =
+    [`${origin.toLowerCase()}/g/`, 'guestbook://g/'].some((start) => link.startsWith(start)) && normalizeCode(link);
+  return code && isCode(code) ? code : undefined;
+}

@@ -1,9 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import type { Guidebook } from '@guestbook/domain/contract/guest';
 import { randomToken, sha256 } from '../../core/secrets';
-import { urlSignature } from '../callers';
 import type { Env, Guest } from '../context';
-import { MEDIA_SCOPE, showPicture } from '../media/views';
+import { showPicture } from '../media/views';
 import { buildGuidebook } from './guidebook';
 
 /** One revision of a guidebook as JSON, cut at each place where a reader's URL signature goes. */
@@ -44,8 +43,8 @@ export const etagOf = ({ digest }: Edition, { checkedOutAt }: Guest) => `W/"${di
 export const unsignedGuidebook = ({ parts }: Edition) => JSON.parse(parts.join('')) as Guidebook;
 
 /** The guidebook as JSON text for one stay. After checkout, the door access stays as it was then. */
-export async function guidebookJson(env: Env, edition: Edition, guest: Guest): Promise<string> {
-  const json = edition.parts.join(edition.parts.length > 1 ? urlSignature(env, guest, MEDIA_SCOPE) : '');
+export async function guidebookJson(env: Env, edition: Edition, guest: Guest, signature: string): Promise<string> {
+  const json = edition.parts.join(signature);
   if (!guest.checkedOutAt) return json;
   const stay = await env.store.db
     .selectFrom('stays')

@@ -42,7 +42,10 @@ export const guestEndpoints = {
     }),
     response: guidebook.extend({ token: z.string(), stayId: z.string() }),
   },
-  'GET /guest/sync': { summary: 'The guidebook, or 304 when `If-None-Match` has its ETag', response: guidebook },
+  'GET /guest/sync': {
+    summary: 'The guidebook, or 304 when `If-None-Match` has its ETag. `X-Url-Signature` is a fresh `sig` for media.',
+    response: guidebook,
+  },
   'GET /guest/pages/:id': { summary: 'One visible page, with freshly signed media', response: guidePage },
   'DELETE /guest/stay': {
     summary: "Delete the stay's plans, favourites and messages. Issues and the checkout stay with the host, unlinked.",

@@ -7,11 +7,14 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { colors, space } from '@/constants/tokens';
 import { useSession } from '@/lib/hooks/session';
+import { useSavedGuidebooks } from '@/lib/hooks/visits';
 
 export function Welcome() {
   const { known, session } = useSession();
-  if (!known) return null;
+  const saved = useSavedGuidebooks();
+  if (!known || !saved) return null;
   if (session) return <Redirect href="/home" />;
+  if (saved[0]) return <Redirect href={`/g/${saved[0].code}`} />;
   return (
     <SafeAreaView role="main" style={styles.page}>
       <ScrollView contentContainerStyle={styles.content}>

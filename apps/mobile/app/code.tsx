@@ -1,0 +1,1 @@
+export { CodeEntry as default } from '@/components/screens/stay/CodeEntry';

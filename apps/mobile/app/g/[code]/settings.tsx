@@ -1,0 +1,1 @@
+export { StaySettings as default } from '@/components/screens/stay/StaySettings';

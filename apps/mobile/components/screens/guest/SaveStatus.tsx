@@ -1,0 +1,79 @@
+import { StyleSheet } from 'react-native';
+import { momentLabel } from '@guestbook/domain/times';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { Column, Inline } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { colors, tones } from '@/constants/tokens';
+import { dropsIdleData } from '@/lib/device/offlineApp';
+import { useGuidebook, useSaveState } from '@/lib/hooks/guidebook';
+
+const troubles = {
+  interrupted: ['Not fully saved for offline', 'Saving goes on as soon as it can.'],
+  noRoom: ["Can't save for offline", "This device's storage is full or turned off. Free some space and try again."],
+  unsupported: ["This browser can't save for offline", 'Take a screenshot of the door code before you lose signal.'],
+  newerFormat: ["Can't save for offline", 'A newer version of Guestbook was used on this device. Update the app.'],
+} as const;
+
+function Line({ saved, children }: { saved: boolean; children: string }) {
+  return (
+    <Inline gap="xs" style={styles.line}>
+      <Icon
+        name={saved ? 'checkmark-circle' : 'cloud-download-outline'}
+        size={16}
+        color={saved ? tones.good.text : colors.secondary}
+      />
+      <Text step="caption" tone="secondary">
+        {children}
+      </Text>
+    </Inline>
+  );
+}
+
+/** Says whether this guidebook will open with no signal. All being well it is one line, so nothing moves under it. */
+export function SaveStatus() {
+  const { online, preview, refresh } = useGuidebook();
+  const { status, done, total, updatedAt } = useSaveState();
+  if (preview) return null;
+
+  const updated = updatedAt && `Last updated ${momentLabel(updatedAt)}`;
+  const retry = { label: 'Try again', onPress: refresh };
+  const trouble = status in troubles ? troubles[status as keyof typeof troubles] : undefined;
+
+  if (!online && status !== 'saving') {
+    const detail = [trouble?.[0] ?? (updated ? undefined : 'Not saved for offline yet'), updated]
+      .filter(Boolean)
+      .join('. ');
+    const title = updated && !trouble ? 'Offline. Showing the saved copy.' : 'Offline';
+    return <Notice tone="attention" icon="cloud-offline-outline" title={title} detail={detail} action={retry} />;
+  }
+  if (trouble) {
+    const [title, advice] = trouble;
+    const fixable = status === 'interrupted' || status === 'noRoom';
+    const detail = updated && fixable ? `${advice} ${updated}.` : advice;
+    return (
+      <Notice
+        tone="attention"
+        icon="alert-circle-outline"
+        title={title}
+        detail={detail}
+        action={fixable ? retry : undefined}
+      />
+    );
+  }
+  if (status === 'saving') return <Line saved={false}>{`Saving ${done} of ${total}`}</Line>;
+  if (status === 'checking') return <Line saved={false}>{updated ?? 'Getting ready to save'}</Line>;
+  return (
+    <Column gap="xs" role="status">
+      <Line saved>{`Saved for offline · ${updated}`}</Line>
+      {dropsIdleData() && (
+        <Text step="caption" tone="secondary">
+          Safari may drop it after seven days unused. To keep it, tap Share, then Add to Home Screen, and open it once
+          from there.
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ line: { minHeight: 20 } });

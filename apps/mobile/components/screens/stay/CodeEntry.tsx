@@ -1,0 +1,3 @@
+import { CodeForm } from './CodeForm';
+
+export const CodeEntry = () => <CodeForm />;

@@ -1,0 +1,20 @@
+import { newId } from '@/lib/device/ids';
+import { secrets } from '@/lib/device/secrets';
+
+const SECRET = 'guest.device';
+
+let unsaved: string | undefined;
+
+/** The secret by which the server knows this device's stays. If it cannot be stored, it lasts until the app closes. */
+export async function deviceId(): Promise<string> {
+  const saved = await secrets.read(SECRET).catch(() => null);
+  if (saved) return saved;
+  const id = (unsaved ??= newId());
+  await secrets.write(SECRET, id).catch(() => undefined);
+  return id;
+}
+
+export async function forgetDeviceId(): Promise<void> {
+  unsaved = undefined;
+  await secrets.remove(SECRET);
+}

@@ -1,0 +1,15 @@
+import type { Guidebook, GuidePage } from './contract/guest';
+
+/** `partial` means that only the page's title is at hand. */
+export type ShownPage = GuidePage & { partial?: true };
+export type ShownGuidebook = Omit<Guidebook, 'pages'> & { pages: ShownPage[] };
+
+export const pageOutline = (page: GuidePage): ShownPage => ({
+  ...page,
+  partial: true,
+  excerpt: '',
+  bodyHtml: '',
+  blocks: [],
+  images: [],
+  videos: [],
+});
