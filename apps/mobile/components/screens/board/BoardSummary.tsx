@@ -77,7 +77,9 @@ export function BoardSummary() {
   const now = useNow();
   const manages = may(summary.access, 'manageTurnovers');
   const waiting = phaseOf(turnover) === 'waiting';
-  const door = waiting ? accessDetails?.doorAccess : undefined;
+  // The same before and after the start, since a first tick must not move the list under the thumb.
+  const ongoing = allows(turnover, 'change');
+  const door = ongoing ? accessDetails?.doorAccess : undefined;
   const took = durationLabel(turnover.startedAt, turnover.submittedAt);
   const latest = turnover.noteEntries.findLast(({ kind }) => kind === 'note');
   const editChecklist = {
@@ -94,9 +96,9 @@ export function BoardSummary() {
           <Column grow gap="hair">
             <WhoAndWhen turnover={turnover} now={now} />
             {took && <Fact icon="time-outline" text={`Took ${took}`} />}
-            {waiting && turnover.openedBy !== 'first' && <Fact icon="enter-outline" text={openingLine(turnover)} />}
+            {ongoing && turnover.openedBy === 'checkout' && <Fact icon="exit-outline" text={openingLine(turnover)} />}
           </Column>
-          {manages && allows(turnover, 'change') && (
+          {manages && ongoing && (
             <Button
               kind="link"
               label={turnover.assigneeId ? 'Change' : 'Assign'}

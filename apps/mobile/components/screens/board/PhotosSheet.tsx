@@ -1,9 +1,12 @@
-import { byRoom, roomTitle } from '@guestbook/domain/rooms';
+import type { Media } from '@guestbook/domain/contract/media';
 import { limits } from '@guestbook/domain/limits';
+import { may } from '@guestbook/domain/permissions';
+import { byRoom, roomTitle } from '@guestbook/domain/rooms';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFieldActions } from '@/lib/hooks/fieldActions';
+import { useUser } from '@/lib/hooks/session';
 import { AddPhoto } from '../media/AddPhoto';
 import { FieldPhotos } from '../turnover/FieldPhotos';
 import { ReferencePhoto } from '../turnover/ReferencePhoto';
@@ -16,6 +19,8 @@ export function PhotosSheet({ itemId, onClose }: { itemId?: string; onClose(): v
   const { turnover, summary } = work;
   const { removePhoto } = useFieldActions(summary.id);
   const errand = useErrand({ kind: 'turnover', propertyId: summary.id, turnoverId: turnover.id, itemId });
+  const { displayName } = useUser();
+  const mayRemove = ({ senderName }: Media) => senderName === displayName || may(summary.access, 'manageTurnovers');
   const item = turnover.items.find(({ id }) => id === itemId);
   const listed = new Set<string | null>(turnover.items.map(({ id }) => id));
 
@@ -47,7 +52,7 @@ export function PhotosSheet({ itemId, onClose }: { itemId?: string; onClose(): v
           <Text step="label" heading={3}>
             {title}
           </Text>
-          <FieldPhotos media={media} onRemove={editable ? removePhoto : undefined} />
+          <FieldPhotos media={media} removal={editable ? { allowed: mayRemove, remove: removePhoto } : undefined} />
         </Column>
       ))}
       {groups.length === 0 && (

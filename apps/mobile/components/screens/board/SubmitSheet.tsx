@@ -37,7 +37,7 @@ export function SubmitSheet({ onJump, onClose }: { onJump(itemId?: string): void
           {missing.slice(0, NAMED).map((item) => (
             <Row
               key={item.id}
-              icon={undone.has(item) ? 'square-outline' : 'camera-outline'}
+              icon={undone.has(item) ? 'alert-circle-outline' : 'camera-outline'}
               title={item.text}
               detail={[item.section, undone.has(item) && 'Not done', unpictured.has(item) && 'Needs a photo']
                 .filter(Boolean)

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ChecklistItem } from '@guestbook/domain/contract/checklists';
 import type { Media } from '@guestbook/domain/contract/media';
 import { momentLabel } from '@guestbook/domain/times';
@@ -13,10 +13,10 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { colors, corners, space, tones } from '@/constants/tokens';
 import { tapFeedback } from '@/lib/device/haptics';
-import { pickPhotos } from '@/lib/device/picker';
 import { useFieldActions } from '@/lib/hooks/fieldActions';
 import { useUser } from '@/lib/hooks/session';
 import { useWorkPhotos, useWorkPicture } from '@/lib/hooks/workPhotos';
+import { usePhotoPicker } from '../media/AddPhoto';
 import { useErrand } from '../turnover/useErrand';
 import { useBoard, type BoardSheet } from './boardState';
 
@@ -74,27 +74,28 @@ function PhotoStrip({ item, photos, open }: Pick<Props, 'item' | 'photos' | 'ope
 }
 
 function CameraButton({ item, propertyId, turnoverId, photos, open }: Props) {
-  const { onOpen, onPicked } = useErrand({ kind: 'turnover', propertyId, turnoverId, itemId: item.id });
+  const errand = useErrand({ kind: 'turnover', propertyId, turnoverId, itemId: item.id });
+  const { pick, busy } = usePhotoPicker({ room: 1, ...errand });
   const needed = item.photoRequired && photos.length === 0;
+  // The task's sheet also offers the photo library, for when the camera is off.
   const more = () => open({ itemId: item.id });
-  async function shoot() {
-    try {
-      await onOpen();
-      const taken = await pickPhotos('camera', 1);
-      if (taken.length > 0) await onPicked(taken);
-    } catch (error) {
-      // With the camera off, the sheet offers the photo library.
-      more();
-      toastError(error);
-    }
-  }
   return (
-    <Tap aria-label={`Take photo: ${item.text}`} onPress={shoot} onLongPress={more} style={styles.camera}>
-      <Icon
-        name={needed ? 'camera' : 'camera-outline'}
-        size={24}
-        color={needed ? tones.attention.text : colors.secondary}
-      />
+    <Tap
+      aria-label={`Take photo: ${item.text}`}
+      disabled={Boolean(busy)}
+      onPress={async () => (await pick('camera')) || more()}
+      onLongPress={more}
+      style={styles.camera}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors.secondary} />
+      ) : (
+        <Icon
+          name={needed ? 'camera' : 'camera-outline'}
+          size={24}
+          color={needed ? tones.attention.text : colors.secondary}
+        />
+      )}
     </Tap>
   );
 }
@@ -110,7 +111,7 @@ const Task = memo(function Task(props: Props) {
     <View style={[styles.row, highlighted && styles.highlighted]}>
       <Inline gap="hair" style={styles.top}>
         <Tap role="checkbox" aria-checked={checked} disabled={!editable} onPress={toggle} style={styles.check}>
-          <View style={[styles.mark, checked && styles.marked]}>
+          <View style={[styles.mark, checked ? styles.marked : !editable && styles.locked]}>
             {checked && <Icon name="checkmark" size={22} color={colors.onMain} />}
           </View>
           <Column grow gap="hair" style={styles.words}>
@@ -176,6 +177,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.control,
   },
+  locked: { backgroundColor: colors.quiet, borderColor: colors.line },
   marked: { backgroundColor: tones.good.text, borderColor: tones.good.text },
   camera: { width: 56, height: 58, alignItems: 'center' },
   strip: {

@@ -129,6 +129,8 @@ function Editor({ propertyId, kind, name, saved }: Props) {
         <Reorder items={items} onChange={draft.change} />
       ) : (
         <EditableTasks
+          // A first list opens at its top.
+          key={String(items.length > 0)}
           items={items}
           withRooms={withRooms}
           header={<Text tone="secondary">{wording[kind].about}</Text>}

@@ -9,6 +9,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Column, Inline } from '@/components/ui/Stack';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { UnderHeader } from '@/components/ui/UnderHeader';
 import { colors, sizes, space } from '@/constants/tokens';
 import { useWorkPicture } from '@/lib/hooks/workPhotos';
 
@@ -80,20 +81,24 @@ export function EditableTasks({ items, withRooms, header, footer, onEdit, onEdit
   }
 
   return (
-    <FlatList<Line>
-      data={lines}
-      keyExtractor={(line) => ('id' in line ? line.id : 'addTo' in line ? `add ${line.addTo}` : `room ${line.room}`)}
-      renderItem={renderLine}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
-      initialNumToRender={16}
-      windowSize={7}
-      showsVerticalScrollIndicator={false}
-    />
+    <UnderHeader>
+      <FlatList<Line>
+        data={lines}
+        keyExtractor={(line) => ('id' in line ? line.id : 'addTo' in line ? `add ${line.addTo}` : `room ${line.room}`)}
+        renderItem={renderLine}
+        ListHeaderComponent={header}
+        contentContainerStyle={styles.content}
+        ListFooterComponent={footer}
+        initialNumToRender={16}
+        windowSize={7}
+        showsVerticalScrollIndicator={false}
+      />
+    </UnderHeader>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { paddingTop: space.lg },
   room: { justifyContent: 'space-between', marginTop: space.sm, borderBottomWidth: 1, borderColor: colors.line },
   task: {
     flexDirection: 'row',

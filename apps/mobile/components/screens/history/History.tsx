@@ -10,6 +10,7 @@ import { Column, Inline } from '@/components/ui/Stack';
 import { Empty, Loaded } from '@/components/ui/States';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { UnderHeader } from '@/components/ui/UnderHeader';
 import { colors, space } from '@/constants/tokens';
 import { useTurnoverHistory } from '@/lib/hooks/turnovers';
 import { useWorkspace } from '@/lib/hooks/workspace';
@@ -53,12 +54,14 @@ export function History() {
       <Loaded query={query}>
         {(turnovers) =>
           turnovers.some(({ startedAt }) => startedAt) ? (
-            <FlatList
-              data={turnovers}
-              keyExtractor={(turnover) => turnover.id}
-              renderItem={({ item }) => <HistoryRow turnover={item} />}
-              ListFooterComponent={<MoreRows query={query} />}
-            />
+            <UnderHeader>
+              <FlatList
+                data={turnovers}
+                keyExtractor={(turnover) => turnover.id}
+                renderItem={({ item }) => <HistoryRow turnover={item} />}
+                ListFooterComponent={<MoreRows query={query} />}
+              />
+            </UnderHeader>
           ) : (
             <Empty
               icon="time-outline"

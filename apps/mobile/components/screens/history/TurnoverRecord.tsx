@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Inline } from '@/components/ui/Stack';
 import { Loaded } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
+import { UnderHeader } from '@/components/ui/UnderHeader';
 import { space } from '@/constants/tokens';
 import { printTurnover } from '@/lib/hooks/reports';
 import { useTurnover } from '@/lib/hooks/turnovers';
@@ -49,23 +50,25 @@ function linesOf(turnover: Turnover) {
 function RecordList({ turnover }: { turnover: Turnover }) {
   const { lines, others } = useMemo(() => linesOf(turnover), [turnover]);
   return (
-    <FlatList
-      data={lines}
-      keyExtractor={(line, index) => (typeof line === 'string' ? `room ${index}` : line.id)}
-      renderItem={({ item }) =>
-        typeof item === 'string' ? (
-          <Text step="section" heading={2} style={styles.room}>
-            {item}
-          </Text>
-        ) : (
-          <RecordedTask {...item} />
-        )
-      }
-      ListHeaderComponent={<RecordSummary turnover={turnover} photos={others} />}
-      contentContainerStyle={styles.content}
-      showsVerticalScrollIndicator={false}
-      tabIndex={0}
-    />
+    <UnderHeader>
+      <FlatList
+        data={lines}
+        keyExtractor={(line, index) => (typeof line === 'string' ? `room ${index}` : line.id)}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <Text step="section" heading={2} style={styles.room}>
+              {item}
+            </Text>
+          ) : (
+            <RecordedTask {...item} />
+          )
+        }
+        ListHeaderComponent={<RecordSummary turnover={turnover} photos={others} />}
+        contentContainerStyle={styles.content}
+        showsVerticalScrollIndicator={false}
+        tabIndex={0}
+      />
+    </UnderHeader>
   );
 }
 
@@ -101,6 +104,6 @@ export function TurnoverRecord() {
 
 const styles = StyleSheet.create({
   room: { paddingTop: space.xl },
-  content: { paddingBottom: space.xxl },
+  content: { paddingTop: space.lg, paddingBottom: space.xxl },
   button: { flexGrow: 1, minHeight: 48 },
 });

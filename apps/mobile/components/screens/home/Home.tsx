@@ -10,6 +10,7 @@ import { useWorkspace, type PropertyRow } from '@/lib/hooks/workspace';
 import { AlertsOffer } from '../notifications/AlertsOffer';
 import { Bell } from '../notifications/Bell';
 import { SyncLine } from '../unsent/SyncLine';
+import { UnderHeader } from '@/components/ui/UnderHeader';
 import { PropertyList } from './PropertyList';
 import { statusOf } from './StatusCounts';
 
@@ -75,16 +76,18 @@ export function Home() {
           properties.length === 0 ? (
             <NoProperties />
           ) : (
-            <PropertyList
-              properties={properties}
-              refresh={query.refetch}
-              footer={
-                <Column style={end}>
-                  <AlertsOffer />
-                  {!hosts && <OtherWaysIn withAdd />}
-                </Column>
-              }
-            />
+            <UnderHeader>
+              <PropertyList
+                properties={properties}
+                refresh={query.refetch}
+                footer={
+                  <Column style={end}>
+                    <AlertsOffer />
+                    {!hosts && <OtherWaysIn withAdd />}
+                  </Column>
+                }
+              />
+            </UnderHeader>
           )
         }
       </Loaded>

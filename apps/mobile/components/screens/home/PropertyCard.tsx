@@ -23,6 +23,11 @@ function Cover({ cover }: Pick<PropertyRow, 'cover'>) {
   );
 }
 
+function issueCount(open: number, urgent: number) {
+  if (urgent === open) return plural(urgent, 'urgent issue');
+  return plural(open, 'open issue') + (urgent ? `, ${urgent} urgent` : '');
+}
+
 export const PropertyCard = memo(function PropertyCard({ property, now }: { property: PropertyRow; now: number }) {
   const { id, turnover, openIssues, urgentIssues, unreadMessages, photosUploading } = property;
   const open = () => router.push(property.access.isOwner ? `/properties/${id}` : `/properties/${id}/turnover`);
@@ -47,7 +52,7 @@ export const PropertyCard = memo(function PropertyCard({ property, now }: { prop
             <Fact
               icon={urgentIssues ? 'warning' : 'construct-outline'}
               tone={urgentIssues ? 'bad' : 'plain'}
-              text={plural(openIssues, 'open issue') + (urgentIssues ? `, ${urgentIssues} urgent` : '')}
+              text={issueCount(openIssues, urgentIssues)}
             />
           )}
           {unreadMessages > 0 && <Fact icon="chatbubble-outline" tone="active" text={`${unreadMessages} unread`} />}

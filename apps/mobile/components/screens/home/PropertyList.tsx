@@ -97,7 +97,7 @@ export function PropertyList({ properties, refresh, footer }: Props) {
         setRefreshing(true);
         void refresh().finally(() => setRefreshing(false));
       }}
-      style={styles.list}
+
       contentContainerStyle={styles.content}
       initialNumToRender={8}
       windowSize={7}
@@ -108,8 +108,7 @@ export function PropertyList({ properties, refresh, footer }: Props) {
 }
 
 const styles = StyleSheet.create({
-  list: { marginTop: -space.md },
-  header: { paddingTop: space.xs, paddingBottom: space.sm },
+  header: { paddingBottom: space.sm },
   title: { paddingVertical: space.sm },
   content: { paddingBottom: ADD_BUTTON_CLEARANCE },
 });

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { issueFields } from '@guestbook/domain/contract/issues';
-import { issueKindLabels, issueKinds, type IssueKind } from '@guestbook/domain/issueWords';
+import type { IssueKind } from '@guestbook/domain/issueWords';
 import { limits } from '@guestbook/domain/limits';
 import { may } from '@guestbook/domain/permissions';
 import { roomNames } from '@guestbook/domain/rooms';
@@ -10,17 +10,13 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Choices';
 import { Field, Labelled } from '@/components/ui/Field';
-import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { confirm, toast, toastError } from '@/components/ui/Overlays';
 import { SwitchRow } from '@/components/ui/Row';
 import { goBack, Screen } from '@/components/ui/Screen';
-import { Column, Inline } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Empty, Loaded } from '@/components/ui/States';
-import { Tap } from '@/components/ui/Tap';
-import { Text } from '@/components/ui/Text';
 import { Thumbnails } from '@/components/ui/Thumbnails';
-import { colors, corners, space } from '@/constants/tokens';
 import { useFieldActions } from '@/lib/hooks/fieldActions';
 import { reportPhotos, useReportPhotos } from '@/lib/hooks/reportDraft';
 import { useConnection, useUser } from '@/lib/hooks/session';
@@ -28,34 +24,11 @@ import { useDraft } from '@/lib/hooks/useDraft';
 import { usePropertyWork, type PropertyWork } from '@/lib/hooks/workspace';
 import { AddPhoto } from '../media/AddPhoto';
 import { useErrand } from '../turnover/useErrand';
-import { kindIcons } from './IssueRow';
+import { KindChoice } from './KindChoice';
 import { KnownIssues } from './KnownIssues';
 
 const TITLE = 'Report an issue';
 const BLANK = { kind: undefined as IssueKind | undefined, description: '', room: '', urgent: false };
-const examples = { damage: 'Broken, stained or missing', maintenance: 'Not working or worn out' };
-
-function KindChoice({ value, onChange }: { value: IssueKind | undefined; onChange(kind: IssueKind): void }) {
-  return (
-    <Inline role="radiogroup" aria-label="Kind of issue" style={styles.kinds}>
-      {issueKinds.map((kind) => (
-        <Tap
-          key={kind}
-          role="radio"
-          aria-checked={kind === value}
-          onPress={() => onChange(kind)}
-          style={[styles.kind, kind === value && styles.chosen]}
-        >
-          <Icon name={kindIcons[kind]} size={24} />
-          <Text step="row">{issueKindLabels[kind]}</Text>
-          <Text step="caption" tone="plain">
-            {examples[kind]}
-          </Text>
-        </Tap>
-      ))}
-    </Inline>
-  );
-}
 
 function ReportForm({ work }: { work: PropertyWork }) {
   const { id: propertyId, name } = work.summary;
@@ -65,6 +38,7 @@ function ReportForm({ work }: { work: PropertyWork }) {
   const { value: report, set, clear, loaded } = useDraft(userId, `report/${propertyId}`, BLANK);
   const photos = useReportPhotos(userId, propertyId).data;
   const errand = useErrand({ kind: 'report', propertyId });
+  const [picking, setPicking] = useState(false);
   const description = useRef<TextInput>(null);
   const [state, setState] = useState<{ tried?: boolean; busy?: boolean; failure?: string }>({});
 
@@ -112,7 +86,13 @@ function ReportForm({ work }: { work: PropertyWork }) {
       footer={
         <>
           {state.failure && <Notice tone="bad" title={state.failure} />}
-          <Button kind="main" label="Send report" busy={state.busy} disabled={!loaded || !photos} onPress={send} />
+          <Button
+            kind="main"
+            label="Send report"
+            busy={state.busy}
+            disabled={!loaded || !photos || picking}
+            onPress={send}
+          />
         </>
       }
     >
@@ -142,7 +122,18 @@ function ReportForm({ work }: { work: PropertyWork }) {
             onRemove: () => reportPhotos.remove(userId, propertyId, [path]).catch(toastError),
           }))}
         />
-        <AddPhoto room={limits.photosPerIssue - kept.length} {...errand} />
+        <AddPhoto
+          room={limits.photosPerIssue - kept.length}
+          onPicked={errand.onPicked}
+          onOpen={() => {
+            setPicking(true);
+            return errand.onOpen();
+          }}
+          onEnd={() => {
+            setPicking(false);
+            return errand.onEnd();
+          }}
+        />
       </Column>
       <Column gap="hair">
         <Field
@@ -188,18 +179,3 @@ export function ReportIssue() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  kinds: { alignItems: 'stretch' },
-  kind: {
-    flex: 1,
-    justifyContent: 'flex-start',
-    gap: space.hair,
-    padding: space.md,
-    backgroundColor: colors.card,
-    borderRadius: corners.card,
-    borderWidth: 1,
-    borderColor: colors.control,
-  },
-  chosen: { backgroundColor: colors.linkTint, borderColor: colors.link },
-});

@@ -54,8 +54,6 @@ export function AssignSheet({ work, onClose }: { work: PropertyWork; onClose(): 
         </>
       }
     >
-      <DayField label="Due day" value={day} onChange={(to) => setDue(to, time)} onClear={() => setDueAt(null)} />
-      {day && <TimeField label="Due time" value={time} onChange={(to) => setDue(day, to)} />}
       <Loaded query={staff}>
         {(people) => {
           const chosen = people.find(({ userId }) => userId === assigneeId);
@@ -91,6 +89,8 @@ export function AssignSheet({ work, onClose }: { work: PropertyWork; onClose(): 
           );
         }}
       </Loaded>
+      <DayField label="Due day" value={day} onChange={(to) => setDue(to, time)} onClear={() => setDueAt(null)} />
+      {day && <TimeField label="Due time" value={time} onChange={(to) => setDue(day, to)} />}
     </Sheet>
   );
 }

@@ -14,9 +14,19 @@ function captionOf({ senderName, takenAt, receivedAt }: Evidence) {
   return [senderName, ...times].filter(Boolean).join('\n');
 }
 
+interface Props {
+  media: Evidence[];
+  removal?: { allowed(photo: Media): boolean; remove(id: string): Promise<unknown> };
+}
+
 /** Thumbnails whose full-screen view says who sent each and when, with a download button. */
-export function useEvidence(media: Evidence[]) {
-  return useWorkPhotos(media).map((thumbnail, index) => {
+export function FieldPhotos({ media, removal }: Props) {
+  async function remove(id: string) {
+    const question = { title: 'Remove this photo?', detail: "This can't be undone.", action: 'Remove', danger: true };
+    if (await confirm(question)) await removal?.remove(id).catch(toastError);
+  }
+
+  const photos = useWorkPhotos(media).map((thumbnail, index) => {
     const photo = media[index];
     if (!photo) return thumbnail;
     const download = () => downloadPhoto(photo).catch(toastError);
@@ -24,18 +34,11 @@ export function useEvidence(media: Evidence[]) {
       ...thumbnail,
       status: thumbnail.status ?? (photo.late ? 'Late' : undefined),
       caption: captionOf(photo),
+      onRemove: removal?.allowed(photo) ? () => remove(photo.id) : undefined,
       actions: photo.status === 'ready' && (
         <IconButton icon="download-outline" label="Download photo" color={colors.onMain} onPress={download} />
       ),
     };
   });
-}
-
-export function FieldPhotos({ media, onRemove }: { media: Evidence[]; onRemove?(id: string): Promise<unknown> }) {
-  const photos = useEvidence(media);
-  async function remove(id: string) {
-    const question = { title: 'Remove this photo?', detail: "This can't be undone.", action: 'Remove', danger: true };
-    if (await confirm(question)) await onRemove?.(id).catch(toastError);
-  }
-  return <Thumbnails photos={photos.map((photo) => ({ ...photo, onRemove: onRemove && (() => remove(photo.id)) }))} />;
+  return <Thumbnails photos={photos} />;
 }

@@ -12,7 +12,7 @@ import { useUser } from '@/lib/hooks/session';
 import { useDraft } from '@/lib/hooks/useDraft';
 
 const occasions = {
-  submit: { label: 'With the submit' },
+  submit: { label: 'Submitted' },
   reset: { label: 'To redo', tone: 'attention' },
   resolved: { label: 'Resolved', tone: 'good' },
   reopened: { label: 'Reopened', tone: 'attention' },
@@ -84,8 +84,14 @@ export function NoteComposer({ draft, send }: { draft: string; send(text: string
 }
 
 const styles = StyleSheet.create({
-  note: { padding: space.md, borderRadius: corners.card, backgroundColor: colors.quiet },
-  mine: { backgroundColor: tones.active.fill },
+  note: {
+    padding: space.md,
+    borderRadius: corners.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  mine: { backgroundColor: tones.active.fill, borderColor: tones.active.line },
   byline: { rowGap: space.hair },
   input: { minHeight: 46, maxHeight: 120 },
 });

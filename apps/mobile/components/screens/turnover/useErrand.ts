@@ -4,7 +4,7 @@ import { useFieldActions } from '@/lib/hooks/fieldActions';
 import { reportPhotos } from '@/lib/hooks/reportDraft';
 import { useUser } from '@/lib/hooks/session';
 
-/** The `onOpen` and `onPicked` of a photo picker, for photos that must not be lost. */
+/** A photo picker's callbacks, for photos that must not be lost. */
 export function useErrand(errand: Errand) {
   const userId = useUser().id;
   const actions = useFieldActions(errand.propertyId);
@@ -14,7 +14,7 @@ export function useErrand(errand: Errand) {
       if (errand.kind === 'turnover') await actions.addPhotos(errand.turnoverId, photos, errand.itemId);
       else if (errand.kind === 'issue') await actions.addIssuePhotos(errand.issueId, photos);
       else await reportPhotos.add(userId, errand.propertyId, photos);
-      await forgetErrand(userId);
     },
+    onEnd: () => forgetErrand(userId),
   };
 }
