@@ -22,8 +22,8 @@ export async function sendMail({ SMTP_URL, MAIL_FROM }: Settings, { to, subject,
   });
 }
 
-/** Whether the mail server refused this recipient for good, as opposed to being down or set up wrongly. */
+/** Whether the mail server refused this recipient or message for good, as opposed to being down or set up wrongly. */
 export function isUndeliverable(error: unknown): boolean {
   const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
-  return command === 'RCPT TO' && responseCode >= 500;
+  return (command === 'RCPT TO' || command === 'DATA') && responseCode >= 500;
 }

@@ -9,6 +9,7 @@ export const notifications = ddl(`
     "subjectId" text not null,
     text text not null,
     "actorId" text references users on delete set null,
+    "byGuest" integer not null,
     "stayId" text references stays on delete cascade,
     "createdAt" text not null,
     "readAt" text,

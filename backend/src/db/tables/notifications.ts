@@ -1,4 +1,5 @@
 import type { NotificationKind } from '@guestbook/domain/notifications';
+import type { Flag } from './columns';
 
 export interface NotificationTables {
   notifications: {
@@ -9,7 +10,8 @@ export interface NotificationTables {
     subjectId: string;
     text: string;
     actorId: string | null;
-    /** Set when a guest caused it, so that their words go with their stay. */
+    byGuest: Flag;
+    /** Set for a guest's message, which goes with their stay. Their checkout and reports stay with the host. */
     stayId: string | null;
     createdAt: string;
     readAt: string | null;

@@ -27,7 +27,7 @@ export async function showNotifications(db: Db, userId: string, rows: Stored[]):
     const { id, kind, propertyId, propertyName, subjectId, text, createdAt, readAt } = row;
     const access = accessTo.get(propertyId);
     if (!access || !mayHear(access, kind)) return [];
-    const title = notificationRules[kind].headline(row.actorName ?? (row.stayId ? 'A guest' : 'Someone'));
+    const title = notificationRules[kind].headline(row.actorName ?? (row.byGuest ? 'A guest' : 'Someone'));
     const path = subjectPath(row, access);
     return [{ id, kind, propertyId, propertyName, subjectId, title, text, path, createdAt, readAt }];
   });

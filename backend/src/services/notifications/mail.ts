@@ -58,7 +58,7 @@ async function mailUser(env: Env, userId: string): Promise<void> {
   if (newest && reader) {
     await sendMail(env.settings, digest(env, reader.email, [newest, ...older])).catch((error: unknown) => {
       if (!isUndeliverable(error)) throw error;
-      env.log.warn({ userId }, 'the mail server refused an address');
+      env.log.warn({ userId }, 'the mail server refused a digest for good');
     });
   }
   await env.store.write((db) =>

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import dayjs from 'dayjs';
 import type { PushEvent } from '@guestbook/domain/notifications';
+import { flag } from '../../db/tables/columns';
 import { accessByProperty } from '../access';
 import { callerOfToken } from '../callers';
 import type { Context } from '../context';
@@ -37,7 +38,8 @@ export const localPushGateway = ({ env, db, caller, now, publish }: Context): Pu
       subjectId,
       text: excerpt(text),
       actorId: caller.kind === 'staff' ? caller.userId : null,
-      stayId: caller.kind === 'guest' ? caller.stayId : null,
+      byGuest: flag(caller.kind === 'guest'),
+      stayId: kind === 'message' ? subjectId : null,
       createdAt: now,
       mailAfter: env.settings.SMTP_URL ? dayjs(now).add(MAIL_AFTER_SECONDS, 'second').toISOString() : null,
     };

@@ -1,7 +1,7 @@
 import { router, type Href } from 'expo-router';
 import { FlatList } from 'react-native';
 import type { Notification } from '@guestbook/domain/contract/notifications';
-import { IconButton } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { toastError } from '@/components/ui/Overlays';
 import { Screen } from '@/components/ui/Screen';
 import { Empty, Loaded, Loading } from '@/components/ui/States';
@@ -9,7 +9,11 @@ import { markRead, useNotifications } from '@/lib/hooks/notifications';
 import { AlertsOffer } from './AlertsOffer';
 import { NotificationRow } from './NotificationRow';
 
-const open = ({ path }: Notification) => router.push(path as Href);
+function open({ id, path, readAt }: Notification) {
+  // With no signal it comes back unread, which is no reason to interrupt.
+  if (!readAt) markRead([id]).catch(() => undefined);
+  router.push(path as Href);
+}
 
 export function Notifications() {
   const query = useNotifications();
@@ -28,7 +32,7 @@ export function Notifications() {
       scroll={false}
       actions={
         <>
-          {unread > 0 && <IconButton icon="checkmark-done-outline" label="Mark all as read" onPress={readAll} />}
+          {unread > 0 && <Button kind="link" label="Mark all read" onPress={readAll} />}
           <IconButton
             icon="options-outline"
             label="Notification settings"

@@ -55,7 +55,8 @@ function MemberForm({ member, properties }: { member: TeamMember; properties: Ow
     initial: settingsOf(member),
     draft: { owner: useUser().id, name: `member/${member.id}` },
     async save(values) {
-      await change.mutateAsync(withLiveProperties(values, properties, member.propertyIds));
+      const saved = await change.mutateAsync(withLiveProperties(values, properties, member.propertyIds));
+      form.reset(settingsOf(saved));
       toast('Saved');
     },
   });

@@ -30,7 +30,7 @@ export function PlaceOnTeam({ title, place, children }: { title: string; place: 
         {explainedPermissions
           .filter(({ flag }) => place[flag])
           .map(({ flag, title: ability }) => (
-            <Inline key={flag} gap="xs">
+            <Inline key={flag} gap="xs" style={styles.ability}>
               <Icon name="checkmark" size={16} color={tones.good.text} />
               <Text>{ability}</Text>
             </Inline>
@@ -41,4 +41,4 @@ export function PlaceOnTeam({ title, place, children }: { title: string; place: 
   );
 }
 
-const styles = StyleSheet.create({ abilities: { columnGap: space.md, paddingVertical: space.xs } });
+const styles = StyleSheet.create({ abilities: { paddingVertical: space.xs }, ability: { marginRight: space.md } });

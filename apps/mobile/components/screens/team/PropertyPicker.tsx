@@ -30,7 +30,7 @@ export function PropertyPicker({ properties, value, onChange, error }: Props) {
 
   function choose(these: OwnProperty[], on: boolean) {
     const ids = new Set(these.map(({ id }) => id));
-    onChange([...value.filter((id) => !ids.has(id)), ...(on ? ids : [])]);
+    onChange([...value.filter((id) => !ids.has(id)), ...(on ? ids : [])].sort());
   }
 
   const everyOne = search.trim() ? 'these' : 'all';

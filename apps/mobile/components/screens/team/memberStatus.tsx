@@ -6,7 +6,7 @@ import { space } from '@/constants/tokens';
 export const hasExpired = ({ inviteExpiresAt }: TeamMember) =>
   inviteExpiresAt !== null && Date.parse(inviteExpiresAt) <= Date.now();
 
-export const nameOf = ({ name, role }: TeamMember) => name || `New ${role.toLowerCase()}`;
+export const nameOf = ({ name }: TeamMember) => name || 'New member';
 
 export function Status({ member, inHeader }: { member: TeamMember; inHeader?: boolean }) {
   const invited = hasExpired(member) ? (
