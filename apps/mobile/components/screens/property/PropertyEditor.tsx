@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { propertyFields, type Property } from '@guestbook/domain/contract/properties';
+import { pinOf } from '@guestbook/domain/pins';
 import { defaultTheme } from '@guestbook/domain/themeTokens';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
@@ -10,6 +11,7 @@ import type { Picked } from '@/lib/device/picker';
 import { useDeleteProperty, useProperty, useSaveProperty } from '@/lib/hooks/properties';
 import { mediaUrl, startUploads, useRemoveMedia, useUploads } from '@/lib/hooks/uploads';
 import { useEdits } from '@/lib/hooks/useEdits';
+import { PinField } from '../places/PinField';
 import { CoverButtons, CoverUploads, coverTarget } from './Cover';
 import { AwaitingRecord, EditorScreen, useFinish } from './EditorScreen';
 import { LookFields } from './LookFields';
@@ -61,9 +63,11 @@ function PropertyForm({ property }: { property?: Property }) {
   const saving = useSaveProperty(property?.id);
   const cover = useCover(property);
   const finish = useFinish(back);
+  const [pinProblem, setPinProblem] = useState<string>();
   const { values } = edits;
 
   async function save() {
+    if (pinProblem) return toastError(pinProblem);
     const saved = edits.validate() && (await edits.send(saving.mutateAsync));
     if (!saved) return;
     if (property) return finish('Saved');
@@ -85,6 +89,11 @@ function PropertyForm({ property }: { property?: Property }) {
         hint="Optional. Guests can open it in their maps app."
         autoComplete="street-address"
         {...edits.text('address')}
+      />
+      <PinField
+        value={pinOf(values)}
+        onChange={(pin) => edits.set({ lat: pin?.lat ?? null, lng: pin?.lng ?? null })}
+        onProblem={setPinProblem}
       />
       <Section title="How guests see it">
         <LookPreview {...values} coverUri={cover.uri} />

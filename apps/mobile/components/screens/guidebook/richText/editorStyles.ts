@@ -3,7 +3,7 @@ import { colors, corners, sizes, space, tones } from '@/constants/tokens';
 /** The editor fills its frame, in a web view or in the page, and scrolls under a toolbar that stays put. */
 export const editorStyles = `
 .rich { position: absolute; inset: 0; display: flex; flex-direction: column; color: ${colors.text};
-  font: 16px/1.5 system-ui, -apple-system, "Segoe UI", Roboto, sans-serif }
+  font: 16px/1.5 -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif }
 .rich * { box-sizing: border-box }
 .rich-bar { display: flex; flex: none; align-items: center; margin: 0; overflow-x: auto; scrollbar-width: none;
   background: ${colors.page}; border-bottom: 1px solid ${colors.line} }

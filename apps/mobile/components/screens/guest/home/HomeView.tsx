@@ -1,0 +1,140 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Guidebook } from '@guestbook/domain/contract/guest';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { useLook } from '@/components/ui/look';
+import { Column, Inline } from '@/components/ui/Stack';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import { colors, corners, sizes, space } from '@/constants/tokens';
+import { Details, Essentials, hasNetwork, type OnCopy } from '../arrival/Essentials';
+import { pathOfPage, type GuestPath } from '../paths';
+import { PageLinks, type PictureFill } from './PageLinks';
+import { Scenery } from './Scenery';
+
+interface Props {
+  guidebook: Guidebook;
+  /** Without it, pictures keep their places in plain colour. */
+  Fill?: PictureFill;
+  /** The height of the status bar, which the cover runs under. */
+  topInset?: number;
+  /** Below the arrival card, so that the door code never moves when it changes. */
+  status?: ReactNode;
+  footer?: ReactNode;
+  onOpen?(path: GuestPath): void;
+  onCopy?: OnCopy;
+}
+
+const LONG_NAME = 24;
+const OVERLAP = space.xxl;
+
+/** The guests' first screen. It needs no router, storage or network, so the server draws it too. */
+export function HomeView({ guidebook, Fill, topInset = 0, status, footer, onOpen, onCopy }: Props) {
+  const { property, arrival, wifi } = guidebook;
+  const { main, onMain } = useLook();
+  const arrivalPage = guidebook.pages.find(({ type }) => type === 'arrival');
+  const pages = guidebook.pages.filter((page) => page !== arrivalPage);
+  const hasCard = arrivalPage !== undefined || hasNetwork(wifi);
+
+  return (
+    <ScrollView testID="scroller" role="main" style={styles.page}>
+      <View style={{ backgroundColor: main }}>
+        <View
+          style={[
+            property.cover && { backgroundColor: property.cover.color ?? main },
+            { height: topInset + (property.cover ? 184 : 132) },
+          ]}
+        >
+          {property.cover ? Fill && <Fill picture={property.cover} width={1280} /> : <Scenery />}
+          <Inline style={[styles.column, styles.tools, { paddingTop: topInset + space.sm }]}>
+            <Tool icon="search" label="Search" onPress={() => onOpen?.('search')} />
+            <Tool icon="settings-outline" label="Settings" onPress={() => onOpen?.('settings')} />
+          </Inline>
+        </View>
+        <Column gap="hair" style={[styles.column, styles.band, hasCard && styles.bandUnderCard]}>
+          <Text step={property.name.length > LONG_NAME ? 'title' : 'display'} heading={1} color={onMain}>
+            {property.name}
+          </Text>
+          {property.address ? (
+            <Text color={onMain} numberOfLines={2}>
+              {property.address}
+            </Text>
+          ) : null}
+        </Column>
+      </View>
+
+      <Column gap="xl" style={[styles.column, styles.content, hasCard && styles.overBand]}>
+        {hasCard && (
+          <Details
+            header={arrivalPage && <ArrivalLink title={arrivalPage.title} onPress={() => onOpen?.('arrival')} />}
+          >
+            <Essentials arrival={arrival} wifi={wifi} onCopy={onCopy} lines={3} />
+          </Details>
+        )}
+        {status}
+        {pages.length > 0 && (
+          <Column>
+            <Text step="title" heading={2}>
+              Your guidebook
+            </Text>
+            <PageLinks
+              pages={pages}
+              layout={property.layout}
+              Fill={Fill}
+              onOpen={(page) => onOpen?.(pathOfPage(page))}
+            />
+          </Column>
+        )}
+        {guidebook.pages.length === 0 && (
+          <Text step="reading" tone="secondary">
+            Your host is still writing this guidebook. You can message them below.
+          </Text>
+        )}
+        {footer}
+      </Column>
+    </ScrollView>
+  );
+}
+
+function Tool({ icon, label, onPress }: { icon: IconName; label: string; onPress(): void }) {
+  return (
+    <Tap aria-label={label} onPress={onPress} style={styles.tool}>
+      <Icon name={icon} size={22} color={colors.text} />
+    </Tap>
+  );
+}
+
+function ArrivalLink({ title, onPress }: { title: string; onPress(): void }) {
+  const { accent, tint } = useLook();
+  return (
+    <Tap aria-label={`${title}: see all`} onPress={onPress} style={[styles.arrival, { backgroundColor: tint }]}>
+      <Text step="section" style={styles.fill}>
+        {title}
+      </Text>
+      <Text step="label" color={accent}>
+        See all
+      </Text>
+      <Icon name="chevron-forward" size={18} color={accent} />
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center', paddingHorizontal: space.lg },
+  tools: { position: 'absolute', top: 0, justifyContent: 'flex-end' },
+  tool: { alignItems: 'center', borderRadius: corners.round, backgroundColor: colors.card },
+  band: { paddingVertical: space.lg },
+  bandUnderCard: { paddingBottom: space.lg + OVERLAP },
+  content: { paddingVertical: space.xxl },
+  overBand: { marginTop: -OVERLAP, paddingTop: 0 },
+  arrival: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 52,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+  },
+});

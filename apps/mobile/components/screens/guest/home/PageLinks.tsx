@@ -1,0 +1,145 @@
+import type { ComponentType, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { GuidePage } from '@guestbook/domain/contract/guest';
+import type { Picture } from '@guestbook/domain/contract/media';
+import { pageIcons } from '@guestbook/domain/pageTypes';
+import type { ImageWidth, Layout } from '@guestbook/domain/vocabulary';
+import { Icon } from '@/components/ui/Icon';
+import { useLook } from '@/components/ui/look';
+import { Column } from '@/components/ui/Stack';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import { colors, corners, space } from '@/constants/tokens';
+
+/** Draws a picture over its parent, or nothing while there is none to be had. */
+export type PictureFill = ComponentType<{ picture: Picture; width: ImageWidth }>;
+
+interface LinkProps {
+  page: GuidePage;
+  Fill?: PictureFill;
+  onPress(): void;
+}
+
+/** The page's icon on the host's tint, under its first photo if it has one. */
+function Emblem({
+  page,
+  Fill,
+  size,
+  width,
+  style,
+}: Omit<LinkProps, 'onPress'> & { size: number; width: ImageWidth; style: object }) {
+  const { accent, tint } = useLook();
+  const [picture] = page.images;
+  return (
+    <View style={[styles.emblem, { backgroundColor: tint }, style]}>
+      <Icon name={pageIcons[page.type]} size={size} color={accent} />
+      {picture && Fill && <Fill picture={picture} width={width} />}
+    </View>
+  );
+}
+
+function ListRow({ page, onPress }: LinkProps) {
+  return (
+    <Tap aria-label={page.title} onPress={onPress} style={styles.row}>
+      <Emblem page={page} size={22} width={320} style={styles.disc} />
+      <View style={styles.fill}>
+        <Text step="reading" bold>
+          {page.title}
+        </Text>
+        {page.excerpt ? (
+          <Text tone="secondary" numberOfLines={1}>
+            {page.excerpt}
+          </Text>
+        ) : null}
+      </View>
+      <Icon name="chevron-forward" size={18} color={colors.secondary} />
+    </Tap>
+  );
+}
+
+function GridTile({ page, Fill, onPress }: LinkProps) {
+  return (
+    <View style={styles.cell}>
+      <Tap aria-label={page.title} onPress={onPress} style={styles.tile}>
+        <Emblem page={page} Fill={Fill} size={36} width={800} style={styles.square} />
+        <Text step="row" center>
+          {page.title}
+        </Text>
+      </Tap>
+    </View>
+  );
+}
+
+function StoryCard({ page, Fill, onPress }: LinkProps) {
+  const pictured = page.images.length > 0;
+  return (
+    <Tap aria-label={page.title} onPress={onPress} style={[styles.card, !pictured && styles.sideways]}>
+      <Emblem page={page} Fill={Fill} size={32} width={800} style={pictured ? styles.banner : styles.spine} />
+      <Column gap="xs" grow={!pictured} style={styles.story}>
+        <Text step="section">{page.title}</Text>
+        {page.excerpt ? (
+          <Text tone="secondary" numberOfLines={3}>
+            {page.excerpt}
+          </Text>
+        ) : null}
+      </Column>
+    </Tap>
+  );
+}
+
+const links = { list: ListRow, grid: GridTile, cards: StoryCard } satisfies Record<
+  Layout,
+  (props: LinkProps) => ReactNode
+>;
+
+interface Props {
+  pages: GuidePage[];
+  layout: Layout;
+  Fill?: PictureFill;
+  onOpen(page: GuidePage): void;
+}
+
+export function PageLinks({ pages, layout, Fill, onOpen }: Props) {
+  const Link = links[layout];
+  return (
+    <View style={styles[layout]}>
+      {pages.map((page) => (
+        <Link key={page.id} page={page} Fill={Fill} onPress={() => onOpen(page)} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  emblem: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+
+  list: { borderTopWidth: 1, borderColor: colors.line },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  disc: { width: 44, height: 44, borderRadius: corners.round },
+
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -6, rowGap: space.lg },
+  cell: { width: '50%', paddingHorizontal: 6 },
+  tile: { gap: space.sm },
+  square: { width: '100%', aspectRatio: 1.35, borderRadius: corners.sheet },
+
+  cards: { gap: space.lg },
+  card: {
+    overflow: 'hidden',
+    borderRadius: corners.sheet,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  sideways: { flexDirection: 'row' },
+  banner: { width: '100%', aspectRatio: 2 },
+  spine: { width: 84, minHeight: 88 },
+  story: { justifyContent: 'center', padding: space.lg },
+});
