@@ -125,3 +125,18 @@ test('notifications arrive live, catch up after a restart and open their subject
   await expect(page).toHaveURL(/\/issues\/[\w-]+$/);
   await expect.poll(async () => (await ana.call('GET /notifications')).unread).toBe(1);
 });
+
+test('behind a proxy that drops WebSockets, the bell still catches up', async ({ device, server }) => {
+  const ana = await signUp(server.url);
+  const guest = await addGuest(server.url, await addProperty(ana));
+  const page = await device(ana);
+  await page.clock.install();
+  await page.routeWebSocket(/live/, (socket) => socket.close());
+  await page.goto('/notifications');
+  await expect(shown(page, 'Nothing new')).toBeVisible();
+  await guest.call('POST /messages', { body: { text: 'Where are the towels?' } });
+  await expect(async () => {
+    await page.clock.runFor(5000);
+    await expect(shown(page, 'Where are the towels?')).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [50] });
+});

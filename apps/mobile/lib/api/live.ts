@@ -13,6 +13,7 @@ import { onWake, useConnection } from './connection';
 
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 30_000;
+const POLL_AFTER_FAILURES = 4;
 
 const listeners = new Set<(event: LiveEvent) => void>();
 
@@ -46,6 +47,8 @@ export function openLive(token: string, onEvent: (event: LiveEvent) => void): ()
   function retry() {
     hangUp();
     loadedAt = undefined;
+    // Where requests get through but sockets do not, as behind some proxies, the retries serve as polling.
+    if (failures >= POLL_AFTER_FAILURES && useConnection.getState().online) tell(catchUp);
     // The spread keeps every phone from returning at once after a restart.
     after(Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS) * (0.5 + Math.random() / 2), connect);
   }

@@ -37,6 +37,7 @@ export const checkInvitation = (code: string) => queryClient.fetchQuery({ ...inv
 
 export const useJoinTeam = () => useMutation({ mutationFn: teamApi.accept });
 
-export const useMemberships = () => useQuery({ queryKey: ['memberships'], queryFn: teamApi.memberships });
+export const useMemberships = (enabled = true) =>
+  useQuery({ queryKey: ['memberships'], queryFn: teamApi.memberships, enabled });
 
 export const useLeaveTeam = () => useMutation({ mutationFn: teamApi.leave });

@@ -21,17 +21,14 @@ async function uninterested({ db, now }: Context, userIds: string[], { kind, pro
 
 /**
  * Tells the host and the permitted members, but not whoever acted. Call it in the write that caused
- * the event. `to` narrows the audience to one user; `except` leaves out one who is told another way.
+ * the event. `to` narrows the audience to one user.
  */
-export async function notify(
-  ctx: Context,
-  { to, except, ...event }: PushEvent & { to?: string; except?: string | null },
-): Promise<void> {
+export async function notify(ctx: Context, { to, ...event }: PushEvent & { to?: string }): Promise<void> {
   const actorId = ctx.caller.kind === 'staff' ? ctx.caller.userId : undefined;
   const audience = [...(await staffOf(ctx.db, event.propertyId))]
     .filter(([userId, access]) => mayHear(access, event.kind) && (to === undefined || userId === to))
     .map(([userId]) => userId)
-    .filter((userId) => userId !== actorId && userId !== except);
+    .filter((userId) => userId !== actorId);
   if (audience.length === 0) return;
   const skipped = await uninterested(ctx, audience, event);
   await localPushGateway(ctx).notify(

@@ -43,6 +43,7 @@ export function Settings() {
         <Row icon="cloud-upload-outline" title="Unsent work" onPress={() => router.push('/unsent')} />
         <Row icon="people-outline" title="Teams I'm on" onPress={() => router.push('/settings/teams')} />
         <Row icon="qr-code-outline" title="Join a team" onPress={() => router.push('/join')} />
+        <Row icon="book-outline" title="Open a guidebook" onPress={() => router.push('/code')} />
       </Card>
       <Button icon="log-out-outline" label="Sign out" onPress={() => signOut().catch(toastError)} />
       <Button kind="danger" label="Delete account" onPress={() => setSheet('delete')} />

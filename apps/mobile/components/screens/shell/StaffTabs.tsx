@@ -2,11 +2,12 @@ import { Tabs } from 'expo-router';
 import { may, type Action } from '@guestbook/domain/permissions';
 import { BottomBar, type BarItem } from '@/components/ui/BottomBar';
 import { AboveBarContext } from '@/components/ui/Screen';
+import { useMemberships } from '@/lib/hooks/team';
 import { useWorkspace } from '@/lib/hooks/workspace';
 
 interface Tab extends Pick<BarItem, 'label' | 'icon'> {
   name: string;
-  /** The tab shows for people who may do this at some property, and for new accounts, who have none yet. */
+  /** The tab shows for people who may do this at some property, and for new hosts, who have none yet. */
   needs?: Action;
   counts?: 'openIssues' | 'unreadMessages';
 }
@@ -21,8 +22,10 @@ const tabs: Tab[] = [
 
 function Bar({ current, open }: { current: string | undefined; open(name: string): void }) {
   const { data: properties } = useWorkspace();
-  const works = ({ needs }: Tab) =>
-    !needs || properties?.length === 0 || properties?.some(({ access }) => may(access, needs));
+  const empty = properties?.length === 0;
+  const { data: memberships } = useMemberships(empty);
+  const newHost = empty && memberships?.length === 0;
+  const works = ({ needs }: Tab) => !needs || newHost || properties?.some(({ access }) => may(access, needs));
   const items = tabs
     .filter((tab) => tab.name === current || works(tab))
     .map(({ name, label, icon, counts }) => ({
