@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { filesUnder } from './stale';
 import { expoEnv, MOBILE, runNode, toolPath } from './tools';
+import { finishShell, writeFonts, writeIconSprite } from './webAssets';
 
 export const WEB_DIR = resolve('dist/web');
 
@@ -26,9 +27,11 @@ export async function buildWeb(): Promise<void> {
   });
   await rm(WEB_DIR, { recursive: true, force: true });
   await rename(`${MOBILE}/dist`, WEB_DIR);
+  await writeIconSprite(WEB_DIR);
+  await finishShell(WEB_DIR, await writeFonts(WEB_DIR));
   await Promise.all(
     filesUnder(WEB_DIR)
-      .filter((file) => /\.(js|css|ttf|wasm)$/.test(file))
+      .filter((file) => /\.(js|css|svg|wasm)$/.test(file))
       .map(precompress),
   );
 }

@@ -1,4 +1,4 @@
-import { Tabs } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
 import { may, type Action } from '@guestbook/domain/permissions';
 import { BottomBar, type BarItem } from '@/components/ui/BottomBar';
 import { AboveBarContext } from '@/components/ui/Screen';

@@ -1,0 +1,53 @@
+import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { filesUnder } from './stale';
+import { MOBILE } from './tools';
+
+const ICONS = 'node_modules/ionicons/dist/svg';
+
+/** One sprite of the Ionicons whose names the source holds as strings. */
+export async function writeIconSprite(webDir: string): Promise<void> {
+  const sources = [`${MOBILE}/components`, `${MOBILE}/lib`, 'packages/domain/src'].flatMap(filesUnder);
+  const code = (await Promise.all(sources.map((file) => readFile(file, 'utf8')))).join('');
+  const strings = new Set(Array.from(code.matchAll(/['"]([a-z][a-z-]+)(?=['"])/g), ([, word]) => `${word}.svg`));
+  const used = (await readdir(ICONS)).filter((file) => strings.has(file));
+  const symbols = await Promise.all(
+    used.map(async (file) => {
+      const drawing = (await readFile(join(ICONS, file), 'utf8')).replace(/<\/?svg[^>]*>/g, '');
+      return `<symbol id="${file.slice(0, -4)}" viewBox="0 0 512 512">${drawing}</symbol>`;
+    }),
+  );
+  await writeFile(join(webDir, 'icons.svg'), `<svg xmlns="http://www.w3.org/2000/svg">${symbols.join('')}</svg>`);
+}
+
+const FACES = [
+  { family: 'Lora', weight: 400, range: '400 500' },
+  { family: 'Lora', weight: 600, range: '600 900' },
+  { family: 'Nunito', weight: 400, range: '400 500' },
+  { family: 'Nunito', weight: 700, range: '600 900' },
+];
+
+/** Copies the fonts, cut by script so that a browser fetches only what a page uses. Resolves to their CSS. */
+export async function writeFonts(webDir: string): Promise<string> {
+  let css = '';
+  for (const { family, weight, range } of FACES) {
+    const name = family.toLowerCase();
+    const folder = `node_modules/@fontsource/${name}`;
+    const scripts = JSON.parse(await readFile(`${folder}/unicode.json`, 'utf8')) as Record<string, string>;
+    for (const script of ['latin-ext', 'latin']) {
+      const file = `${name}-${script}-${weight}-normal.woff2`;
+      await cp(`${folder}/files/${file}`, join(webDir, 'fonts', file));
+      css += `@font-face{font-family:${family};font-weight:${range};font-display:swap;src:url(/fonts/${file});unicode-range:${scripts[script]}}`;
+    }
+  }
+  return css;
+}
+
+/** Finishes the page that Expo exports. `apps/mobile/web/sharedChunk.ts` is the other half of the chunk's story. */
+export async function finishShell(webDir: string, fontCss: string): Promise<void> {
+  const path = join(webDir, 'index.html');
+  const shell = await readFile(path, 'utf8');
+  const [tag = '', source] = /<script src="([^"]+\/__common-[^"]+)"[^>]*><\/script>/.exec(shell) ?? [];
+  const head = `<style>${fontCss}</style>${source ? `<meta name="shared-chunk" content="${source}">` : ''}`;
+  await writeFile(path, shell.replace(tag, '').replace('</head>', `${head}</head>`));
+}
