@@ -1,4 +1,5 @@
 import build from './build';
+import drill from './drill';
 import { systemChromium } from './lib/browser';
 import { postgresPrograms, startCluster } from './lib/postgres';
 import { MOBILE, runNode, toolPath } from './lib/tools';
@@ -18,6 +19,7 @@ const suites: Record<string, (args: string[]) => Promise<void>> = {
     cluster.remove();
   },
   phone: (args) => runNode([toolPath('jest'), ...args], { cwd: MOBILE }),
+  drills: (args) => drill(['--short', ...args]),
   async browser(args) {
     await build();
     if (!systemChromium()) await runNode([playwright, 'install', '--only-shell', 'chromium']);

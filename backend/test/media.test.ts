@@ -1,3 +1,5 @@
+import { hash, randomBytes, randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 import { addProperty, signUp } from './support/client';
@@ -58,4 +60,33 @@ test('a repeated upload is stored once, and its key refuses other bytes', async 
   const keys = [];
   for await (const key of server.env.files.keysBefore(new Date(Date.now() + 1000))) keys.push(key);
   expect(keys).toHaveLength(1);
+});
+
+test('HEIC bytes named .jpg are stored as a JPEG of the same picture', async () => {
+  const { body } = await upload(readFileSync(new URL('fixtures/red.heic', import.meta.url)));
+  const image = sharp(await stored(body));
+  const [{ format, width, height }, { dominant }] = await Promise.all([image.metadata(), image.stats()]);
+  expect([format, width, height, dominant.r > 2 * dominant.b]).toEqual(['jpeg', 96, 64, true]);
+});
+
+test('a 48-megapixel photo is stored at 2 MB or less, and its hash is that of the stored file', async () => {
+  const grain = sharp(randomBytes(2000 * 1500 * 3), { raw: { width: 2000, height: 1500, channels: 3 } });
+  const file = await grain.resize(8000, 6000, { kernel: 'nearest' }).jpeg({ quality: 25 }).toBuffer();
+  expect(file.length).toBeGreaterThan(6 * 2 ** 20);
+  const { body } = await upload(file);
+  const content = await stored(body);
+  expect(content.length).toBeLessThanOrEqual(2 * 2 ** 20);
+  expect([body.width >= 1600, body.sha256]).toEqual([true, hash('sha256', content)]);
+});
+
+test('a photo keeps both when it was taken and when it was received', async () => {
+  const { body } = await upload(await jpeg(), { body: { ...target, takenAt: '2027-01-02T10:52:00-05:00' } });
+  expect([body.takenAt, body.senderName]).toEqual(['2027-01-02T15:52:00.000Z', 'Ana Host']);
+  expect(Date.now() - Date.parse(body.receivedAt)).toBeLessThan(60_000);
+});
+
+test("a refused upload leaves the record's photo as it was", async () => {
+  const { body: cover } = await upload(await jpeg());
+  await upload(Buffer.from('not a photo'), { body: { ...target, id: randomUUID() } });
+  expect((await host.call('GET /properties/:id', { params: { id: target.ownerId } })).cover.id).toBe(cover.id);
 });

@@ -31,6 +31,12 @@ program
   .action(async ({ lan }: { lan?: boolean }) => (await import('./serve')).serve({ lan, webDir }));
 
 program
+  .command('demo')
+  .description('serve sample content from memory')
+  .option('--lan', LAN)
+  .action(async ({ lan }: { lan?: boolean }) => (await import('./demo/demo')).demo({ lan, webDir }));
+
+program
   .command('backup <file>')
   .description('save the database and media to one archive; the server may keep running')
   .option('--force', 'replace the file if it exists')
@@ -41,6 +47,11 @@ program
   .description('check an archive, then unpack it into DATA_DIR')
   .option('--force', 'move aside the data that is there')
   .action(async (file: string, options: { force?: boolean }) => (await import('./backup')).restore(file, options));
+
+program
+  .command('reset-link <email>')
+  .description("print a single-use link that resets an account's password")
+  .action(async (email: string) => (await import('./resetLink')).printResetLink(email));
 
 // What the server writes holds door codes, so it is for this user alone.
 process.umask(0o077);
