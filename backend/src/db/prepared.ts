@@ -1,6 +1,11 @@
 import type { Compilable, CompiledQuery } from 'kysely';
 import type { Db } from './tables';
 
+type Runner = (text: string, parameters: unknown[]) => unknown[];
+
+/** Handles whose holder has the connection to itself, so that a query can skip the queue in front of it. */
+export const directRunners = new WeakMap<Db, Runner>();
+
 const MARK = '\0';
 const placeholders = new Proxy({}, { get: (_, name: string) => MARK + name });
 
@@ -23,6 +28,8 @@ export function prepared<Args extends object, Result>(build: (db: Db, args: Args
     }
     const { query, names } = compiled;
     const parameters = names.map((name, index) => (name === undefined ? query.parameters[index] : args[name]));
+    const direct = directRunners.get(db);
+    if (direct) return direct(query.sql, parameters) as Result[];
     return (await executor.executeQuery<Result>({ ...query, parameters })).rows;
   };
 }

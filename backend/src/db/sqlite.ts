@@ -9,6 +9,7 @@ import {
   type SqliteDatabase,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { directRunners } from './prepared';
 import type { Store } from './store';
 import type { Db, Tables } from './tables';
 
@@ -39,9 +40,17 @@ export function openSqlite(path: string): Store {
   for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'temp_store = MEMORY']) {
     native.pragma(pragma);
   }
+  // A checkpoint writes each changed page once, so rarer ones write less. Commits are flushed all the same.
+  native.pragma('wal_autocheckpoint = 8000');
   const statements = new LRUCache<string, Database.Statement>({ max: 500, memoMethod: (text) => native.prepare(text) });
   const database: SqliteDatabase = { prepare: (text) => statements.memo(text), close: () => native.close() };
   const run = (text: string) => statements.memo(text).run();
+  function runDirectly(text: string, parameters: unknown[]) {
+    const statement = statements.memo(text);
+    if (statement.reader) return statement.all(parameters);
+    statement.run(parameters);
+    return [];
+  }
 
   const dialect = new SqliteDialect({ database });
   dialect.createDriver = () => new WriteLockingDriver({ database });
@@ -54,6 +63,7 @@ export function openSqlite(path: string): Store {
   /** Writes that arrive together share one commit, and so one flush to disk. A savepoint keeps each atomic. */
   async function commitGroup(connection: Db) {
     const group: { write: Waiting; answer?: () => void }[] = [];
+    directRunners.set(connection, runDirectly);
     const until = performance.now() + GROUP_MILLISECONDS;
     try {
       for (let write = waiting.shift(); write; write = performance.now() < until ? waiting.shift() : undefined) {

@@ -146,14 +146,21 @@ export async function propertyIdsWhere({ db, caller }: Context<Staff>, action: A
   return owned.unionAll(db.selectFrom('assignments').select('propertyId as id').where('memberId', 'in', memberIds));
 }
 
-/** Everyone who can see a property, by user id. */
-export async function staffOf(db: Db, propertyId: string): Promise<Map<string, Access>> {
-  const owners = await db.selectFrom('properties').select('ownerId').where('id', '=', propertyId).execute();
-  const members = await activeAssignments(db)
+const selectOwners = prepared((db, { propertyId }: { propertyId: string }) =>
+  db.selectFrom('properties').select('ownerId').where('id', '=', propertyId),
+);
+
+const selectMembers = prepared((db, { propertyId }: { propertyId: string }) =>
+  activeAssignments(db)
     .select(['members.userId', ...flagColumns])
     .where('assignments.propertyId', '=', propertyId)
-    .$narrowType<{ userId: string }>()
-    .execute();
+    .$narrowType<{ userId: string }>(),
+);
+
+/** Everyone who can see a property, by user id. */
+export async function staffOf(db: Db, propertyId: string): Promise<Map<string, Access>> {
+  const owners = await selectOwners(db, { propertyId });
+  const members = await selectMembers(db, { propertyId });
   return new Map([
     ...members.map((row) => [row.userId, memberAccess(row)] as const),
     ...owners.map(({ ownerId }) => [ownerId, ownerAccess] as const),

@@ -3,7 +3,7 @@ import { Refusal } from '../core/errors';
 import { sha256 } from '../core/secrets';
 import { prepared } from '../db/prepared';
 import type { Row } from '../db/tables';
-import type { Context } from './context';
+import type { Context, Env } from './context';
 
 type KeyRow = Row<'idempotencyKeys'>;
 
@@ -15,24 +15,30 @@ const selectKey = prepared((db, { callerId, key }: Pick<KeyRow, 'callerId' | 'ke
     .where('key', '=', key),
 );
 
-/** Nothing is stored when the write deleted its own caller or property: a repeat is refused before it gets here. */
-const insertKey = prepared((db, row: KeyRow) => {
-  const columns = ['callerId', 'key', 'fingerprint', 'result', 'userId', 'stayId', 'propertyId', 'createdAt'] as const;
-  const stillThere = (table: string, id: string | null) =>
-    sql`(cast(${id} as text) is null or exists (select 1 from ${sql.table(table)} where id = ${id}))`;
-  return db
-    .insertInto('idempotencyKeys')
-    .columns(columns)
-    .expression(
-      sql`select ${sql.join(columns.map((column) => row[column]))} where ${stillThere('users', row.userId)} and ${stillThere('stays', row.stayId)} and ${stillThere('properties', row.propertyId)}`,
-    );
-});
+const insertKey = prepared((db, { callerId, key, fingerprint, result, userId, stayId, propertyId, createdAt }: KeyRow) =>
+  db.insertInto('idempotencyKeys').values({ callerId, key, fingerprint, result, userId, stayId, propertyId, createdAt }),
+);
+
+/** A write may delete its own caller or property. It then needs no key: a repeat is refused before it gets here. */
+async function ownersRemain({ db }: Context, { userId, stayId, propertyId }: KeyRow): Promise<boolean> {
+  for (const [table, id] of [['users', userId], ['stays', stayId], ['properties', propertyId]] as const) {
+    if (id && !(await db.selectFrom(table).select('id').where('id', '=', id).executeTakeFirst())) return false;
+  }
+  return true;
+}
+
+const salts = new WeakMap<Env, string>();
+
+/** Salted with the server's secret, because the content may hold a password. */
+function fingerprintOf(env: Env, content: unknown): string {
+  if (!salts.has(env)) salts.set(env, env.signer.seal('fingerprint', []));
+  return sha256(`${salts.get(env)}${JSON.stringify(content)}`).slice(0, 22);
+}
 
 /** Runs `work` once per caller and key, in the caller's transaction. A failure or a returned refusal stores nothing. */
 export async function once<Result>(
   ctx: Context,
-  key: string | undefined,
-  content: unknown,
+  { key, content, deletes }: { key: string | undefined; content: unknown; deletes: boolean },
   work: () => Promise<Result>,
 ): Promise<Result> {
   const { db, caller } = ctx;
@@ -41,8 +47,7 @@ export async function once<Result>(
   const userId = caller.kind === 'staff' ? caller.userId : null;
   const stayId = caller.kind === 'guest' ? caller.stayId : null;
   const callerId = caller.kind === 'staff' ? caller.userId : caller.stayId;
-  // Keyed with the server's secret, because the content may hold a password.
-  const fingerprint = ctx.env.signer.seal(sha256(JSON.stringify(content)), []);
+  const fingerprint = fingerprintOf(ctx.env, content);
 
   // A simultaneous repeat waits here for the first to end. SQLite runs one write at a time anyway.
   if (ctx.env.store.engine === 'postgres') {
@@ -60,6 +65,7 @@ export async function once<Result>(
   if (outcome instanceof Refusal) return outcome;
   const result = outcome === undefined ? null : JSON.stringify(outcome);
   const propertyId = ctx.propertyId ?? null;
-  await insertKey(db, { callerId, key, fingerprint, result, userId, stayId, propertyId, createdAt: ctx.now });
+  const row = { callerId, key, fingerprint, result, userId, stayId, propertyId, createdAt: ctx.now };
+  if (!deletes || (await ownersRemain(ctx, row))) await insertKey(db, row);
   return outcome;
 }

@@ -66,7 +66,7 @@ export async function applyWrite(ctx: Context, route: Route, input: AnyInput, ke
   const content = [route.key, input.params, input.query, input.body, route.fingerprint?.(ready)];
   const show = input.batch ? undefined : route.show;
   let applied = false;
-  const result = await once(ctx, key, content, async () => {
+  const result = await once(ctx, { key, content, deletes: route.key.startsWith('DELETE ') }, async () => {
     applied = true;
     return (await route.handle(ctx, input, grant, ready)) ?? show?.(ctx, grant);
   });

@@ -14,8 +14,8 @@ export interface Edition {
 
 const none: Edition = { version: 0, items: [], itemIds: new Set() };
 
-/** Editions never change, so every tick can check its item without reading the list again. The size counts items. */
-const parsed = new LRUCache<string, Edition>({ maxSize: 20_000, sizeCalculation: ({ items }) => items.length + 1 });
+/** Editions never change, so every tick can check its item without reading the list again. */
+const parsed = new LRUCache<string, Edition>({ maxSize: 10_000_000 });
 
 const selectEditions = preparedForIds((db, ids) => db.selectFrom('editions').selectAll().where('id', 'in', ids));
 
@@ -45,7 +45,7 @@ export async function loadEditions(db: Db, ids: (string | null)[]): Promise<(id:
       items,
       itemIds: new Set(items.map(({ id }) => id)),
     };
-    parsed.set(row.id, edition);
+    parsed.set(row.id, edition, { size: row.items.length + 500 });
     found.set(row.id, edition);
   }
   return (id) => (id && found.get(id)) || none;

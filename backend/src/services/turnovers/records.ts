@@ -76,9 +76,19 @@ export async function requireTurnover(ctx: Context<Staff>, id: string, action: A
   return job;
 }
 
+const storeTurnover = (columns: (keyof TurnoverRow)[]) =>
+  prepared((db, row: TurnoverRow) =>
+    db.updateTable('turnovers').set(Object.fromEntries(columns.map((column) => [column, row[column]]))).where('id', '=', row.id),
+  );
+
+/** By the columns that they set, of which there are few combinations. */
+const stores = new Map<string, ReturnType<typeof storeTurnover>>();
+
 export async function changeTurnover(ctx: Context, turnover: TurnoverRow, change: Partial<TurnoverRow>) {
-  await ctx.db.updateTable('turnovers').set(change).where('id', '=', turnover.id).execute();
-  Object.assign(turnover, change);
+  const columns = Object.keys(change) as (keyof TurnoverRow)[];
+  const store = stores.get(columns.join()) ?? storeTurnover(columns);
+  stores.set(columns.join(), store);
+  await store(ctx.db, Object.assign(turnover, change));
   await workChanged(ctx, turnover.propertyId);
 }
 
