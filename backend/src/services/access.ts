@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { may, ownerAccess, permissionFlags, permissionsFrom } from '@guestbook/domain/permissions';
 import type { Access, Action, PermissionFlag } from '@guestbook/domain/permissions';
 import { notAllowed, notFound } from '../core/errors';
@@ -11,6 +12,9 @@ export interface Grant {
   access: Access;
 }
 
+/** A literal, because SQLite plans a query again at every run when a partial index depends on a parameter. */
+const ACTIVE = sql.lit('active' as const);
+
 const flagColumns = permissionFlags.map((flag) => `members.${flag}` as const);
 
 const memberAccess = (row: Record<PermissionFlag, number | null>): Access => ({
@@ -22,7 +26,7 @@ const activeAssignments = (db: Db) =>
   db
     .selectFrom('assignments')
     .innerJoin('members', 'members.id', 'assignments.memberId')
-    .where('members.status', '=', 'active');
+    .where('members.status', '=', ACTIVE);
 
 /**
  * SQLite runs one write at a time. On PostgreSQL this gives the same order to
@@ -48,7 +52,7 @@ const accessRows = (db: Db, userId: string, propertyIds: string[]) =>
       on
         .onRef('members.hostId', '=', 'properties.ownerId')
         .on('members.userId', '=', userId)
-        .on((eb) => eb('members.status', '=', eb.val('active' as const))),
+        .on('members.status', '=', ACTIVE),
     )
     .leftJoin('assignments', (on) =>
       on.onRef('assignments.memberId', '=', 'members.id').onRef('assignments.propertyId', '=', 'properties.id'),
@@ -138,7 +142,7 @@ export async function propertyIdsWhere({ db, caller }: Context<Staff>, action: A
     .selectFrom('members')
     .select(['id', ...permissionFlags])
     .where('userId', '=', caller.userId)
-    .where('status', '=', 'active')
+    .where('status', '=', ACTIVE)
     .execute();
   const memberIds = memberships.filter((row) => may(memberAccess(row), action)).map(({ id }) => id);
   const owned = db.selectFrom('properties').select('id').where('ownerId', '=', caller.userId);

@@ -40,13 +40,19 @@ export function callerOfSignature(env: Env, signature: string, scope: string): P
 
 export const sessionCutoff = () => dayjs().subtract(limits.sessionDays, 'day').toISOString();
 
+const sessionBy = (column: 'id' | 'tokenHash') =>
+  prepared((db, { value }: { value: string }) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['sessions.id', 'userId', 'lastUsedAt', 'displayName'])
+      .where(`sessions.${column}`, '=', value),
+  );
+
+const readSession = { id: sessionBy('id'), tokenHash: sessionBy('tokenHash') };
+
 async function staffOfSession(env: Env, column: 'id' | 'tokenHash', value: string): Promise<Staff> {
-  const session = await env.store.db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessions.id', 'userId', 'lastUsedAt', 'displayName'])
-    .where(`sessions.${column}`, '=', value)
-    .executeTakeFirst();
+  const [session] = await readSession[column](env.store.db, { value });
   if (!session) throw notSignedIn();
 
   if (Date.now() - Date.parse(session.lastUsedAt) > HOUR) {
