@@ -43,13 +43,3 @@ export function preparedForIds<Result>(build: (db: Db, ids: string[]) => Compila
     return ids.length === 1 ? forOne(db, { id }) : (await db.executeQuery(build(db, ids))).rows;
   };
 }
-
-export function groupBy<Item>(items: Item[], keyOf: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return groups;
-}

@@ -2,7 +2,8 @@ import type { Note } from '@guestbook/domain/contract/notes';
 import { limits } from '@guestbook/domain/limits';
 import { plural } from '@guestbook/domain/words';
 import { overLimit } from '../core/errors';
-import { groupBy, prepared, preparedForIds } from '../db/prepared';
+import { groupBy } from '../core/groupBy';
+import { prepared, preparedForIds } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
 import { flag } from '../db/tables/columns';
 import type { Context, Staff } from './context';
@@ -18,7 +19,11 @@ const selectNotes = preparedForIds((db, ids) =>
 );
 
 const countNotes = prepared((db, { id, propertyId }: Subject) =>
-  db.selectFrom('notes').select(db.fn.countAll<number>().as('count')).where('subjectId', '=', id).where('propertyId', '=', propertyId),
+  db
+    .selectFrom('notes')
+    .select(db.fn.countAll<number>().as('count'))
+    .where('subjectId', '=', id)
+    .where('propertyId', '=', propertyId),
 );
 
 const insertNote = prepared((db, row: Row<'notes'>) => {
@@ -34,7 +39,10 @@ function showNote({ id, kind, text, authorId, authorName, createdAt, receivedAt,
 
 /** The threads of many turnovers or issues in one query, each oldest first. */
 export async function notesBySubject(db: Db, subjects: Subject[]): Promise<(subject: Subject) => Note[]> {
-  const rows = await selectNotes(db, subjects.map(({ id }) => id));
+  const rows = await selectNotes(
+    db,
+    subjects.map(({ id }) => id),
+  );
   // Clients choose ids, so a record of another property may share one with the subject.
   const threads = groupBy(rows, ({ propertyId, subjectId }) => propertyId + subjectId);
   return ({ propertyId, id }) => threads.get(propertyId + id)?.map(showNote) ?? [];

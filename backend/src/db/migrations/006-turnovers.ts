@@ -43,6 +43,7 @@ export const turnovers = ddl(`
     "submittedByName" text,
     "submitReceivedAt" text,
     incomplete integer not null,
+    "checkedAtSubmit" integer,
     "checkoutAt" text,
     "confirmedAt" text,
     "confirmedById" text references users on delete set null,

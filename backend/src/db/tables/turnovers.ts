@@ -28,6 +28,8 @@ export interface TurnoverTables {
     /** Fixed by the start; until then the board's edition applies. */
     editionId: string | null;
     incomplete: Flag;
+    /** How many items were ticked, so that the first screen need not count them. */
+    checkedAtSubmit: number | null;
     /** The newest version known to someone who started it or ticked an item, as far as the last checkout. */
     lastWorkSaw: number;
     submitReceivedAt: string | null;

@@ -5,7 +5,7 @@ import { byRoom, roomTitle } from '@guestbook/domain/rooms';
 import { missingWork, phaseOf, type TurnoverPhase } from '@guestbook/domain/turnoverRules';
 import { durationLabel } from '@guestbook/domain/turnoverWords';
 import { turnoverStatusLabels } from '@guestbook/domain/vocabulary';
-import { groupBy } from '../../db/prepared';
+import { groupBy } from '../../core/groupBy';
 import type { Context, Staff } from '../context';
 import { issuesOfTurnover } from '../issues/views';
 import type { TurnoverRow } from '../turnovers/records';
@@ -69,7 +69,12 @@ function Rooms({ turnover, previous }: { turnover: Turnover; previous?: Turnover
           <table>
             <tbody>
               {items.map((item) => (
-                <Task key={item.id} text={item.text} ticks={ticks.get(item.id) ?? []} photoMissing={withoutPhoto.has(item)} />
+                <Task
+                  key={item.id}
+                  text={item.text}
+                  ticks={ticks.get(item.id) ?? []}
+                  photoMissing={withoutPhoto.has(item)}
+                />
               ))}
             </tbody>
           </table>

@@ -2,7 +2,6 @@ import { allows, missingWork, orderInDoubt } from '@guestbook/domain/turnoverRul
 import { plural } from '@guestbook/domain/words';
 import { conflict, type Refusal } from '../../core/errors';
 import { prepared } from '../../db/prepared';
-import type { Row } from '../../db/tables';
 import { flag } from '../../db/tables/columns';
 import { editionOf } from '../checklists/editions';
 import type { Context, Staff } from '../context';
@@ -29,11 +28,16 @@ const selectTicked = prepared((db, { id }: { id: string }) =>
   db.selectFrom('ticks').select('itemId').where('turnoverId', '=', id).where('late', '=', 0),
 );
 
-async function whatIsMissing({ db }: Context, turnover: TurnoverRow, media: Row<'media'>[]): Promise<string> {
+async function progressOf({ db }: Context, turnover: TurnoverRow) {
   const { items } = await editionOf(db, turnover.editionId);
   const checkedItemIds = (await selectTicked(db, turnover)).map(({ itemId }) => itemId);
+  const media = await photosOf(db, [turnover.id]);
   const { unchecked, withoutPhoto } = missingWork({ items, checkedItemIds, media });
-  return listed('not ticked', unchecked) + listed('without a required photo', withoutPhoto);
+  return {
+    checkedCount: items.length - unchecked.length,
+    photoIds: media.map(({ id }) => id),
+    missing: listed('not ticked', unchecked) + listed('without a required photo', withoutPhoto),
+  };
 }
 
 /** A refused submit has left its note already, and may be sent again. */
@@ -65,16 +69,11 @@ export async function submitTurnover(
   const { caller, now } = ctx;
   const { turnover, board } = job;
   await resumeIfUndone(ctx, job, doing);
-  const photos = await photosOf(ctx.db, [turnover.id]);
+  const { checkedCount, photoIds, missing } = await progressOf(ctx, turnover);
   const newNote =
     note && (await isNewNote(ctx, turnover, note)) && ({ kind: 'submit', text: note, at: doing.at } as const);
 
-  const refusal = await whyNotSubmit(
-    ctx,
-    job,
-    incomplete ? '' : await whatIsMissing(ctx, turnover, photos),
-    doing.seen,
-  );
+  const refusal = await whyNotSubmit(ctx, job, incomplete ? '' : missing, doing.seen);
   if (refusal) {
     if (newNote) await addTurnoverNote(ctx, turnover, newNote);
     return refusal;
@@ -91,7 +90,8 @@ export async function submitTurnover(
     submittedByName: caller.displayName,
     submitReceivedAt: now,
     incomplete: flag(incomplete ?? false),
-    timelyPhotoIds: JSON.stringify(photos.map(({ id }) => id)),
+    checkedAtSubmit: checkedCount,
+    timelyPhotoIds: JSON.stringify(photoIds),
   });
   const text = [inDoubt && IN_DOUBT, incomplete && 'Incomplete.', note].filter(Boolean).join(' ');
   await notify(ctx, { kind: 'turnover_submitted', propertyId: turnover.propertyId, subjectId: turnover.id, text });

@@ -78,7 +78,10 @@ export async function requireTurnover(ctx: Context<Staff>, id: string, action: A
 
 const storeTurnover = (columns: (keyof TurnoverRow)[]) =>
   prepared((db, row: TurnoverRow) =>
-    db.updateTable('turnovers').set(Object.fromEntries(columns.map((column) => [column, row[column]]))).where('id', '=', row.id),
+    db
+      .updateTable('turnovers')
+      .set(Object.fromEntries(columns.map((column) => [column, row[column]])))
+      .where('id', '=', row.id),
   );
 
 /** By the columns that they set, of which there are few combinations. */
@@ -97,8 +100,10 @@ export const ticksOf = preparedForIds((db, ids) =>
 );
 
 /** The checklist that applies: the board's until the turnover starts or is replaced. */
-export const editionIdOf = (turnover: TurnoverRow, board: Pick<Board, 'editionId'>) =>
-  turnover.startedAt || turnover.replacedAt ? turnover.editionId : board.editionId;
+export const editionIdOf = (
+  turnover: Pick<TurnoverRow, 'startedAt' | 'replacedAt' | 'editionId'>,
+  board: Pick<Board, 'editionId'>,
+) => (turnover.startedAt || turnover.replacedAt ? turnover.editionId : board.editionId);
 
 export const photosOf = preparedForIds((db, ids) =>
   db

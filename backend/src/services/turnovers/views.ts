@@ -1,7 +1,7 @@
 import type { QueryOf } from '@guestbook/domain/contract';
-import type { Tick, Turnover, TurnoverHead } from '@guestbook/domain/contract/turnovers';
+import { turnoverHead, type Tick, type Turnover, type TurnoverHead } from '@guestbook/domain/contract/turnovers';
 import { pageOf, readCursor } from '../../db/paging';
-import { groupBy } from '../../db/prepared';
+import { groupBy } from '../../core/groupBy';
 import type { Row } from '../../db/tables';
 import { itemViewer } from '../checklists/views';
 import type { Context, Staff } from '../context';
@@ -11,7 +11,9 @@ import { reportUrl } from '../reports/links';
 import { boardOf } from './board';
 import { editionIdOf, photosOf, ticksOf, type TurnoverRow } from './records';
 
-export function headOf(row: TurnoverRow): TurnoverHead {
+export const headColumns = turnoverHead.keyof().options;
+
+export function headOf(row: Pick<TurnoverRow, keyof TurnoverHead>): TurnoverHead {
   return {
     id: row.id,
     status: row.status,
@@ -34,21 +36,30 @@ export function headOf(row: TurnoverRow): TurnoverHead {
   };
 }
 
+type ShownRow = Pick<TurnoverRow, keyof TurnoverHead | 'propertyId' | 'editionId' | 'timelyPhotoIds'>;
+
 function showTick({ itemId, checked, authorId, authorName, at, receivedAt, late, formerText }: Row<'ticks'>): Tick {
   return { itemId, checked: checked === 1, authorId, authorName, at, receivedAt, late: late === 1, formerText };
 }
 
 /** Reads what these turnovers hold in a fixed number of queries, and returns the way to show each. */
-export async function turnoverViewer(ctx: Context<Staff>, rows: TurnoverRow[], boards: Pick<Row<'boards'>, 'editionId'>[]) {
+export async function turnoverViewer(
+  ctx: Context<Staff>,
+  rows: ShownRow[],
+  boards: Pick<Row<'boards'>, 'editionId'>[],
+) {
   const { db } = ctx;
   const ids = rows.map(({ id }) => id);
-  const showItems = await itemViewer(ctx, [...rows, ...boards].map(({ editionId }) => editionId));
+  const showItems = await itemViewer(
+    ctx,
+    [...rows, ...boards].map(({ editionId }) => editionId),
+  );
   const ticks = groupBy(await ticksOf(db, ids), ({ turnoverId }) => turnoverId);
   const photos = groupBy(await photosOf(db, ids), ({ ownerId }) => ownerId);
   const notesOf = await notesBySubject(db, rows);
   const showMedia = mediaViewer(ctx);
 
-  function show(row: TurnoverRow, board: Pick<Row<'boards'>, 'editionId'>): Turnover {
+  function show(row: ShownRow, board: Pick<Row<'boards'>, 'editionId'>): Turnover {
     const ownTicks = ticks.get(row.id)?.map(showTick) ?? [];
     const counted = ownTicks.filter(({ late, formerText }) => !late && formerText === null);
     const timely = row.timelyPhotoIds === null ? undefined : new Set(JSON.parse(row.timelyPhotoIds) as string[]);
@@ -81,7 +92,8 @@ export async function listTurnovers(
   const { db } = ctx;
   const lastId = readCursor(cursor)?.[1];
   let query = db.selectFrom('turnovers').selectAll().where('propertyId', '=', propertyId);
-  if (lastId) query = query.where('sequence', '<', db.selectFrom('turnovers').select('sequence').where('id', '=', lastId));
+  if (lastId)
+    query = query.where('sequence', '<', db.selectFrom('turnovers').select('sequence').where('id', '=', lastId));
   const rows = await query
     .orderBy('sequence', 'desc')
     .limit(limit + 1)

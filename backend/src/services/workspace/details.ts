@@ -12,6 +12,7 @@ import { summaryViewer, workRows } from './summaries';
 const selectWork = preparedForIds((db, ids) =>
   workRows(db)
     .leftJoin('users', 'users.id', 'boards.usualCleanerId')
+    .select(['turnovers.editionId', 'timelyPhotoIds'])
     .select(['lat', 'lng', 'boards.editionId as nextEditionId', 'usualCleanerId', 'displayName as usualCleanerName'])
     .where('properties.id', 'in', ids),
 );

@@ -7,7 +7,7 @@ import { accessByProperty, propertyIdsWhere } from '../access';
 import type { Context, Staff } from '../context';
 import { mediaByOwner, pictureViewer } from '../media/views';
 import { unreadByProperty } from '../messages/unread';
-import { headOf } from '../turnovers/views';
+import { headColumns, headOf } from '../turnovers/views';
 
 /** Each property's current turnover, with the property's own columns and counts beside it. */
 export function workRows(db: Db) {
@@ -16,7 +16,8 @@ export function workRows(db: Db) {
     .selectFrom('properties')
     .innerJoin('boards', 'boards.propertyId', 'properties.id')
     .innerJoin('turnovers', 'turnovers.id', 'boards.turnoverId')
-    .selectAll('turnovers')
+    .select(headColumns.map((column) => `turnovers.${column}` as const))
+    .select('turnovers.propertyId')
     .select(['name', 'address', 'themeColor', 'revision', 'boards.version', 'properties.createdAt as addedAt'])
     .select((eb) => {
       const openIssues = eb
@@ -30,15 +31,15 @@ export function workRows(db: Db) {
         .then(eb.ref('boards.editionId'))
         .else(eb.ref('turnovers.editionId'))
         .end();
+      const ticked = eb
+        .selectFrom('ticks')
+        .select((ticks) => ticks.fn.count<number>('itemId').distinct().as('count'))
+        .whereRef('ticks.turnoverId', '=', 'turnovers.id')
+        .where('late', '=', 0)
+        .where('formerText', 'is', null);
       return [
         eb.selectFrom('editions').select('itemCount').where('editions.id', '=', editionId).as('itemCount'),
-        eb
-          .selectFrom('ticks')
-          .select((ticks) => ticks.fn.count<number>('itemId').distinct().as('count'))
-          .whereRef('ticks.turnoverId', '=', 'turnovers.id')
-          .where('late', '=', 0)
-          .where('formerText', 'is', null)
-          .as('checkedCount'),
+        eb.fn.coalesce('checkedAtSubmit', ticked).as('checkedCount'),
         eb
           .selectFrom('media')
           .select(count)
