@@ -1,0 +1,94 @@
+import { StyleSheet } from 'react-native';
+import type { Guidebook } from '@guestbook/domain/contract/guest';
+import type { ShownPage } from '@guestbook/domain/guidebook';
+import { Section } from '@/components/ui/Card';
+import { LinkTap } from '@/components/ui/LinkTap';
+import { useLook } from '@/components/ui/look';
+import { Screen } from '@/components/ui/Screen';
+import { Empty } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { mapsUrl } from '@/lib/device/mapsUrl';
+import { usePageView } from '@/lib/hooks/analytics';
+import { useGuidebook, useGuidePage } from '@/lib/hooks/guidebook';
+import { GuidePhoto, GuideVideos } from '../GuidePictures';
+import { RichText } from '../page/RichText';
+import { SaveStatus } from '../SaveStatus';
+import { copyWithToast, useGuestNavigation } from '../useGuestActions';
+import { Detail, Details, Essentials, TextDetail } from './Essentials';
+import { WifiQr } from './WifiQr';
+
+export function GuestArrival() {
+  const { guidebook, stay, online } = useGuidebook();
+  const { home, open } = useGuestNavigation();
+  const { property, arrival, wifi } = guidebook;
+  const page = guidebook.pages.find(({ type }) => type === 'arrival');
+  usePageView(page?.id, stay?.token);
+
+  return (
+    <Screen title={page?.title ?? 'I just arrived'} subtitle={property.name} back={home}>
+      {page && arrival ? (
+        <>
+          {!online && <SaveStatus />}
+          <Details>
+            <Essentials
+              arrival={arrival}
+              wifi={wifi}
+              onCopy={copyWithToast}
+              belowWifi={wifi && <WifiQr wifi={wifi} />}
+              belowParking={<TextDetail icon="thermometer-outline" label="Thermostat" text={arrival.thermostat} />}
+            />
+            <Address property={property} />
+          </Details>
+          <Walkthrough listed={page} text={arrival.walkthrough} />
+        </>
+      ) : (
+        <Empty
+          icon="key-outline"
+          title="Your host has not shared arrival details"
+          action={{ label: 'Message your host', onPress: () => open('messages') }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function Address({ property }: Pick<Guidebook, 'property'>) {
+  const { accent } = useLook();
+  const url = mapsUrl(property);
+  if (!url) return null;
+  return (
+    <Detail icon="location-outline" label="Address">
+      {property.address ? (
+        <Text selectable step="reading">
+          {property.address}
+        </Text>
+      ) : null}
+      <LinkTap url={url} style={styles.link}>
+        <Text step="row" color={accent} style={styles.underlined}>
+          Open in maps
+        </Text>
+      </LinkTap>
+    </Detail>
+  );
+}
+
+function Walkthrough({ listed, text }: { listed: ShownPage; text: string }) {
+  const { blocks, images, videos } = useGuidePage(listed.id).data ?? listed;
+  if (!text && blocks.length + images.length + videos.length === 0) return null;
+  return (
+    <Section title="A quick walkthrough">
+      {text ? (
+        <Text selectable step="reading">
+          {text}
+        </Text>
+      ) : null}
+      <RichText blocks={blocks} />
+      <GuideVideos videos={videos} />
+      {images.map(({ id }, index) => (
+        <GuidePhoto key={id} photos={images} index={index} />
+      ))}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ link: { alignSelf: 'flex-start' }, underlined: { textDecorationLine: 'underline' } });

@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import type { Wifi } from '@guestbook/domain/contract/pages';
+import { wifiJoinCode } from '@guestbook/domain/wifiCode';
+import { QrCode } from '@/components/ui/QrCode';
+import { Column, Inline } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/tokens';
+
+/** A network's name is at most 32 bytes and its password 64. Longer text is directions, which no phone could join. */
+const LONGEST_CODE = 220;
+
+export function WifiQr({ wifi }: { wifi: Wifi }) {
+  const code = wifiJoinCode(wifi);
+  if (!wifi.wifiName || code.length > LONGEST_CODE) return null;
+  return (
+    <Inline wrap style={styles.box}>
+      <QrCode value={code} size={148} label="QR code that joins the WiFi" />
+      <Column gap="hair" grow style={styles.words}>
+        <Text step="label">For the rest of your party</Text>
+        <Text tone="secondary">They point their camera here to join.</Text>
+      </Column>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({ box: { marginLeft: -space.sm }, words: { minWidth: 96 } });

@@ -1,0 +1,42 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Pill } from '@/components/ui/Pill';
+import { colors } from '@/constants/tokens';
+import { setPageTitle } from '@/lib/device/pageTitle';
+import { useGuestUnread } from '@/lib/hooks/guestUnread';
+import { useGuidebook } from '@/lib/hooks/guidebook';
+import { GuideFill } from '../GuidePictures';
+import { SaveStatus } from '../SaveStatus';
+import { copyWithToast, useGuestNavigation } from '../useGuestActions';
+import { guestBarItems } from './guestBar';
+import { HomeView } from './HomeView';
+
+export function GuestHome() {
+  const { guidebook, stay, online, preview } = useGuidebook();
+  const { open } = useGuestNavigation();
+  const { top } = useSafeAreaInsets();
+  const unread = useGuestUnread(stay);
+  const { name } = guidebook.property;
+  useFocusEffect(useCallback(() => setPageTitle(name), [name]));
+  const pages = guidebook.pages.map((page) => (page.partial && !online ? { ...page, excerpt: 'Needs a connection' } : page));
+
+  return (
+    // The status bar keeps a pale ground of its own: its icons would be lost on a dark cover.
+    <View style={[styles.screen, !preview && { paddingTop: top }]}>
+      <HomeView
+        guidebook={{ ...guidebook, pages }}
+        Fill={GuideFill}
+        badge={!online && <Pill tone="attention" icon="cloud-offline-outline" label="No signal" />}
+        status={<SaveStatus />}
+        onOpen={open}
+        onCopy={copyWithToast}
+      />
+      <BottomBar items={guestBarItems(open, unread)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: colors.card } });

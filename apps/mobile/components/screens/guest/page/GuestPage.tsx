@@ -1,0 +1,94 @@
+import { useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
+import type { ShownPage } from '@guestbook/domain/guidebook';
+import { pageIcons } from '@guestbook/domain/pageTypes';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Empty, Loaded } from '@/components/ui/States';
+import { usePageView } from '@/lib/hooks/analytics';
+import { useGuidebook, useGuidePage } from '@/lib/hooks/guidebook';
+import { Details, hasNetwork, WifiDetail } from '../arrival/Essentials';
+import { WifiQr } from '../arrival/WifiQr';
+import { GuidePhoto, GuideVideos } from '../GuidePictures';
+import { pathOfPage } from '../paths';
+import { SaveStatus } from '../SaveStatus';
+import { copyWithToast, useGuestNavigation } from '../useGuestActions';
+import { RichText } from './RichText';
+
+export function GuestPage() {
+  return <PageScreen pageId={useLocalSearchParams<{ pageId: string }>().pageId} />;
+}
+
+export function PageScreen({ pageId }: { pageId: string }) {
+  const { guidebook, stay, online } = useGuidebook();
+  const { home, open } = useGuestNavigation();
+  const query = useGuidePage(pageId);
+  const pages = guidebook.pages.filter(({ type }) => type !== 'arrival');
+  const place = pages.findIndex(({ id }) => id === pageId);
+  const listed = pages[place];
+  const next = listed && pages[place + 1];
+  const wifi = listed?.type === 'wifi' && hasNetwork(guidebook.wifi) ? guidebook.wifi : undefined;
+  const tasks = listed?.type === 'checkout_list' ? guidebook.checkoutTasks : [];
+  const hasOwnParts = wifi !== undefined || tasks.length > 0;
+  usePageView(listed?.id, stay?.token);
+
+  return (
+    <Screen
+      title={listed?.title ?? 'Guidebook'}
+      subtitle={guidebook.property.name}
+      back={home}
+      footer={tasks.length > 0 && <Button kind="main" label="Go to checkout" onPress={() => open('checkout')} />}
+    >
+      {!online && (query.data || hasOwnParts) && <SaveStatus />}
+      {wifi && (
+        <Details>
+          <WifiDetail wifi={wifi} onCopy={copyWithToast}>
+            <WifiQr wifi={wifi} />
+          </WifiDetail>
+        </Details>
+      )}
+      {tasks.length > 0 && (
+        <Card rows>
+          {tasks.map(({ id, text }) => (
+            <Row key={id} icon="checkmark" title={text} />
+          ))}
+        </Card>
+      )}
+      {hasOwnParts ? (
+        query.data && <Content page={query.data} />
+      ) : (
+        <Loaded query={query}>
+          {(page) =>
+            page.blocks.length + page.images.length + page.videos.length > 0 ? (
+              <Content page={page} />
+            ) : (
+              <Empty icon={pageIcons[page.type]} title="Your host has not written this page yet" />
+            )
+          }
+        </Loaded>
+      )}
+      {next && (
+        <View style={{ marginTop: 'auto' }}>
+          <Card rows>
+            <Row icon={pageIcons[next.type]} title={`Next: ${next.title}`} onPress={() => open(pathOfPage(next), 'replace')} />
+          </Card>
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+/** The first photo leads; the rest follow the words. */
+function Content({ page: { blocks, images, videos } }: { page: ShownPage }) {
+  const [lead, ...rest] = images.map(({ id }, index) => <GuidePhoto key={id} photos={images} index={index} />);
+  return (
+    <>
+      {lead}
+      <RichText blocks={blocks} />
+      <GuideVideos videos={videos} />
+      {rest}
+    </>
+  );
+}
