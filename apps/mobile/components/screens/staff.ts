@@ -27,3 +27,4 @@ export { PageEditor } from './guidebook/PageEditor';
 export { NewProperty, PropertyEditor } from './property/PropertyEditor';
 export { PropertyHome } from './property/PropertyHome';
 export { ShareProperty } from './property/ShareProperty';
+export { Preview } from './guidebook/Preview';

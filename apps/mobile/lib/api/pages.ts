@@ -7,6 +7,7 @@ export type ArrivalChanges = RequestOf<'PATCH /properties/:id/arrival'>['body'];
 
 export const pagesApi = {
   outline: (id: string) => call('GET /properties/:id/outline', { params: { id } }),
+  preview: (id: string) => call('GET /properties/:id/preview', { params: { id } }),
   read: (id: string) => call('GET /pages/:id', { params: { id } }),
   add: (id: string, title: string) => call('POST /properties/:id/pages', { params: { id }, body: { title } }),
   update: (id: string, body: PageChanges) => call('PATCH /pages/:id', { params: { id }, body }),

@@ -13,6 +13,13 @@ export const useOutline = (propertyId: string) =>
     meta: followsProperty(propertyId),
   });
 
+export const usePreview = (propertyId: string) =>
+  useQuery({
+    queryKey: ['preview', propertyId],
+    queryFn: () => pagesApi.preview(propertyId),
+    meta: followsProperty(propertyId),
+  });
+
 export const usePage = (propertyId: string, pageId: string) =>
   useQuery({ queryKey: ['page', pageId], queryFn: () => pagesApi.read(pageId), meta: followsProperty(propertyId) });
 

@@ -16,11 +16,10 @@ interface Props {
   guidebook: Guidebook;
   /** Without it, pictures keep their places in plain colour. */
   Fill?: PictureFill;
-  /** The height of the status bar, which the cover runs under. */
-  topInset?: number;
+  /** Over the cover. */
+  badge?: ReactNode;
   /** Below the arrival card, so that the door code never moves when it changes. */
   status?: ReactNode;
-  footer?: ReactNode;
   onOpen?(path: GuestPath): void;
   onCopy?: OnCopy;
 }
@@ -29,7 +28,7 @@ const LONG_NAME = 24;
 const OVERLAP = space.xxl;
 
 /** The guests' first screen. It needs no router, storage or network, so the server draws it too. */
-export function HomeView({ guidebook, Fill, topInset = 0, status, footer, onOpen, onCopy }: Props) {
+export function HomeView({ guidebook, Fill, badge, status, onOpen, onCopy }: Props) {
   const { property, arrival, wifi } = guidebook;
   const { main, onMain } = useLook();
   const arrivalPage = guidebook.pages.find(({ type }) => type === 'arrival');
@@ -42,11 +41,12 @@ export function HomeView({ guidebook, Fill, topInset = 0, status, footer, onOpen
         <View
           style={[
             property.cover && { backgroundColor: property.cover.color ?? main },
-            { height: topInset + (property.cover ? 184 : 132) },
+            { height: property.cover ? 184 : 132 },
           ]}
         >
           {property.cover ? Fill && <Fill picture={property.cover} width={1280} /> : <Scenery />}
-          <Inline style={[styles.column, styles.tools, { paddingTop: topInset + space.sm }]}>
+          <Inline style={[styles.column, styles.tools]}>
+            <View style={styles.fill}>{badge}</View>
             <Tool icon="search" label="Search" onPress={() => onOpen?.('search')} />
             <Tool icon="settings-outline" label="Settings" onPress={() => onOpen?.('settings')} />
           </Inline>
@@ -90,7 +90,6 @@ export function HomeView({ guidebook, Fill, topInset = 0, status, footer, onOpen
             Your host is still writing this guidebook. You can message them below.
           </Text>
         )}
-        {footer}
       </Column>
     </ScrollView>
   );
@@ -123,7 +122,7 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center', paddingHorizontal: space.lg },
-  tools: { position: 'absolute', top: 0, justifyContent: 'flex-end' },
+  tools: { position: 'absolute', top: space.sm },
   tool: { alignItems: 'center', borderRadius: corners.round, backgroundColor: colors.card },
   band: { paddingVertical: space.lg },
   bandUnderCard: { paddingBottom: space.lg + OVERLAP },

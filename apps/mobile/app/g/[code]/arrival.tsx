@@ -1,0 +1,1 @@
+export { GuestArrival as default } from '@/components/screens/guest/arrival/GuestArrival';

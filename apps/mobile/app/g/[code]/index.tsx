@@ -1,0 +1,1 @@
+export { GuestHome as default } from '@/components/screens/guest/home/GuestHome';

@@ -1,0 +1,1 @@
+export { GuestSearch as default } from '@/components/screens/guest/search/GuestSearch';
