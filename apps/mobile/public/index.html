@@ -22,6 +22,14 @@
         display: flex;
         flex: 1;
       }
+      #first {
+        position: fixed;
+        inset: 0;
+        z-index: 1;
+        display: flex;
+        flex-direction: column;
+        background: inherit;
+      }
     </style>
   </head>
   <body>

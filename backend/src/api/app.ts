@@ -59,6 +59,6 @@ export async function createApp(env: Env, webDir: string | undefined): Promise<F
   let document: object | undefined;
   app.get(`${API_PREFIX}/openapi.json`, () => (document ??= openApiDocument(routes, version)));
   mountRoutes(app, env, routes);
-  await serveWebApp(app, webDir);
+  await serveWebApp(app, env, webDir);
   return app;
 }

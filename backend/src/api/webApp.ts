@@ -3,12 +3,15 @@ import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../core/errors';
+import type { Env } from '../services/context';
+import { serveFirstPage } from './firstPage';
 
 /** Serves the built web app. Any other page address gets its shell, and the app's router takes it from there. */
-export async function serveWebApp(app: FastifyInstance, webDir: string | undefined): Promise<void> {
+export async function serveWebApp(app: FastifyInstance, env: Env, webDir: string | undefined): Promise<void> {
   const shell = webDir && (await readFile(join(webDir, 'index.html'), 'utf8'));
 
-  if (webDir) {
+  if (webDir && shell) {
+    serveFirstPage(app, env, webDir, shell);
     await app.register(fastifyStatic, {
       root: webDir,
       wildcard: false,

@@ -8,6 +8,7 @@ import { wrongTryCutoff } from './wrongTries';
 const RENEWABLE_DAYS = 30;
 /** Longer than any upload takes between writing its file and its row. */
 const ORPHAN_HOURS = 6;
+const NOTIFICATION_DAYS = 90;
 const BATCH = 1000;
 
 const ago = (amount: number, unit: 'day' | 'hour') => dayjs().subtract(amount, unit);
@@ -16,6 +17,7 @@ async function sweepExpired({ store }: Env) {
   await store.write(async (db) => {
     await db.deleteFrom('sessions').where('lastUsedAt', '<', sessionCutoff()).execute();
     await db.deleteFrom('wrongTries').where('at', '<', wrongTryCutoff()).execute();
+    await db.deleteFrom('notifications').where('createdAt', '<', ago(NOTIFICATION_DAYS, 'day').toISOString()).execute();
     await db.deleteFrom('passwordResets').where('expiresAt', '<', new Date().toISOString()).execute();
     await db
       .deleteFrom('members')

@@ -13,3 +13,9 @@ export const pageOutline = (page: GuidePage): ShownPage => ({
   images: [],
   videos: [],
 });
+
+/** The app's drawing of a guest's first screen, which the server puts into its first HTML response. */
+export interface FirstPageRenderer {
+  home(guidebook: ShownGuidebook): { html: string; css: string };
+  refusal(message: string): { html: string; css: string };
+}

@@ -1,9 +1,12 @@
+import { useLayoutEffect } from 'react';
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import { Platform } from 'react-native';
 import { Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
+import { takeOverFirstPage } from '@/lib/device/firstPage';
 
 export function Crashed({ retry }: ErrorBoundaryProps) {
+  useLayoutEffect(() => takeOverFirstPage(), []);
   // A browser that failed to load a part of the app gets it only by loading the page again.
   const tryAgain = Platform.OS === 'web' ? () => location.reload() : retry;
   return (

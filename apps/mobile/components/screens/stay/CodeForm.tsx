@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CODE_LENGTH, codeNotFoundMessage, guestCodeInQr, isCode, normalizeCode } from '@guestbook/domain/codes';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { space, typeScale } from '@/constants/tokens';
 import { serverUrl } from '@/lib/device/serverUrl';
 import { enterCode } from '@/lib/hooks/visits';
+import { takeOverFirstPage } from '@/lib/device/firstPage';
 import { SavedGuidebooks } from './SavedGuidebooks';
 
 interface Props {
@@ -28,6 +29,7 @@ function whyNoCode(code: string): string {
 }
 
 export function CodeForm({ initial = '', refusal, notice }: Props) {
+  useLayoutEffect(() => takeOverFirstPage(), []);
   const [typed, setTyped] = useState(initial);
   const [problem, setProblem] = useState(refusal);
   const [busy, setBusy] = useState(false);

@@ -16,7 +16,10 @@ function OpenGuidebook({ code }: { code: string }) {
   // Once it has opened, a reload or a bookmark of this address is not another scan.
   const opened = property !== undefined;
   useEffect(() => {
-    if (scanned && opened) router.setParams({ via: undefined });
+    if (!scanned || !opened) return;
+    // With the first response's guidebook this runs before the router is ready.
+    const timer = setTimeout(() => router.setParams({ via: undefined }));
+    return () => clearTimeout(timer);
   }, [scanned, opened]);
 
   if (!property) return <NoGuidebook visit={visit} />;

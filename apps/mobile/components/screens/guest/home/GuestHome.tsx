@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useLayoutEffect, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from '@/components/ui/BottomBar';
@@ -8,6 +8,7 @@ import { colors } from '@/constants/tokens';
 import { setPageTitle } from '@/lib/device/pageTitle';
 import { useGuestUnread } from '@/lib/hooks/guestUnread';
 import { useGuidebook } from '@/lib/hooks/guidebook';
+import { takeOverFirstPage } from '@/lib/device/firstPage';
 import { GuideFill } from '../GuidePictures';
 import { SaveStatus } from '../SaveStatus';
 import { copyWithToast, useGuestNavigation } from '../useGuestActions';
@@ -15,13 +16,16 @@ import { guestBarItems } from './guestBar';
 import { HomeView } from './HomeView';
 
 export function GuestHome() {
+  useLayoutEffect(() => takeOverFirstPage(), []);
   const { guidebook, stay, online, preview } = useGuidebook();
   const { open } = useGuestNavigation();
   const { top } = useSafeAreaInsets();
   const unread = useGuestUnread(stay);
   const { name } = guidebook.property;
   useFocusEffect(useCallback(() => setPageTitle(name), [name]));
-  const pages = guidebook.pages.map((page) => (page.partial && !online ? { ...page, excerpt: 'Needs a connection' } : page));
+  const pages = guidebook.pages.map((page) =>
+    page.partial && !online ? { ...page, excerpt: 'Needs a connection' } : page,
+  );
 
   return (
     // The status bar keeps a pale ground of its own: its icons would be lost on a dark cover.

@@ -1,0 +1,2 @@
+/** Only a browser is sent a drawing of the first screen. */
+export const takeOverFirstPage = (): void => undefined;
