@@ -13,6 +13,7 @@ import { propertyRoutes } from './properties';
 import { teamRoutes } from './team';
 import { analyticsRoutes } from './analytics';
 import { placeRoutes } from './places';
+import { printRoutes } from './print';
 import { planRoutes } from './plans';
 import { pageRoutes } from './pages';
 import { sharingRoutes } from './sharing';
@@ -26,6 +27,7 @@ export const routes: Route[] = [
   ...analyticsRoutes,
   ...checkoutRoutes,
   ...messageRoutes,
+  ...printRoutes,
   ...planRoutes,
   ...placeRoutes,
   ...checklistRoutes,

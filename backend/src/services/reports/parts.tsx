@@ -1,8 +1,8 @@
 import { createContext, Fragment, use, type ReactNode } from 'react';
-import { renderToStaticMarkup } from 'react-dom/server';
 import type { Media } from '@guestbook/domain/contract/media';
 import type { Note } from '@guestbook/domain/contract/notes';
 import { badInput } from '../../core/errors';
+import { printPage } from '../printPage';
 import { reportStyles } from './reportTokens';
 
 export interface Letterhead {
@@ -20,7 +20,13 @@ const PROMPT_MILLISECONDS = 60_000;
 function clockIn(timeZone: string) {
   const day = { year: 'numeric', month: 'short', day: 'numeric' } as const;
   try {
-    return new Intl.DateTimeFormat('en-US', { ...day, hour: 'numeric', minute: '2-digit', timeZoneName: 'short', timeZone });
+    return new Intl.DateTimeFormat('en-US', {
+      ...day,
+      hour: 'numeric',
+      minute: '2-digit',
+      timeZoneName: 'short',
+      timeZone,
+    });
   } catch {
     throw badInput('Use a time zone such as Europe/Lisbon.', 'tz');
   }
@@ -143,38 +149,27 @@ export function Notes({ of }: { of: Note[] }) {
 export function renderReport(head: Letterhead, { kind, id }: { kind: string; id: string }, content: ReactNode): string {
   const clock = clockIn(head.timeZone);
   const { name, address } = head.property;
-  const page = (
-    <html lang="en">
-      <head>
-        <meta charSet="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>{`${kind}: ${name}`}</title>
-        <style>{reportStyles}</style>
-      </head>
-      <body>
-        <aside>{"Choose Print in your browser's menu to print this or save it as a PDF."}</aside>
-        <main>
-          <Clock value={clock}>
-            <header>
-              <p className="kind">{kind}</p>
-              <h1 dir="auto">{name}</h1>
-              {address && <Words text={address} />}
-            </header>
-            {content}
-            <footer>
-              <p>
-                Record {id}. Printed by {deed(head.printedBy, head.printedAt)}. Times are in{' '}
-                {clock.resolvedOptions().timeZone}.
-              </p>
-              <p>
-                {"“Received” times are the server's; other times of work in the field come from the person's phone. "}
-                Each SHA-256 is that of the photo as stored, and shows that a downloaded copy is unchanged.
-              </p>
-            </footer>
-          </Clock>
-        </main>
-      </body>
-    </html>
+  return printPage(
+    { title: `${kind}: ${name}`, styles: reportStyles },
+    <main>
+      <Clock value={clock}>
+        <header>
+          <p className="kind">{kind}</p>
+          <h1 dir="auto">{name}</h1>
+          {address && <Words text={address} />}
+        </header>
+        {content}
+        <footer>
+          <p>
+            Record {id}. Printed by {deed(head.printedBy, head.printedAt)}. Times are in{' '}
+            {clock.resolvedOptions().timeZone}.
+          </p>
+          <p>
+            {"“Received” times are the server's; other times of work in the field come from the person's phone. "}
+            Each SHA-256 is that of the photo as stored, and shows that a downloaded copy is unchanged.
+          </p>
+        </footer>
+      </Clock>
+    </main>,
   );
-  return `<!doctype html>${renderToStaticMarkup(page)}`;
 }

@@ -12,6 +12,7 @@ import { turnoverEndpoints } from './turnovers';
 import { workspaceEndpoints } from './workspace';
 import { analyticsEndpoints } from './analytics';
 import { placeEndpoints } from './places';
+import { printEndpoints } from './print';
 import { planEndpoints } from './plans';
 import { pageEndpoints } from './pages';
 import { messageEndpoints } from './messages';
@@ -23,6 +24,7 @@ export const contract = {
   ...analyticsEndpoints,
   ...checkoutEndpoints,
   ...messageEndpoints,
+  ...printEndpoints,
   ...planEndpoints,
   ...placeEndpoints,
   ...batchEndpoints,

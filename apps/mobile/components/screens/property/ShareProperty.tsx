@@ -18,13 +18,16 @@ import { space } from '@/constants/tokens';
 import { openUrl } from '@/lib/device/openUrl';
 import { copyText, shareText } from '@/lib/device/share';
 import { sharedImageSize, shareImage, shareImageLabel } from '@/lib/device/shareImage';
+import { hostPrintUrl } from '@/lib/hooks/print';
 import { freshSignUrl, useProperty, useReplaceCode, useSharing } from '@/lib/hooks/properties';
 
 /** Without the mark that counts a visit as a scan. */
 const plainLink = (guestUrl: string) => guestUrl.replace(/\?.*/, '');
 
 export const devicesLine = (devices: number) =>
-  devices === 0 ? 'No guest has opened this code yet' : `${plural(devices, 'device has', 'devices have')} opened this code`;
+  devices === 0
+    ? 'No guest has opened this code yet'
+    : `${plural(devices, 'device has', 'devices have')} opened this code`;
 
 async function shareLink({ name, guestUrl = '', guestCode = '' }: Property) {
   const message = `Your guidebook for ${name}: ${plainLink(guestUrl)}\nOpen it before you travel, and it will be there with no signal. Code: ${spacedCode(guestCode)}`;
@@ -42,7 +45,12 @@ export function ShareProperty() {
       back={`/properties/${id}`}
       footer={
         data?.guestUrl && (
-          <Button kind="main" icon="share-outline" label="Share link" onPress={() => shareLink(data).catch(toastError)} />
+          <Button
+            kind="main"
+            icon="share-outline"
+            label="Share link"
+            onPress={() => shareLink(data).catch(toastError)}
+          />
         )
       }
     >
@@ -106,6 +114,11 @@ function Ways({ id, name, code, url }: Record<'id' | 'name' | 'code' | 'url', st
       <Card rows>
         <Row icon="link-outline" title="Copy link" onPress={copyLink} />
         <Row icon="print-outline" title="Print a sign" onPress={() => openUrl(freshSignUrl(id)).catch(toastError)} />
+        <Row
+          icon="book-outline"
+          title="Print the guidebook"
+          onPress={() => openUrl(hostPrintUrl(id)).catch(toastError)}
+        />
         <Row icon="qr-code-outline" title={shareImageLabel} onPress={shareQr} />
       </Card>
       <Column gap="sm">

@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useGuidebook } from '@/lib/hooks/guidebook';
+import { PrintRow } from '../guest/PrintRow';
 import { SaveStatus } from '../guest/SaveStatus';
 import { ClearStaySheet } from './ClearStaySheet';
 import { SavedGuidebooks } from './SavedGuidebooks';
@@ -25,6 +26,7 @@ export function StaySettings() {
       <SavedGuidebooks except={code} />
       <Card rows>
         <Row icon="key-outline" title="Guest code" detail={spacedCode(code)} />
+        <PrintRow />
         <Row icon="add-circle-outline" title="Open another guidebook" onPress={() => router.push('/code')} />
         <Row icon="person-outline" title="Host or team sign-in" onPress={() => router.push('/sign-in')} />
       </Card>

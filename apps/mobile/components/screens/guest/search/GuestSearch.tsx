@@ -1,7 +1,8 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { FlatList, Text as NativeText, StyleSheet } from 'react-native';
-import { pageIcons } from '@guestbook/domain/pageTypes';
-import { indexGuidebook, search, type Hit } from '@guestbook/domain/search';
+import { ScrollView, Text as NativeText, StyleSheet } from 'react-native';
+import type { Marked } from '@guestbook/domain/search/passage';
+import { QUERY_CHARS, search, type Result } from '@guestbook/domain/search/search';
+import { topicsOf } from '@guestbook/domain/search/topics';
 import { plural } from '@guestbook/domain/words';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -24,10 +25,10 @@ export function GuestSearch() {
   const { home, open } = useGuestNavigation();
   const pages = useEveryPage();
   const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed).trim();
-  const index = useMemo(() => indexGuidebook({ ...guidebook, pages }), [guidebook, pages]);
-  const hits = useMemo(() => search(index, query), [index, query]);
-  const suggestions = useMemo(() => COMMON_QUESTIONS.filter((word) => search(index, word).length > 0), [index]);
+  const query = useDeferredValue(typed);
+  const topics = useMemo(() => topicsOf({ ...guidebook, pages }), [guidebook, pages]);
+  const found = useMemo(() => search(topics, query), [topics, query]);
+  const suggestions = useMemo(() => COMMON_QUESTIONS.filter((word) => search(topics, word)?.total), [topics]);
   const unsaved = online ? 0 : pages.filter(({ partial }) => partial).length;
 
   return (
@@ -41,53 +42,65 @@ export function GuestSearch() {
         autoFocus
         returnKeyType="search"
         clearButtonMode="while-editing"
+        maxLength={QUERY_CHARS}
         value={typed}
         onChangeText={setTyped}
       />
-      <FlatList
-        data={hits}
-        keyExtractor={({ page, title }) => `${page.id} ${title}`}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.results}
-        renderItem={({ item }) => <Result hit={item} onPress={() => open(pathOfPage(item.page))} />}
-        ListEmptyComponent={
-          query ? (
-            <Empty
-              icon="search"
-              title="Nothing found"
-              detail="Try another word, or ask your host."
-              action={{ kind: 'outline', label: 'Message your host', onPress: () => open('messages') }}
-            />
-          ) : (
-            <Inline wrap>
-              {suggestions.map((word) => (
-                <Button key={word} label={word} onPress={() => setTyped(word)} />
-              ))}
-            </Inline>
-          )
-        }
-      />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.results}>
+        {!found ? (
+          <Inline wrap>
+            {suggestions.map((word) => (
+              <Button key={word} label={word} onPress={() => setTyped(word)} />
+            ))}
+          </Inline>
+        ) : found.total === 0 ? (
+          <Empty
+            icon="search"
+            title="Nothing found"
+            detail="Try another word, or ask your host."
+            action={{ kind: 'outline', label: 'Message your host', onPress: () => open('messages') }}
+          />
+        ) : (
+          <Text role="status" step="caption" tone="secondary">
+            {found.total > found.results.length && `The best ${found.results.length} of `}
+            {plural(found.total, 'result')}
+          </Text>
+        )}
+        {found?.results.map((result) => (
+          <ResultRow key={result.key} result={result} onPress={() => open(pathOfPage(result.page))} />
+        ))}
+      </ScrollView>
     </Screen>
   );
 }
 
-function Result({ hit: { page, title, passage }, onPress }: { hit: Hit; onPress(): void }) {
-  const { accent, tint, font } = useLook();
-  const [before, match, after] = passage;
+function Highlighted({ pieces }: { pieces: Marked }) {
+  const { tint, font } = useLook();
+  return pieces.map(({ text, found }, index) =>
+    found ? (
+      <NativeText key={index} style={[styles.match, font(true), { backgroundColor: tint }]}>
+        {text}
+      </NativeText>
+    ) : (
+      text
+    ),
+  );
+}
+
+function ResultRow({ result: { icon, title, passage }, onPress }: { result: Result; onPress(): void }) {
+  const { accent } = useLook();
   return (
     <Tap onPress={onPress} style={styles.result}>
-      <Icon name={pageIcons[page.type]} size={22} color={accent} />
+      <Icon name={icon} size={22} color={accent} />
       <Column gap="hair" grow>
         <Text step="reading" bold>
-          {title}
+          <Highlighted pieces={title} />
         </Text>
-        {match || after ? (
+        {passage.length > 0 && (
           <Text tone="secondary" numberOfLines={3}>
-            {before}
-            <NativeText style={[styles.match, font(true), { backgroundColor: tint }]}>{match}</NativeText>
-            {after}
+            <Highlighted pieces={passage} />
           </Text>
-        ) : null}
+        )}
       </Column>
     </Tap>
   );
@@ -95,6 +108,12 @@ function Result({ hit: { page, title, passage }, onPress }: { hit: Hit; onPress(
 
 const styles = StyleSheet.create({
   results: { flexGrow: 1, paddingBottom: space.huge },
-  result: { flexDirection: 'row', gap: space.md, paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.line },
+  result: {
+    flexDirection: 'row',
+    gap: space.md,
+    paddingVertical: space.md,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
   match: { fontWeight: '700', color: colors.text },
 });

@@ -1,0 +1,1 @@
+export { guestPrintUrl, hostPrintUrl } from '@/lib/api/print';
