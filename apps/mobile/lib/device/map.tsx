@@ -1,7 +1,8 @@
 import Constants from 'expo-constants';
-import { Platform, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, type LatLng, type Region } from 'react-native-maps';
 import { pinAt, type Pin } from '@guestbook/domain/pins';
+import { corners } from '@/constants/tokens';
 
 export interface MapProps {
   pins: (Pin & { id: string; title?: string })[];
@@ -9,7 +10,6 @@ export interface MapProps {
   around?: Pin | null;
   /** Lets a tap on the map, or a drag of a pin, choose a spot. */
   onDrop?(pin: Pin): void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** Google's map crashes on Android without a key. */
@@ -36,29 +36,33 @@ function regionOf(pins: Pin[]): Region | undefined {
 }
 
 /** It frames its pins when it mounts: give it a new `key` to frame them again. Show it only where `hasMap()`. */
-export function PinMap({ pins, around, onDrop, style }: MapProps) {
+export function PinMap({ pins, around, onDrop }: MapProps) {
   const drop =
     onDrop &&
     (({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: LatLng } }) =>
       onDrop(pinAt(coordinate.latitude, coordinate.longitude)));
   return (
-    <MapView
-      style={style}
-      initialRegion={regionOf(pins.length === 0 && around ? [around] : pins)}
-      userInterfaceStyle="light"
-      onPress={drop}
-      // On Android a tap on a named shop or park arrives here instead.
-      onPoiClick={drop}
-    >
-      {pins.map(({ id, lat, lng, title }) => (
-        <Marker
-          key={id}
-          coordinate={{ latitude: lat, longitude: lng }}
-          title={title}
-          draggable={Boolean(drop)}
-          onDragEnd={drop}
-        />
-      ))}
-    </MapView>
+    <View style={styles.frame}>
+      <MapView
+        style={StyleSheet.absoluteFill}
+        initialRegion={regionOf(pins.length === 0 && around ? [around] : pins)}
+        userInterfaceStyle="light"
+        onPress={drop}
+        // On Android a tap on a named shop or park arrives here instead.
+        onPoiClick={drop}
+      >
+        {pins.map(({ id, lat, lng, title }) => (
+          <Marker
+            key={id}
+            coordinate={{ latitude: lat, longitude: lng }}
+            title={title}
+            draggable={Boolean(drop)}
+            onDragEnd={drop}
+          />
+        ))}
+      </MapView>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ frame: { height: 220, borderRadius: corners.card, overflow: 'hidden' } });

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { call } from '@/lib/api/client';
+import { messagesApi } from '@/lib/api/messages';
 import type { StayAccess } from './stayDelivery';
 
 /** How many of the host's messages this stay has not read. */
 export function useGuestUnread(stay: StayAccess | undefined): number {
   const { data } = useQuery({
     queryKey: ['unread', stay?.stayId],
-    queryFn: () => call('GET /messages/unread', { token: stay?.token }),
+    queryFn: () => messagesApi.unread(stay?.token),
     enabled: stay !== undefined,
     meta: { topics: ['message'] },
   });

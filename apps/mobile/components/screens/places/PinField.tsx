@@ -1,9 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { pinText, readPin, type Pin } from '@guestbook/domain/pins';
 import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Stack';
-import { corners } from '@/constants/tokens';
 import { hasMap, PinMap } from '@/lib/device/map';
 
 interface Props {
@@ -57,22 +55,7 @@ export function PinField({ value, onChange, onProblem, label = 'Map pin', around
         hint={typed ? (typed.problem ?? (value ? `Pinned at ${pinText(value)}` : help)) : help}
         error={focused ? undefined : typed?.problem}
       />
-      {hasMap() && (
-        <View style={styles.frame}>
-          <PinMap
-            key={framing}
-            pins={value ? [{ id: 'pin', ...value }] : []}
-            around={around}
-            onDrop={drop}
-            style={styles.map}
-          />
-        </View>
-      )}
+      {hasMap() && <PinMap key={framing} pins={value ? [{ id: 'pin', ...value }] : []} around={around} onDrop={drop} />}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { borderRadius: corners.card, overflow: 'hidden' },
-  map: { height: 220 },
-});

@@ -1,0 +1,3 @@
+import { lazyStaff } from '@/components/screens/shell/lazyStaff';
+
+export default lazyStaff('Conversation');

@@ -1,0 +1,3 @@
+import { lazyGuest } from '@/components/screens/shell/lazyGuest';
+
+export default lazyGuest('SharedPlan');

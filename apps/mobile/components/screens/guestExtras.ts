@@ -1,0 +1,2 @@
+export { PlanCodeEntry, SharedPlan } from './plans/SharedPlan';
+export { CheckoutScreen, MessagesScreen, PlacesScreen, PlanScreen, PlansScreen } from './guest/stayScreens';

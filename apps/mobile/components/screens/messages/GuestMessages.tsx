@@ -1,0 +1,124 @@
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { confirm, toastError } from '@/components/ui/Overlays';
+import { Screen } from '@/components/ui/Screen';
+import { Inline } from '@/components/ui/Stack';
+import { Empty, Loading } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
+import { newId } from '@/lib/device/ids';
+import { useGuidebook, useStay } from '@/lib/hooks/guidebook';
+import { useThread } from '@/lib/hooks/messages';
+import { useOutbox, useOutboxPhotos, type Entry } from '@/lib/hooks/outbox';
+import { Bubble, type Said } from './Bubble';
+import { Composer, type Written } from './Composer';
+import { ThreadScroll } from './ThreadScroll';
+import { thumbnailsOf } from './thumbnailsOf';
+
+interface Shown {
+  message: Said;
+  /** Set while only this device has the message. */
+  entry?: Entry;
+}
+
+function queued(entry: Entry): Shown[] {
+  if (entry.route !== 'POST /messages') return [];
+  const { id = entry.id, text, category = 'question' } = entry.body;
+  const sender = { senderRole: 'guest', senderName: null } as const;
+  return [{ entry, message: { id, text, category, ...sender, createdAt: entry.at, readAt: null, media: [] } }];
+}
+
+function Refused({ entry }: { entry: Entry }) {
+  const { retry, discard } = useOutbox(useStay());
+  async function remove() {
+    const question = {
+      title: 'Delete this message?',
+      detail: 'The host has not seen it.',
+      action: 'Delete',
+      danger: true,
+    };
+    if (await confirm(question)) await discard(entry.id).catch(toastError);
+  }
+  return (
+    <>
+      <Text role="alert" tone="bad">
+        {entry.reason}
+      </Text>
+      <Inline>
+        <Button kind="link" label="Try again" onPress={() => retry(entry.id).catch(toastError)} />
+        <Button kind="link" label="Delete" onPress={remove} />
+      </Inline>
+    </>
+  );
+}
+
+function GuestBubble({ message, entry }: Shown) {
+  const sending = useOutboxPhotos(useStay(), message.id);
+  const refused = entry?.state === 'refused';
+  return (
+    <Bubble
+      message={message}
+      ours={message.senderRole === 'guest'}
+      photos={thumbnailsOf(message.media, sending)}
+      status={refused ? 'Not sent' : entry?.state === 'waiting' ? 'Waiting to send' : undefined}
+    >
+      {refused && <Refused entry={entry} />}
+    </Bubble>
+  );
+}
+
+export function GuestMessages() {
+  const { code, guidebook } = useGuidebook();
+  const stay = useStay();
+  const thread = useThread(stay);
+  const outbox = useOutbox(stay);
+
+  const delivered = thread.data?.messages ?? [];
+  const shown: Shown[] = [
+    ...delivered.map((message) => ({ message })),
+    ...outbox.entries.flatMap(queued).filter(({ message }) => !delivered.some(({ id }) => id === message.id)),
+  ];
+
+  function send({ text, category, photos }: Written) {
+    const id = newId();
+    return outbox.add({
+      route: 'POST /messages',
+      body: { id, text, category },
+      label: 'Message',
+      text,
+      photos: { ownerType: 'message', ownerId: id, picked: photos },
+    });
+  }
+
+  return (
+    <Screen
+      title="Message host"
+      subtitle={guidebook.property.name}
+      back={`/g/${code}`}
+      scroll={false}
+      footer={<Composer owner={stay.stayId} name="message" withCategory onSend={send} />}
+    >
+      <ThreadScroll query={thread} newest={shown.at(-1)?.message.id}>
+        {thread.isPending && <Loading />}
+        {thread.isSuccess && shown.length === 0 && (
+          <Empty
+            icon="chatbubbles-outline"
+            title="Ask your host anything"
+            detail="Replies appear here. If something is broken, choose Maintenance and add a photo."
+          />
+        )}
+        {shown.map((one) => (
+          <GuestBubble key={one.message.id} {...one} />
+        ))}
+        {thread.isError && (
+          <Notice
+            tone="attention"
+            icon="cloud-offline-outline"
+            title="Can't reach the host right now"
+            detail="What you send is kept, and goes when this guidebook is open with signal."
+            action={{ label: 'Try again', onPress: () => thread.refetch() }}
+          />
+        )}
+      </ThreadScroll>
+    </Screen>
+  );
+}

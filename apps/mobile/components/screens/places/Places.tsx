@@ -1,0 +1,108 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { GuestPlace } from '@guestbook/domain/contract/places';
+import { pinOf } from '@guestbook/domain/pins';
+import { placeCategories, placeCategoryLabels } from '@guestbook/domain/placeCategories';
+import { Button } from '@/components/ui/Button';
+import { Chips } from '@/components/ui/Choices';
+import { toastError } from '@/components/ui/Overlays';
+import { Screen } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
+import { Empty, Loaded } from '@/components/ui/States';
+import { space } from '@/constants/tokens';
+import { hasMap, PinMap } from '@/lib/device/map';
+import { useGuestPlaces } from '@/lib/hooks/guestPlaces';
+import { useGuidebook } from '@/lib/hooks/guidebook';
+import { usePlans } from '@/lib/hooks/plans';
+import { AddToPlanSheet } from '../plans/AddToPlanSheet';
+import { PlaceCard } from './PlaceCard';
+
+const tabsFor = (places: GuestPlace[]) => [
+  { value: 'all', label: 'All' },
+  { value: 'saved', label: 'Saved' },
+  ...placeCategories
+    .filter((category) => places.some((place) => place.category === category))
+    .map((value) => ({ value, label: placeCategoryLabels[value] })),
+];
+
+const under = (tab: string, places: GuestPlace[]) =>
+  places.filter(({ category, favorite }) => tab === 'all' || tab === category || (tab === 'saved' && favorite));
+
+function PlacesMap({ places }: { places: GuestPlace[] }) {
+  const pins = places.flatMap((place) => {
+    const pin = pinOf(place);
+    return pin ? { ...pin, id: place.id, title: place.name } : [];
+  });
+  return pins.length > 0 && <PinMap pins={pins} />;
+}
+
+export function Places() {
+  const { plan: fromPlan } = useLocalSearchParams<{ plan?: string }>();
+  const { code, guidebook } = useGuidebook();
+  const places = useGuestPlaces();
+  const plans = usePlans();
+  const [tab, setTab] = useState('all');
+  const [adding, setAdding] = useState<GuestPlace>();
+  const close = () => setAdding(undefined);
+  const planned = new Set(plans.data?.flatMap(({ items }) => items.map(({ placeId }) => placeId)));
+
+  return (
+    <Screen
+      title="Places"
+      subtitle={guidebook.property.name}
+      back={`/g/${code}`}
+      scroll={false}
+      actions={!fromPlan && <Button kind="link" label="My plans" onPress={() => router.push(`/g/${code}/plans`)} />}
+    >
+      <Loaded query={places}>
+        {(all) =>
+          all.length === 0 ? (
+            <Empty
+              icon="location-outline"
+              title="Your host has not added places yet"
+              action={{ label: 'Ask for a tip', kind: 'outline', onPress: () => router.push(`/g/${code}/messages`) }}
+            />
+          ) : (
+            <>
+              <View style={styles.tabs}>
+                <Chips label="Category" scroll options={tabsFor(all)} value={tab} onChange={setTab} />
+              </View>
+              <FlatList
+                key={tab}
+                data={under(tab, all)}
+                windowSize={7}
+                contentContainerStyle={styles.list}
+                ListHeaderComponent={hasMap() ? <PlacesMap places={under(tab, all)} /> : null}
+                ListEmptyComponent={
+                  <Empty icon="heart-outline" title="Nothing here yet" detail="Tap the heart on a place to save it." />
+                }
+                renderItem={({ item }) => (
+                  <PlaceCard
+                    place={item}
+                    planned={planned.has(item.id)}
+                    onFavorite={(favorite) => places.setFavorite({ id: item.id, favorite }).catch(toastError)}
+                    onPlan={() => setAdding(item)}
+                  />
+                )}
+              />
+            </>
+          )
+        }
+      </Loaded>
+      {adding &&
+        (plans.data ? (
+          <AddToPlanSheet place={adding} plans={plans.data} preferred={fromPlan} onClose={close} />
+        ) : (
+          <Sheet title={adding.name} onClose={close}>
+            <Loaded query={plans}>{() => null}</Loaded>
+          </Sheet>
+        ))}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { marginVertical: -space.xs, marginRight: -space.lg },
+  list: { flexGrow: 1, gap: space.md, paddingBottom: space.xxl },
+});

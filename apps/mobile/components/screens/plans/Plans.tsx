@@ -1,0 +1,57 @@
+import dayjs from 'dayjs';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { Plan } from '@guestbook/domain/contract/plans';
+import { plural } from '@guestbook/domain/words';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Empty, Loaded } from '@/components/ui/States';
+import { useGuidebook } from '@/lib/hooks/guidebook';
+import { usePlans } from '@/lib/hooks/plans';
+import { TitleSheet } from './TitleSheet';
+
+function summaryOf({ items, shareToken }: Plan) {
+  const days = new Set([items[0], items.at(-1)].map((item) => item && dayjs(item.day).format('MMM D')));
+  return [[...days].join(' to '), plural(items.length, 'item'), shareToken && 'Shared'].filter(Boolean).join(' · ');
+}
+
+export function Plans() {
+  const { code, guidebook } = useGuidebook();
+  const query = usePlans();
+  const [starting, setStarting] = useState(false);
+  return (
+    <Screen
+      title="My plans"
+      subtitle={guidebook.property.name}
+      back={`/g/${code}`}
+      footer={query.data && <Button kind="main" icon="add" label="New plan" onPress={() => setStarting(true)} />}
+    >
+      <Loaded query={query}>
+        {(plans) =>
+          plans.length === 0 ? (
+            <Empty
+              icon="calendar-outline"
+              title="No plans yet"
+              detail="Lay out your days, and share them with the people you travel with."
+            />
+          ) : (
+            <Card rows>
+              {plans.map((plan) => (
+                <Row
+                  key={plan.id}
+                  icon="calendar-outline"
+                  title={plan.title}
+                  detail={summaryOf(plan)}
+                  onPress={() => router.push(`/g/${code}/plans/${plan.id}`)}
+                />
+              ))}
+            </Card>
+          )
+        }
+      </Loaded>
+      {starting && <TitleSheet onClose={() => setStarting(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+import { lazyScreens } from './lazyScreens';
+
+/** Places, plans, messages and checkout load from one module, so that reading the guidebook never waits for them. */
+export const lazyGuest = lazyScreens(() => import('../guestExtras'));
