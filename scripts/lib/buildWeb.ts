@@ -2,6 +2,7 @@ import { readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { buildWorker } from './buildWorker';
 import { filesUnder } from './stale';
 import { expoEnv, MOBILE, runNode, toolPath } from './tools';
 import { finishShell, writeFonts, writeIconSprite } from './webAssets';
@@ -29,6 +30,7 @@ export async function buildWeb(): Promise<void> {
   await rename(`${MOBILE}/dist`, WEB_DIR);
   await writeIconSprite(WEB_DIR);
   await finishShell(WEB_DIR, await writeFonts(WEB_DIR));
+  await buildWorker(WEB_DIR);
   await Promise.all(
     filesUnder(WEB_DIR)
       .filter((file) => /\.(js|css|svg|wasm)$/.test(file))

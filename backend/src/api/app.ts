@@ -7,6 +7,7 @@ import { limits } from '@guestbook/domain/limits';
 import { API_PREFIX } from '@guestbook/domain/routeKey';
 import { version } from '../../../package.json';
 import type { Env } from '../services/context';
+import { serveInstallFiles } from './installing';
 import { serveLive } from './live';
 import { openApiDocument } from './openapi';
 import { sendFailure } from './pipeline/failures';
@@ -59,6 +60,7 @@ export async function createApp(env: Env, webDir: string | undefined): Promise<F
   let document: object | undefined;
   app.get(`${API_PREFIX}/openapi.json`, () => (document ??= openApiDocument(routes, version)));
   mountRoutes(app, env, routes);
+  serveInstallFiles(app, env);
   await serveWebApp(app, env, webDir);
   return app;
 }
