@@ -60,7 +60,17 @@ export async function markCheckedOut({ db, caller, now }: Context<Guest>): Promi
     .execute();
 }
 
+/** Deletes the caller's stay, and any earlier ones that the same device had at this property. */
 export async function deleteStay(ctx: Context<Guest>): Promise<void> {
-  await forgetThread(ctx);
-  await ctx.db.deleteFrom('stays').where('id', '=', ctx.caller.stayId).execute();
+  const { db, caller } = ctx;
+  const stays = await db
+    .selectFrom('stays')
+    .select('id')
+    .where('propertyId', '=', caller.propertyId)
+    .where('deviceHash', '=', db.selectFrom('stays').select('deviceHash').where('id', '=', caller.stayId))
+    .execute();
+  for (const { id } of stays) {
+    await forgetThread({ ...ctx, caller: { ...caller, stayId: id } });
+    await db.deleteFrom('stays').where('id', '=', id).execute();
+  }
 }
