@@ -1,8 +1,11 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
+import { request } from 'node:http';
 import sharp from 'sharp';
 import { beforeAll, expect, test } from 'vitest';
 import { addProperty, signUp } from './support/client';
+import { multipart } from './support/multipart';
 import { jpeg, picture } from './support/pictures';
 import { serverForSuite } from './support/suite';
 
@@ -13,7 +16,7 @@ beforeAll(async () => {
   target = { ownerType: 'property', ownerId: (await addProperty(host)).id };
 });
 
-const upload = (file, request) => host.send('POST /media', { body: target, file, ...request });
+const upload = (file, more) => host.send('POST /media', { body: target, file, ...more });
 const stored = async ({ url }) => Buffer.from(await (await fetch(url)).arrayBuffer());
 
 test('a sideways photo with a location is stored upright and without it', async () => {
@@ -89,4 +92,12 @@ test("a refused upload leaves the record's photo as it was", async () => {
   const { body: cover } = await upload(await jpeg());
   await upload(Buffer.from('not a photo'), { body: { ...target, id: randomUUID() } });
   expect((await host.call('GET /properties/:id', { params: { id: target.ownerId } })).cover.id).toBe(cover.id);
+});
+
+test('a sender who reads nothing until the whole file has gone still gets the refusal', async () => {
+  const { body, type } = multipart({ ...target, ownerId: randomUUID() }, Buffer.alloc(30 * 2 ** 20));
+  const headers = { authorization: `Bearer ${host.token}`, 'content-type': type };
+  const call = request(`${server.url}/api/v1/media`, { method: 'POST', headers }).end(body);
+  const [[response]] = await Promise.all([once(call, 'response'), once(call, 'finish')]);
+  expect(response.resume().statusCode).toBe(404);
 });

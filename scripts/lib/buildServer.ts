@@ -17,6 +17,11 @@ export async function buildServer(): Promise<void> {
     platform: 'node',
     target: 'node20',
     external: Object.keys(dependencies),
+    define: { 'process.env.NODE_ENV': '"production"' },
+    // React's server renderer is CommonJS, and requires Node's own modules.
+    banner: {
+      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+    },
     logLevel: 'warning',
   });
 }

@@ -9,6 +9,8 @@ import { nobody, type Caller, type Env } from '../../services/context';
 import { admit, endpointOf, isWrite, parse, parseInput, runOperation, successStatus } from './operation';
 import { RawReply, type Origin, type Route } from './route';
 
+const DISCARD_MILLISECONDS = 120_000;
+
 declare module 'fastify' {
   interface FastifyRequest {
     caller: Caller | null;
@@ -50,6 +52,17 @@ async function readForm(request: FastifyRequest) {
   return { body: Object.fromEntries(fields), file: part.file };
 }
 
+/**
+ * A browser reads no answer until it has sent its whole upload, and would take a refusal for a
+ * stalled network. So the rest of a refused file is thrown away, for a while.
+ */
+async function discardUnread({ raw }: FastifyRequest) {
+  if (raw.complete) return;
+  const timer = setTimeout(() => raw.destroy(), DISCARD_MILLISECONDS).unref();
+  raw.once('close', () => clearTimeout(timer));
+  raw.unpipe().resume();
+}
+
 export function mountRoutes(app: FastifyInstance, env: Env, routes: Route[]): void {
   app.decorateRequest('caller', null);
   const countRequest = app.createRateLimit({
@@ -70,6 +83,7 @@ export function mountRoutes(app: FastifyInstance, env: Env, routes: Route[]): vo
       method,
       url: API_PREFIX + path,
       exposeHeadRoute: !isWrite(route),
+      ...(endpoint.multipart && { onResponse: discardUnread }),
       async onRequest(request, reply) {
         void reply.header('cache-control', 'no-store');
         try {
