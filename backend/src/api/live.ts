@@ -2,6 +2,7 @@ import websocket, { type WebSocket } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { BEAT_MS, closeCodes, LIVE_PATH, type LiveHello, type LiveMessage } from '@guestbook/domain/liveSocket';
+import { tooManyTries } from '../core/errors';
 import type { Env } from '../services/context';
 import { createHub, type Line } from '../services/live/hub';
 
@@ -60,7 +61,11 @@ export async function serveLive(app: FastifyInstance, env: Env): Promise<void> {
   }
   app.server.once('listening', () => (heartbeat = setInterval(beat, BEAT_MS)));
 
-  const rateLimit = { max: env.settings.RATE_LIMIT_PER_MINUTE, timeWindow: 60_000 };
+  const rateLimit = {
+    max: env.settings.RATE_LIMIT_PER_MINUTE,
+    timeWindow: 60_000,
+    errorResponseBuilder: () => tooManyTries('Too many connections. Wait a moment.', 60),
+  };
   app.get(LIVE_PATH, { websocket: true, config: { rateLimit } }, (socket) => {
     const opened = performance.now();
     const refuse = () => close(socket, closeCodes.badHello);

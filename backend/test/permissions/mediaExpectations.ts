@@ -1,6 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { either, issueCrew, itsGuests, itsStaff, managers, messengers } from './callers';
-import { noGuest, owner, theGuest, turnoverCrew } from './callers';
+import {
+  either,
+  issueCrew,
+  itsGuests,
+  itsStaff,
+  managers,
+  messengers,
+  noGuest,
+  owner,
+  theGuest,
+  turnoverCrew,
+} from './callers';
 
 const staffOnly = (rule) => either(rule, noGuest);
 const thread = either(messengers, theGuest);

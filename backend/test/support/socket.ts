@@ -11,7 +11,7 @@ export async function dial(url) {
     if (message.topic) events.push(message);
     else socket.emit(message.signal);
   });
-  const closed = once(socket, 'close').then(([code]) => code);
+  const closed = new Promise((resolve) => socket.once('close', resolve));
   await once(socket, 'open');
   return { socket, events, closed };
 }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { beforeAll, expect, test, vi } from 'vitest';
+import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { BEAT_MS, catchUp, closeCodes } from '@guestbook/domain/liveSocket';
 import { ownerAccess, permissionsFrom } from '@guestbook/domain/permissions';
 import { channelsFor, channelsOf, hears } from '../../src/services/live/audience';
@@ -119,6 +119,13 @@ test('one caller holds at most 50 sockets', async () => {
   const lines = await Promise.all(Array.from({ length: 50 }, () => listen(client)));
   expect(await (await listen(client)).closed).toBe(closeCodes.tooMany);
   for (const { socket } of lines) socket.close();
+});
+
+test('connecting is rate-limited like any request', async () => {
+  const own = await startTestServer({ RATE_LIMIT_PER_MINUTE: '1' });
+  onTestFinished(own.stop);
+  await dial(own.url);
+  await expect(dial(own.url)).rejects.toThrow(/429/);
 });
 
 test('a socket that stops answering is dropped, and stopping the server closes the rest', async () => {

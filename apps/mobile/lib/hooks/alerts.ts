@@ -38,20 +38,20 @@ export function useAlerts(): void {
   const { data } = useNotifications();
   const pathname = usePathname();
   const inFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
-  const known = useRef<{ newest: string; showing: Set<string> }>(undefined);
+  const known = useRef<{ ids: Set<string>; showing: Set<string> }>(undefined);
 
   useEffect(() => {
     if (!data) return;
-    const newest = data.items[0]?.createdAt ?? '';
-    const state = (known.current ??= { newest, showing: new Set() });
+    const ids = new Set(data.items.map(({ id }) => id));
+    const state = (known.current ??= { ids, showing: new Set() });
     const onScreen = ({ path }: Notification) => inFront && path === pathname;
     const unread = data.items.filter(({ readAt }) => !readAt);
 
     const seen = unread.filter(onScreen).map(({ id }) => id);
     if (seen.length > 0) attempt(markRead(seen));
 
-    const fresh = unread.filter((item) => item.createdAt > state.newest && !onScreen(item));
-    for (const item of fresh.slice(0, MOST_AT_ONCE).reverse()) {
+    const newest = data.items.slice(0, MOST_AT_ONCE);
+    for (const item of newest.filter((one) => !one.readAt && !state.ids.has(one.id) && !onScreen(one)).reverse()) {
       state.showing.add(item.id);
       attempt(systemNotifications.show(asAlert(item)));
     }
@@ -60,7 +60,7 @@ export function useAlerts(): void {
       state.showing.delete(id);
       attempt(systemNotifications.cancel(id));
     }
-    if (newest > state.newest) state.newest = newest;
+    state.ids = ids;
     attempt(systemNotifications.setBadge(data.unread));
   }, [data, pathname, inFront]);
 

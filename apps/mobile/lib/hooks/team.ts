@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { TeamMember } from '@guestbook/domain/contract/team';
+import { ApiError } from '@/lib/api/errors';
 import { teamApi } from '@/lib/api/team';
 import { queryClient } from './queryClient';
 
@@ -31,6 +32,13 @@ const invitationQuery = (code: string) => ({ queryKey: ['invitation', code], que
 /** Read once: after it is claimed, reading it again would only say that it has been used. */
 export const useInvitation = (code: string) =>
   useQuery({ ...invitationQuery(code), staleTime: 'static', gcTime: 1000 });
+
+/** Why an invitation's link leads nowhere, or undefined if trying again may help. */
+export function whyDead(error: Error | null): string | undefined {
+  if (!(error instanceof ApiError) || error.status !== 404) return undefined;
+  const replaced = error.detail.code === 'code_not_found';
+  return replaced ? 'It may have been cancelled or renewed. Ask the host for a new one.' : error.message;
+}
 
 /** Rejects with the reason if a typed or scanned code is no open invitation. */
 export const checkInvitation = (code: string) => queryClient.fetchQuery({ ...invitationQuery(code), staleTime: 0 });

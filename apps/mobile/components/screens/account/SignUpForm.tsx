@@ -1,8 +1,8 @@
 import { signUpInput } from '@guestbook/domain/contract/accounts';
-import { FormField } from '@/components/ui/FormField';
 import { signUp } from '@/lib/hooks/session';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { EmailField } from './EmailField';
+import { NameField } from './NameField';
 import { PasswordField } from './PasswordField';
 import { SubmitButton } from './SubmitButton';
 
@@ -14,14 +14,7 @@ export function SignUpForm({ action, inviteCode, onDone }: { action: string; inv
   });
   return (
     <>
-      <FormField
-        control={form.control}
-        name="displayName"
-        label="Your name"
-        autoComplete="name"
-        autoCapitalize="words"
-        onSubmitEditing={() => form.setFocus('email')}
-      />
+      <NameField control={form.control} name="displayName" onSubmitEditing={() => form.setFocus('email')} />
       <EmailField control={form.control} name="email" onSubmitEditing={() => form.setFocus('password')} />
       <PasswordField control={form.control} name="password" label="Password" isNew onSubmitEditing={form.submit} />
       <SubmitButton form={form} label={action} />

@@ -10,8 +10,8 @@ import { useDraft } from '@/lib/hooks/useDraft';
 /** Says why before the system asks, since a refusal there is hard to undo. It shows until it is answered. */
 export function AlertsOffer() {
   const { permission, ask } = useAlertPermission();
-  const declined = useDraft(useUser().id, 'alerts declined', false);
-  if (permission !== 'unasked' || !declined.loaded || declined.value) return null;
+  const answered = useDraft(useUser().id, 'alerts answered', false);
+  if (permission !== 'unasked' || !answered.loaded || answered.value) return null;
   return (
     <Card>
       <Inline gap="md">
@@ -22,8 +22,8 @@ export function AlertsOffer() {
         </Column>
       </Inline>
       <Inline gap="md" wrap>
-        <Button label="Turn on alerts" onPress={ask} />
-        <Button kind="link" label="Not now" onPress={() => declined.set(true)} />
+        <Button label="Turn on alerts" onPress={() => ask().finally(() => answered.set(true))} />
+        <Button kind="link" label="Not now" onPress={() => answered.set(true)} />
       </Inline>
     </Card>
   );

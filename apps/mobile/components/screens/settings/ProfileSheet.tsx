@@ -1,12 +1,12 @@
 import { useWatch } from 'react-hook-form';
 import { profileInput } from '@guestbook/domain/contract/accounts';
-import { FormField } from '@/components/ui/FormField';
 import { toast } from '@/components/ui/Overlays';
 import { Sheet } from '@/components/ui/Sheet';
 import { changeProfile } from '@/lib/hooks/account';
 import { useUser } from '@/lib/hooks/session';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { EmailField } from '../account/EmailField';
+import { NameField } from '../account/NameField';
 import { PasswordField } from '../account/PasswordField';
 import { SubmitButton } from '../account/SubmitButton';
 
@@ -24,13 +24,7 @@ export function ProfileSheet({ onClose }: { onClose(): void }) {
   const typedEmail = useWatch({ control: form.control, name: 'email' });
   return (
     <Sheet title="Your profile" onClose={onClose} footer={<SubmitButton form={form} label="Save" />}>
-      <FormField
-        control={form.control}
-        name="displayName"
-        label="Your name"
-        autoComplete="name"
-        autoCapitalize="words"
-      />
+      <NameField control={form.control} name="displayName" />
       <EmailField control={form.control} name="email" />
       {typedEmail !== email && (
         <PasswordField control={form.control} name="password" label="Password" hint="Needed to change your email." />

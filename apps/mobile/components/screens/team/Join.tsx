@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Empty, Loaded } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/lib/hooks/session';
-import { useInvitation, useJoinTeam } from '@/lib/hooks/team';
+import { useInvitation, useJoinTeam, whyDead } from '@/lib/hooks/team';
 import { SignInForm } from '../account/SignInForm';
 import { SignUpForm } from '../account/SignUpForm';
 import { PlaceOnTeam } from './PlaceOnTeam';
@@ -56,14 +56,14 @@ export function Join() {
   const code = normalizeCode(useLocalSearchParams<{ code: string }>().code);
   const { session } = useSession();
   const query = useInvitation(code);
-  const dead = query.error && 'status' in query.error && query.error.status === 404;
+  const dead = whyDead(query.error);
   return (
     <Screen title="Join a team" back="/">
       {dead ? (
         <Empty
           icon="mail-open-outline"
           title="This invitation can't be used"
-          detail={query.error?.message}
+          detail={dead}
           action={
             session
               ? { label: 'See my properties', onPress: () => router.dismissTo('/home') }

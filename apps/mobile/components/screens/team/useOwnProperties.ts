@@ -7,11 +7,13 @@ export interface OwnProperty {
   address: string;
 }
 
+const alphabet = new Intl.Collator(undefined, { numeric: true });
+
 /** The properties that this host can assign, by name. */
 export function useOwnProperties() {
   const { data, error, refetch } = useWorkspace();
   const own: OwnProperty[] | undefined = useMemo(
-    () => data?.filter(({ access }) => access.isOwner).sort((a, b) => a.name.localeCompare(b.name)),
+    () => data?.filter(({ access }) => access.isOwner).sort((a, b) => alphabet.compare(a.name, b.name)),
     [data],
   );
   return { data: own, error, refetch };
