@@ -32,9 +32,6 @@ export const netInfo = {
   },
 };
 
-/** React Native's form: a file is named by its `uri`, and read by the native side. */
-globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
-
 async function pass(config) {
   if (config.data instanceof FormData) {
     const { file, ...fields } = Object.fromEntries(config.data._parts);

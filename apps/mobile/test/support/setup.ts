@@ -1,6 +1,9 @@
 import { afterEach, beforeEach, jest } from '@jest/globals';
 import { cleanup, configure } from '@testing-library/react-native';
 
+// React Native's form names a file by its `uri`. axios keeps the FormData that it finds when it loads.
+globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
