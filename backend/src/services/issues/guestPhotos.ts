@@ -23,7 +23,10 @@ export async function sourcePhotoChanged(ctx: Context, { ownerId, propertyId }: 
   if (await issueFrom(ctx, ownerId)) await issueChanged(ctx, propertyId);
 }
 
-/** Call before a stay's files are discarded: photos sent with its reports become those issues' own. */
+/**
+ * Call before a stay's files are discarded: its issues take over their photos.
+ * A checkout outlives the stay, so it keeps its own.
+ */
 export async function keepIssuePhotos(ctx: Context, stayId: string): Promise<void> {
   const { db } = ctx;
   const issues = await db
@@ -37,6 +40,7 @@ export async function keepIssuePhotos(ctx: Context, stayId: string): Promise<voi
       .set({ ownerType: 'issue', ownerId: id, stayId: null })
       .where('stayId', '=', stayId)
       .where('ownerId', 'in', [id, sourceId ?? id])
+      .where('ownerType', '!=', 'checkout')
       .execute();
     await issueChanged(ctx, propertyId);
   }
