@@ -1,21 +1,10 @@
-import jsQR from 'jsqr';
-import sharp from 'sharp';
 import { spacedCode } from '@guestbook/domain/codes';
 import { addGuest, signUp } from '../backend/test/support/client';
 import { openGuidebook } from '../backend/test/support/guidebooks';
 import { jpeg } from '../backend/test/support/pictures';
 import { mov } from '../backend/test/support/videos';
+import { decodeQr, scanScreen } from './support/qr';
 import { choosePhotos, expect, expectAccessible, field, press, shown, test } from './support/test';
-
-async function decode(png) {
-  const { data, info } = await sharp(png).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
-  return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data;
-}
-
-async function scanScreen(page) {
-  await expect(page.getByRole('img', { name: /^QR code/ }).locator('svg')).toBeVisible();
-  return decode(await page.screenshot());
-}
 
 async function typeCode(page, code) {
   await page.goto('/code');
@@ -54,7 +43,7 @@ test('check 2, check 3: a host creates a property and fills the WiFi page, and g
   expect(scanned).toBe(guestUrl);
   await expectAccessible(host);
   const [download] = await Promise.all([host.waitForEvent('download'), press(host, 'Download the QR image')]);
-  expect(await decode(await download.path())).toBe(guestUrl);
+  expect(await decodeQr(await download.path())).toBe(guestUrl);
   const [sign] = await Promise.all([host.context().waitForEvent('page'), press(host, 'Print a sign')]);
   await expect(sign.getByRole('heading', { name: 'Lake Cabin' })).toBeVisible();
   expect(String(await sign.pdf({ format: 'Letter' }))).toMatch(/\/Count 1\b/);
@@ -84,7 +73,7 @@ test('check 2, check 3: a host creates a property and fills the WiFi page, and g
 
 test('check 5, check 12: an old code and a deleted property both say "Code not found"', async ({ server, device }) => {
   const book = await openGuidebook(await signUp(server.url));
-  await book.editArrival({ doorAccess: '1111' });
+  await book.editArrival({ doorAccess: '1111', wifiName: 'Pine' });
   const current = () => book.host.call('GET /properties/:id', { params: book.params });
   const turnover = await book.host.call('GET /properties/:id/turnover', { params: book.params });
   const [host, guest] = [await device(book.host), await device()];

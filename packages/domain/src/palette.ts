@@ -1,6 +1,7 @@
 type Rgb = number[];
 
 const READABLE = 4.6;
+const PALEST_TINT = 0.88;
 const WHITE: Rgb = [255, 255, 255];
 const BLACK: Rgb = [0, 0, 0];
 
@@ -31,12 +32,19 @@ function darkenedFor(ground: Rgb, color: Rgb, from = 0): Rgb {
   return BLACK;
 }
 
+/** A pale wash of the colour that stays darker than the page, so that what is readable on it is readable there too. */
+function tintOf(color: Rgb): Rgb {
+  for (let share = 0.88; share > 0; share -= 0.04) {
+    const pale = mix(color, WHITE, share);
+    if (luminance(pale) <= PALEST_TINT) return pale;
+  }
+  return mix(color, BLACK, 0.06);
+}
+
 /** Colours made from the host's own, such that text keeps a contrast of 4.5:1 whichever they pick. */
 export function paletteOf(themeColor: string) {
   const main = rgbOf(themeColor);
-  const pale = mix(main, WHITE, 0.88);
-  // Never paler than the page, so that the accent can be read on both.
-  const tint = luminance(pale) > 0.9 ? mix(pale, BLACK, 0.04) : pale;
+  const tint = tintOf(main);
   return {
     main: themeColor,
     onMain: hexOf(contrast(main, WHITE) >= 4.5 ? WHITE : darkenedFor(main, main, 0.8)),

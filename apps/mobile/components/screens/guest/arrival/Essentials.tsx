@@ -59,25 +59,29 @@ export function WifiDetail({ wifi, onCopy, children }: { wifi: Wifi; onCopy?: On
   return (
     <Detail icon="wifi-outline" label="WiFi">
       {wifiName ? (
-        <Text selectable step="reading">
-          {wifiName}
-        </Text>
+        <Inline>
+          <Text tone="secondary" style={styles.term}>
+            Network
+          </Text>
+          <Text selectable step="reading">
+            {wifiName}
+          </Text>
+        </Inline>
       ) : null}
       {wifiPassword ? (
-        <Tap
-          aria-label={`Copy password ${wifiPassword}`}
-          onPress={() => onCopy?.(wifiPassword, 'Password')}
-          style={styles.line}
-        >
-          <Column gap="hair" grow>
+        <Tap aria-label={`Copy password ${wifiPassword}`} onPress={() => onCopy?.(wifiPassword, 'Password')} style={styles.line}>
+          <Inline grow wrap style={styles.password}>
+            <Text tone="secondary" style={styles.term}>
+              Password
+            </Text>
             <ExactText>{wifiPassword}</ExactText>
-            <LookAlikes of={wifiPassword} />
-          </Column>
+          </Inline>
           <ActionChip icon="copy-outline" label="Copy" />
         </Tap>
       ) : (
         <Text tone="secondary">No password</Text>
       )}
+      <LookAlikes of={wifiPassword} />
       {children}
     </Detail>
   );
@@ -167,5 +171,7 @@ const styles = StyleSheet.create({
   detail: { marginHorizontal: space.lg, paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.line },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   fill: { flex: 1 },
+  term: { minWidth: 66, flexShrink: 0 },
+  password: { rowGap: 0 },
   chip: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: corners.round },
 });

@@ -41,7 +41,7 @@ export function HomeView({ guidebook, Fill, badge, status, onOpen, onCopy }: Pro
         <View
           style={[
             property.cover && { backgroundColor: property.cover.color ?? main },
-            { height: property.cover ? 184 : 132 },
+            { height: property.cover ? 168 : 132 },
           ]}
         >
           {property.cover ? Fill && <Fill picture={property.cover} width={1280} /> : <Scenery />}

@@ -9,8 +9,8 @@ export function Scenery() {
   return (
     <View aria-hidden style={[styles.sky, { backgroundColor: tint }]}>
       <View style={styles.sun} />
-      <View style={[styles.peak, hill, { left: '6%', bottom: -150, opacity: 0.25 }]} />
-      <View style={[styles.peak, hill, { left: '34%', bottom: -178, opacity: 0.35 }]} />
+      <View style={[styles.peak, hill, { left: '14%', bottom: -150, opacity: 0.25 }]} />
+      <View style={[styles.peak, hill, { left: '46%', bottom: -178, opacity: 0.35 }]} />
       <View style={[styles.hill, hill, { right: -190, bottom: -548, opacity: 0.55 }]} />
       <View style={[styles.hill, hill, { left: -230, bottom: -562 }]} />
     </View>
@@ -21,8 +21,8 @@ const styles = StyleSheet.create({
   sky: { flex: 1, overflow: 'hidden' },
   sun: {
     position: 'absolute',
-    left: '54%',
-    bottom: 44,
+    left: '13%',
+    bottom: 52,
     width: 56,
     height: 56,
     borderRadius: corners.round,
