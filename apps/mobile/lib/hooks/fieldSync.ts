@@ -60,6 +60,7 @@ export async function forgetUser(userId: string): Promise<void> {
   await Promise.all([
     createEntryStore(userId, thisDevice, { changed: () => undefined }).clear(),
     drafts.removeAll(userId),
+    thisDevice.files.removeFolder(`drafts/${userId}`),
     sendInBackground(false),
   ]);
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
-import { corners, sizes, space, tones } from '@/constants/tokens';
+import { sizes, space, tones } from '@/constants/tokens';
 import { useSyncStatus } from '@/lib/hooks/unsent';
 import { statusLooks } from './statusLooks';
 
@@ -12,14 +12,11 @@ export function SyncLine() {
   const status = useSyncStatus();
   if (!status) return <View style={styles.space} />;
   const { icon, tone } = statusLooks[status.kind];
-  const { text, fill, line } = tones[tone];
+  const { text } = tones[tone];
   return (
-    <Tap
-      onPress={() => router.push('/unsent')}
-      style={[styles.line, tone !== 'plain' && [styles.tinted, { backgroundColor: fill, borderColor: line }]]}
-    >
+    <Tap onPress={() => router.push('/unsent')} style={styles.line}>
       <Icon name={icon} size={18} color={text} />
-      <Text step={tone === 'plain' ? 'body' : 'label'} color={text} style={styles.words}>
+      <Text step={tone === 'plain' ? 'body' : 'label'} color={text}>
         {status.words}
       </Text>
       {status.kind !== 'sent' && <Icon name="chevron-forward" size={16} color={text} />}
@@ -29,7 +26,5 @@ export function SyncLine() {
 
 const styles = StyleSheet.create({
   space: { minHeight: sizes.touch },
-  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: space.sm },
-  tinted: { paddingHorizontal: space.md, borderRadius: corners.control, borderWidth: 1 },
-  words: { flexGrow: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: space.xs },
 });

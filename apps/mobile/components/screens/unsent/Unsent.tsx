@@ -32,7 +32,7 @@ export function Unsent() {
   const { groups, retry, discard } = useUnsent();
   const notices = useNotices();
   const { refetch } = useWorkspace();
-  const sections = groups.map((group) => ({ ...group, reason: mainReason(group) }));
+  const sections = groups.map((group) => ({ ...group, reason: group.lostAccess ?? mainReason(group) }));
 
   async function askToDiscard(entries: Entry[], group: UnsentGroup) {
     const [only] = entries.length === 1 ? entries : [];
@@ -92,7 +92,7 @@ export function Unsent() {
               </Inline>
               {section.reason ? (
                 <>
-                  <Notice tone="bad" title={section.reason} detail="It is kept here until you discard it." />
+                  <Notice tone="bad" title={section.reason} detail="Your work is kept here until you discard it." />
                   <Inline wrap>
                     <Button label="Try again" onPress={() => tryNow(section.data)} style={styles.grow} />
                     <Button label="Copy all" onPress={() => copyWords(asText(section))} style={styles.grow} />
@@ -112,7 +112,7 @@ export function Unsent() {
           renderItem={({ item, section }) => (
             <UnsentRow
               entry={item}
-              reason={item.reason === section.reason ? undefined : item.reason}
+              reason={section.lostAccess || item.reason === section.reason ? undefined : item.reason}
               onRetry={() => tryNow([item])}
               onDiscard={() => askToDiscard([item], section)}
             />

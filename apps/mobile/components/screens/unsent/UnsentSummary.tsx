@@ -7,7 +7,8 @@ interface Props {
 }
 
 /** How things stand, and what, if anything, the person has to do about it. */
-export function UnsentSummary({ status: { waiting, online, troubled, unreadable, copy }, onSaveAgain }: Props) {
+export function UnsentSummary({ status, onSaveAgain }: Props) {
+  const { waiting, online, troubled, unreadable, copy, opensOffline } = status;
   const sending = online && !troubled;
   return (
     <>
@@ -29,6 +30,14 @@ export function UnsentSummary({ status: { waiting, online, troubled, unreadable,
           icon="alert-circle-outline"
           title="Some work was saved by a newer version of the app"
           detail="It is kept untouched. Update the app to send it."
+        />
+      )}
+      {!opensOffline && (
+        <Notice
+          tone="plain"
+          icon="information-circle-outline"
+          title="Keep this page open where there is no signal"
+          detail="Your work is kept either way, but this browser can't open the page again until you are back online."
         />
       )}
       {copy === 'unsaved' && (

@@ -30,7 +30,8 @@ export function createDelivery({ owner, device, store, jobs, transport, ...event
   async function sendBatch(lane: string, most?: number): Promise<boolean> {
     const batch = nextBatch(store.entries(), lane, most);
     if (batch.length === 0) return false;
-    const operations = batch.map(({ id, route, params, body }) => ({ key: id, route, params, body }));
+    // Keys that start with a time sit together in the server's index.
+    const operations = batch.map(({ id, at, route, params, body }) => ({ key: `${at} ${id}`, route, params, body }));
     const results = await transport.send(operations, new Date(device.clock.now()).toISOString()).catch((error) => {
       if (!isFinal(error)) throw error;
       return batch.length === 1 ? [{ status: error.status, error: error.detail }] : undefined;

@@ -36,7 +36,7 @@ export type EntryState = 'waiting' | 'uploading' | 'delivered' | 'refused' | 'co
 
 export type Entry = Change & {
   format: number;
-  /** Also its idempotency key, and for a photo the media's id. */
+  /** With `at`, its idempotency key. For a photo it is also the media's id. */
   id: string;
   /** Its place in the queue. No clock decides an order. */
   position: number;

@@ -4,6 +4,7 @@ import { useSession } from '@/lib/api/session';
 import { drafts } from '../drafts';
 import { keepSending, thisDevice } from '../thisDevice';
 import type { Author } from './localRecords';
+import { keepStaffApp } from './staffApp';
 import { createWorkspace, RENEW_AFTER_MS, type Workspace } from './workspace';
 
 /** Drafts whose names start like this may hold a door code or a WiFi password. */
@@ -24,6 +25,7 @@ function open(author: Author) {
   const renewal = setInterval(workspace.refreshAll, RENEW_AFTER_MS);
   const stops = [
     keepSending(author.id, workspace.queue),
+    keepStaffApp(),
     onWake(workspace.refreshAll),
     onLive(({ topic, propertyId }) => {
       if (topic === 'access') workspace.refreshAll();
