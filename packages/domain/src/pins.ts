@@ -48,7 +48,8 @@ function fromCoordinates(text: string): number[] | undefined {
   // Much of the world writes 39,09 for 39.09. With two such commas and no point, nothing else is meant.
   if (!plain.includes('.') && plain.match(/\d,\d/g)?.length === 2) plain = plain.replace(/(\d),(\d)/g, '$1.$2');
   const parts = SIDE_LAST.exec(plain);
-  if (!parts) return undefined;
+  // `39,09` alone is more likely one number than two.
+  if (!parts || /^-?\d+,\d+$/.test(plain)) return undefined;
   const [first, second] = [parts.slice(1, 5), parts.slice(5)];
   const sides = `${first[3] ?? '?'}${second[3] ?? '?'}`;
   if (/[NS]{2}|[EW]{2}/.test(sides)) return undefined;

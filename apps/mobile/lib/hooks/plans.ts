@@ -42,11 +42,16 @@ export function usePlanWork() {
   return { run: mutate, busy: isPending, failure: error?.message };
 }
 
+/** Shares the plan if it is not shared yet. Its link never changes. */
 export function usePlanLink(planId: string) {
   const { token } = useStay();
   return useQuery({
     queryKey: ['planLink', planId],
-    queryFn: () => plansApi(token).share(planId),
+    async queryFn() {
+      const link = await plansApi(token).share(planId);
+      void queryClient.invalidateQueries({ queryKey: ['plans'] });
+      return link;
+    },
     staleTime: 'static',
   });
 }

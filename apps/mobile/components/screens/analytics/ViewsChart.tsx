@@ -22,7 +22,7 @@ export function ViewsChart({ days }: { days: Analytics['pageViewsByDay'] }) {
       <Text tone="secondary">
         {total === 0
           ? 'No pages were viewed in this period.'
-          : `${plural(total, 'view')}. Most on ${dayLabel(peak.day)}: ${peak.views.toLocaleString('en-US')}.`}
+          : `${plural(total, 'view')} in all. The busiest day was ${dayLabel(peak.day)}, with ${peak.views.toLocaleString('en-US')}.`}
       </Text>
       <View accessible role="img" aria-label={`Page views by day. ${spoken.join(', ')}`} style={[styles.bars, { gap }]}>
         {days.map(({ day, views }) => (

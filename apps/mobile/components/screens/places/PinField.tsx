@@ -55,7 +55,14 @@ export function PinField({ value, onChange, onProblem, label = 'Map pin', around
         hint={typed ? (typed.problem ?? (value ? `Pinned at ${pinText(value)}` : help)) : help}
         error={focused ? undefined : typed?.problem}
       />
-      {hasMap() && <PinMap key={framing} pins={value ? [{ id: 'pin', ...value }] : []} around={around} onDrop={drop} />}
+      {hasMap() && (
+        <PinMap
+          key={`${framing} ${around?.lat}`}
+          pins={value ? [{ id: 'pin', ...value }] : []}
+          around={around}
+          onDrop={drop}
+        />
+      )}
     </Column>
   );
 }

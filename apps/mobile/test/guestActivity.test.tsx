@@ -1,0 +1,140 @@
+import { afterEach, expect, jest, test } from '@jest/globals';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { Linking, Platform, Share } from 'react-native';
+import { addGuest, addProperty, signUp } from '../../../backend/test/support/client';
+import { openApp, serverUrl } from './support/app';
+import { network } from './support/network';
+
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  return {
+    ...actual,
+    __esModule: true,
+    default: { ...actual.default, expoConfig: { scheme: 'guestbook', extra: {} } },
+  };
+});
+
+afterEach(() => void (Constants.expoConfig.extra = {}));
+
+const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function cabin() {
+  const host = await signUp(serverUrl);
+  const property = await addProperty(host, { lat: 39, lng: -120 });
+  return { host, property, params: { id: property.id }, home: `/g/${property.guestCode}` };
+}
+
+test('a host drops a pin on the native map, which opens around the property', async () => {
+  Constants.expoConfig.extra = { hasMapKey: true };
+  const { host, params } = await cabin();
+  openApp(`/properties/${params.id}/places`, host);
+  await press('Add a place');
+  await type('Name', 'Sand Harbor');
+  await waitFor(() =>
+    expect(screen.getByTestId('map').props.initialRegion).toMatchObject({ latitude: 39, longitude: -120 }),
+  );
+  fireEvent(screen.getByTestId('map'), 'press', { nativeEvent: { coordinate: { latitude: 39.2, longitude: -119.9 } } });
+  fireEvent(screen.getByTestId('marker'), 'dragEnd', {
+    nativeEvent: { coordinate: { latitude: 39.19812345, longitude: -119.93 } },
+  });
+  expect(screen.getByDisplayValue('39.198123, -119.93')).toBeTruthy();
+  await press('Save');
+
+  expect(await screen.findByText('Pinned on the map')).toBeTruthy();
+  expect((await host.call('GET /properties/:id/places', { params })).items).toMatchObject([
+    { lat: 39.198123, lng: -119.93 },
+  ]);
+});
+
+test('a guest gets the map where it can run, hearts at once, and shares a plan', async () => {
+  const { host, params, home } = await cabin();
+  await host.call('POST /properties/:id/places', {
+    params,
+    body: { name: 'Drip', category: 'coffee', lat: 39.1, lng: -120.05 },
+  });
+  const opened = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const shared = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const app = openApp(`${home}/places`);
+  await press('Open in maps: Drip');
+  const ios = Platform.OS === 'ios';
+  await waitFor(() =>
+    expect(opened).toHaveBeenCalledWith(expect.stringMatching(ios ? /^https:\/\/maps\.apple/ : /^geo:/)),
+  );
+  expect(screen.queryAllByTestId('marker').map(({ props }) => props.title)).toEqual(ios ? ['Drip'] : []);
+
+  const answer = {};
+  network.intercept((config, pass) =>
+    config.url.includes('favorites') ? new Promise((_, reject) => (answer.fail = reject)) : pass(),
+  );
+  await press('Favourite Drip', 'checkbox');
+  await screen.findByRole('checkbox', { checked: true });
+  await waitFor(() => answer.fail(new Error('Network Error')));
+  await screen.findByRole('checkbox', { checked: false });
+
+  await press('Add to plan: Drip');
+  await press('Add to plan');
+  await screen.findByText('Planned');
+  await press('My plans');
+  await press(/Our trip/);
+  await press('Share');
+  await press('Share link');
+  await waitFor(() => expect(shared).toHaveBeenCalled());
+  app.unmount();
+
+  openApp(new URL(shared.mock.calls[0][0].message).pathname);
+  expect(await screen.findByText('Shared with you, read only')).toBeTruthy();
+  expect(screen.getByText('Drip')).toBeTruthy();
+});
+
+test('a checkout and a message written with no signal wait, then arrive', async () => {
+  const { host, home } = await cabin();
+  openApp(`${home}/checkout`);
+  await type('Notes for the host', 'Keys are in the box');
+  act(network.disconnect);
+  await press('Submit checkout');
+  await press('Check out');
+  await screen.findByText('Waiting to send');
+  await press('Message host');
+  await type('Message', 'I left a charger');
+  await press('Send');
+  await screen.findByText(/· Waiting to send$/);
+
+  act(network.connect);
+  await screen.findByText(/· Sent$/);
+  expect((await host.call('GET /inbox')).items).toMatchObject([{ unread: 1, last: { text: 'I left a charger' } }]);
+  expect((await host.call('GET /checkouts')).items).toMatchObject([{ notes: 'Keys are in the box' }]);
+  await press('Back');
+  expect(await screen.findByText('You are checked out')).toBeTruthy();
+});
+
+test('a host reads the inbox, answers once through a lost reply, and opens the checkout and analytics', async () => {
+  const { host, property } = await cabin();
+  const guest = await addGuest(serverUrl, property, { via: 'qr' });
+  await guest.call('POST /messages', { body: { text: 'Is there a grill?' } });
+  await guest.call('POST /guest/checkout', { body: { notes: 'Lovely stay' } });
+  const app = openApp('/inbox', host);
+  await press(/Is there a grill/);
+  await type('Message', 'Behind the shed');
+  network.intercept((config, pass) =>
+    config.method === 'post' && config.url === '/messages'
+      ? pass().then(() => Promise.reject(new Error('Lost')))
+      : pass(),
+  );
+  await press('Send');
+  await screen.findByText("Can't connect, try again");
+  network.restore();
+  await press('Send');
+  await waitFor(() => expect(screen.queryByDisplayValue('Behind the shed')).toBeNull());
+  expect((await guest.call('GET /messages')).items).toMatchObject([
+    { readAt: expect.any(String) },
+    { text: 'Behind the shed' },
+  ]);
+
+  await press('Checkout');
+  await screen.findByText('Lovely stay');
+  app.unmount();
+  openApp('/analytics', host);
+  expect(await screen.findByLabelText('QR scans: 1')).toBeTruthy();
+});
