@@ -1,12 +1,21 @@
-import { IconButton } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { toast, toastError } from '@/components/ui/Overlays';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column, Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { mapsUrl } from '@/lib/device/mapsUrl';
+import { openUrl } from '@/lib/device/openUrl';
 import { copyText } from '@/lib/device/share';
-import type { PropertyWork } from '@/lib/hooks/workspace';
+import type { SteadyWork } from '../turnover/steadyWork';
 
-export function AccessSheet({ work: { accessDetails, summary }, onClose }: { work: PropertyWork; onClose(): void }) {
+export function AccessSheet({
+  work: { accessDetails, summary, lat, lng },
+  onClose,
+}: {
+  work: SteadyWork;
+  onClose(): void;
+}) {
+  const map = mapsUrl({ name: summary.name, address: summary.address, lat, lng });
   const details = Object.entries({
     Door: accessDetails?.doorAccess,
     Parking: accessDetails?.parking,
@@ -36,6 +45,7 @@ export function AccessSheet({ work: { accessDetails, summary }, onClose }: { wor
           </Inline>
         ) : null,
       )}
+      {map && <Button icon="map-outline" label="Open in maps" onPress={() => openUrl(map).catch(toastError)} />}
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { may } from '@guestbook/domain/permissions';
 import { allows } from '@guestbook/domain/turnoverRules';
@@ -10,7 +11,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/tokens';
 import { useFieldActions } from '@/lib/hooks/fieldActions';
-import { useBoard } from './boardState';
+import { useBoard, useTicks } from './boardState';
 
 function Tool({ icon, label, count, onPress }: { icon: IconName; label: string; count?: number; onPress(): void }) {
   return (
@@ -23,8 +24,21 @@ function Tool({ icon, label, count, onPress }: { icon: IconName; label: string; 
   );
 }
 
+const SubmitButton = memo(function SubmitButton({ allTicked }: { allTicked: boolean }) {
+  const { open } = useBoard();
+  return (
+    <Button
+      kind={allTicked ? 'main' : 'outline'}
+      label="Submit turnover"
+      onPress={() => open('submit')}
+      style={styles.step}
+    />
+  );
+});
+
 function NextStep() {
-  const { work, open, checked } = useBoard();
+  const { work, open } = useBoard();
+  const { checked } = useTicks();
   const { turnover, summary } = work;
   const actions = useFieldActions(summary.id);
 
@@ -41,10 +55,7 @@ function NextStep() {
   if (allows(turnover, 'start')) {
     return <Button kind="main" label="Start turnover" onPress={() => actions.start().catch(toastError)} />;
   }
-  if (allows(turnover, 'submit')) {
-    const kind = checked.size < turnover.items.length ? 'outline' : 'main';
-    return <Button kind={kind} label="Submit turnover" onPress={() => open('submit')} style={styles.step} />;
-  }
+  if (allows(turnover, 'submit')) return <SubmitButton allTicked={checked.size >= turnover.items.length} />;
   return <Button label="Start a new cleaning" onPress={() => startNext().catch(toastError)} style={styles.step} />;
 }
 

@@ -9,42 +9,50 @@ import { useFieldActions } from '@/lib/hooks/fieldActions';
 import { useNotices } from '@/lib/hooks/workspace';
 import { StatusPills, TaskProgress } from '../turnover/Standing';
 import { SyncLine } from '../unsent/SyncLine';
-import { useBoard } from './boardState';
+import { useBoard, useTicks } from './boardState';
 
-interface Props {
-  narrowed: boolean;
-  onNarrow(): void;
-  onShowAll(): void;
+function Done() {
+  return <TaskProgress done={useTicks().checked.size} of={useBoard().work.turnover.items.length} />;
+}
+
+/** Undo while nothing is done; after that, a switch between the whole list and what is left of it. */
+function Shortcut() {
+  const { work, editable, narrowed, showAll } = useBoard();
+  const { checked, narrow } = useTicks();
+  const { turnover, summary } = work;
+  const { undoStart } = useFieldActions(summary.id);
+  if (narrowed) return <Button kind="link" label="Show all" onPress={showAll} />;
+  if (editable && checked.size + turnover.media.length === 0 && allows(turnover, 'undoStart')) {
+    return <Button kind="link" label="Undo start" onPress={() => undoStart().catch(toastError)} />;
+  }
+  if (checked.size === 0 || checked.size === turnover.items.length) return null;
+  return <Button kind="link" label="What's left" onPress={() => narrow()} />;
+}
+
+function Conflict({ propertyId }: { propertyId: string }) {
+  const [notice] = useNotices(propertyId);
+  if (!notice) return null;
+  return <Notice tone="attention" title={notice.text} action={{ label: 'Got it', onPress: notice.dismiss }} />;
 }
 
 /** Stays above the list: the status, the progress, and anything that the server decided otherwise. */
-export function BoardStatus({ narrowed, onNarrow, onShowAll }: Props) {
-  const { work, editable, checked } = useBoard();
-  const { turnover, summary } = work;
-  const { undoStart } = useFieldActions(summary.id);
-  const [notice] = useNotices(summary.id);
-  const untouched = checked.size === 0 && turnover.media.length === 0;
+export function BoardStatus() {
+  const { turnover, summary, submitUnsent } = useBoard().work;
   return (
     <Column gap="xs" style={styles.strip}>
-      <Inline wrap gap="sm">
-        <StatusPills turnover={turnover} unsent={work.submitUnsent} />
+      <Inline wrap>
+        <StatusPills turnover={turnover} unsent={submitUnsent} />
         <Column style={styles.progress}>
-          <TaskProgress done={checked.size} of={turnover.items.length} />
+          <Done />
         </Column>
       </Inline>
       <Inline>
         <Column grow>
           <SyncLine />
         </Column>
-        {narrowed ? (
-          <Button kind="link" label="Show all" onPress={onShowAll} />
-        ) : editable && untouched && allows(turnover, 'undoStart') ? (
-          <Button kind="link" label="Undo start" onPress={() => undoStart().catch(toastError)} />
-        ) : checked.size > 0 && checked.size < turnover.items.length ? (
-          <Button kind="link" label="What's left" onPress={onNarrow} />
-        ) : null}
+        <Shortcut />
       </Inline>
-      {notice && <Notice tone="attention" title={notice.text} action={{ label: 'Got it', onPress: notice.dismiss }} />}
+      <Conflict propertyId={summary.id} />
     </Column>
   );
 }

@@ -5,13 +5,13 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useFieldActions } from '@/lib/hooks/fieldActions';
-import type { PropertyWork } from '@/lib/hooks/workspace';
+import type { SteadyWork } from '../turnover/steadyWork';
 import { NoteComposer, NoteThread } from '../turnover/Notes';
 
 /** Few enough that the newest is in view above the field. */
 const LATEST = 4;
 
-export function NotesSheet({ work: { turnover, summary, unsent }, onClose }: { work: PropertyWork; onClose(): void }) {
+export function NotesSheet({ work: { turnover, summary, unsent }, onClose }: { work: SteadyWork; onClose(): void }) {
   const { addNote } = useFieldActions(summary.id);
   const [all, setAll] = useState(false);
   const notes = turnover.noteEntries;

@@ -1,26 +1,31 @@
 import { View } from 'react-native';
 import { byRoom } from '@guestbook/domain/rooms';
-import { missingWork } from '@guestbook/domain/turnoverRules';
 import { plural } from '@guestbook/domain/words';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { useFieldActions } from '@/lib/hooks/fieldActions';
 import { NoteSheet } from '../turnover/NoteSheet';
-import { useBoard } from './boardState';
+import { useBoard, useTicks } from './boardState';
 
 const NAMED = 6;
 
-export function SubmitSheet({ onJump, onClose }: { onJump(itemId?: string): void; onClose(): void }) {
+export function SubmitSheet({ onClose }: { onClose(): void }) {
   const { turnover, summary } = useBoard().work;
   const { submit } = useFieldActions(summary.id);
-  const { unchecked, withoutPhoto } = missingWork(turnover);
+  const ticks = useTicks();
+  const { unchecked, withoutPhoto } = ticks.missing();
   const [undone, unpictured] = [new Set(unchecked), new Set(withoutPhoto)];
   const missing = byRoom(turnover.items)
     .flatMap(({ items }) => items)
     .filter((item) => undone.has(item) || unpictured.has(item));
   const incomplete = missing.length > 0;
   const counts = [undone.size && plural(undone.size, 'task'), unpictured.size && plural(unpictured.size, 'photo')];
+
+  const jump = (itemId?: string) => {
+    ticks.narrow(itemId);
+    onClose();
+  };
 
   return (
     <NoteSheet
@@ -42,12 +47,10 @@ export function SubmitSheet({ onJump, onClose }: { onJump(itemId?: string): void
               detail={[item.section, undone.has(item) && 'Not done', unpictured.has(item) && 'Needs a photo']
                 .filter(Boolean)
                 .join(' · ')}
-              onPress={() => onJump(item.id)}
+              onPress={() => jump(item.id)}
             />
           ))}
-          {missing.length > NAMED && (
-            <Button kind="link" label={`Show all ${missing.length}`} onPress={() => onJump()} />
-          )}
+          {missing.length > NAMED && <Button kind="link" label={`Show all ${missing.length}`} onPress={() => jump()} />}
         </View>
       ) : (
         <Notice

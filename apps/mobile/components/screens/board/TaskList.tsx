@@ -6,33 +6,30 @@ import { Icon } from '@/components/ui/Icon';
 import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { colors, space, tones } from '@/constants/tokens';
-import { useBoard } from './boardState';
+import { useTicks, type Narrowed } from './boardState';
 import { BoardSummary } from './BoardSummary';
 import { TaskRow } from './TaskRow';
-
-/** The tasks that were left when the list was narrowed, so that none vanishes from under the thumb as it is ticked. */
-export interface Narrowed {
-  ids: ReadonlySet<string>;
-  jumpTo?: string;
-}
 
 type Line = ChecklistItem | Room<ChecklistItem>;
 
 const MEASURE_MS = 50;
 
-function RoomHeading({ room, items }: Room<ChecklistItem>) {
-  const { checked } = useBoard();
-  const done = items.filter(({ id }) => checked.has(id)).length;
-  const all = done === items.length;
+const RoomCount = memo(function RoomCount({ room, done, of }: { room: string; done: number; of: number }) {
+  const all = done === of;
   return (
     <Inline gap="xs" style={styles.room}>
       <Text step="section" heading={2} style={styles.fill}>
         {roomTitle(room)}
       </Text>
       {all && <Icon name="checkmark-circle" size={18} color={tones.good.text} />}
-      <Text step="label" tone={all ? 'good' : 'secondary'}>{`${done} of ${items.length}`}</Text>
+      <Text step="label" tone={all ? 'good' : 'secondary'}>{`${done} of ${of}`}</Text>
     </Inline>
   );
+});
+
+function RoomHeading({ room, items }: Room<ChecklistItem>) {
+  const { checked } = useTicks();
+  return <RoomCount room={room} done={items.filter(({ id }) => checked.has(id)).length} of={items.length} />;
 }
 
 export const TaskList = memo(function TaskList({ items, narrowed }: { items: ChecklistItem[]; narrowed?: Narrowed }) {

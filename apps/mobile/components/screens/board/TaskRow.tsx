@@ -18,7 +18,7 @@ import { useUser } from '@/lib/hooks/session';
 import { useWorkPhotos, useWorkPicture } from '@/lib/hooks/workPhotos';
 import { usePhotoPicker } from '../media/AddPhoto';
 import { useErrand } from '../turnover/useErrand';
-import { useBoard, type BoardSheet } from './boardState';
+import { useBoard, useTicks, type BoardSheet } from './boardState';
 
 const MARK = 30;
 const SHOWN_PHOTOS = 3;
@@ -135,7 +135,8 @@ const Task = memo(function Task(props: Props) {
 
 /** Hands the task only what concerns it, so that a tick elsewhere costs it next to nothing. */
 export function TaskRow({ item, highlighted }: Pick<Props, 'item' | 'highlighted'>) {
-  const { work, checked, ticks, photos, editable, photoRoom, open } = useBoard();
+  const { work, photos, editable, photoRoom, open } = useBoard();
+  const { checked, ticks } = useTicks();
   const userId = useUser().id;
   const byOther = ticks.get(item.id)?.find(({ authorId }) => authorId !== userId);
   return (

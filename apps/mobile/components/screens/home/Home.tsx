@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo, useDeferredValue, useState } from 'react';
 import { plural } from '@guestbook/domain/words';
 import { AddButton, Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -59,8 +60,7 @@ function readiness(properties: PropertyRow[]) {
   return `${ready} of ${plural(properties.length, 'property', 'properties')} ready for guests`;
 }
 
-export function Home() {
-  const query = useWorkspace();
+const HomeScreen = memo(function HomeScreen(query: ReturnType<typeof useWorkspace>) {
   const all = query.data ?? [];
   const hosts = all.some(({ access }) => access.isOwner);
   return (
@@ -93,6 +93,14 @@ export function Home() {
       </Loaded>
     </Screen>
   );
+});
+
+/** It stays mounted under the board, where it must not hold up a tick. */
+export function Home() {
+  const { data, error, refetch } = useWorkspace();
+  // `refetch` is new at each render, and any one of them will do.
+  const [reload] = useState(() => refetch);
+  return <HomeScreen data={useDeferredValue(data)} error={error} refetch={reload} />;
 }
 
 const end = { paddingTop: space.sm };

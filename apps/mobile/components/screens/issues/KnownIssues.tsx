@@ -7,13 +7,13 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { colors, space, tones } from '@/constants/tokens';
 import { urgentFirst } from '@/lib/hooks/issues';
-import type { PropertyWork } from '@/lib/hooks/workspace';
+import type { SteadyWork } from '../turnover/steadyWork';
 import { kindIcons } from './IssueRow';
 
 const SHOWN = 3;
 
 /** A property's open issues in a few lines, so that none is reported twice. */
-export function KnownIssues({ work: { issues, summary } }: { work: PropertyWork }) {
+export function KnownIssues({ work: { issues, summary } }: { work: SteadyWork }) {
   if (issues.length === 0) return null;
   return (
     <Card style={styles.card}>

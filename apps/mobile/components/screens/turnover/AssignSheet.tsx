@@ -10,14 +10,14 @@ import { CheckRow, SwitchRow } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Loaded } from '@/components/ui/States';
 import { useAssignable, usePlanTurnover } from '@/lib/hooks/turnovers';
-import type { PropertyWork } from '@/lib/hooks/workspace';
+import type { SteadyWork } from './steadyWork';
 
 /** The usual hour of check-in. */
 const DEFAULT_TIME = '15:00';
 
 const ifChanged = <Value,>(value: Value, before: Value) => (value === before ? undefined : value);
 
-export function AssignSheet({ work, onClose }: { work: PropertyWork; onClose(): void }) {
+export function AssignSheet({ work, onClose }: { work: SteadyWork; onClose(): void }) {
   // Changes are measured against what the sheet opened with, so it never undoes what someone else set meanwhile.
   const [{ summary, turnover, usualCleanerId, usualCleanerName }] = useState(work);
   const staff = useAssignable(summary.id);

@@ -4,12 +4,12 @@ import { allows } from '@guestbook/domain/turnoverRules';
 import { plural } from '@guestbook/domain/words';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
-import type { PropertyWork } from '@/lib/hooks/workspace';
+import type { SteadyWork } from './steadyWork';
 
 export type MenuSheet = 'assign' | 'reset';
 
 interface Props {
-  work: PropertyWork;
+  work: SteadyWork;
   /** Called with nothing when a row leads to another screen. */
   onSheet(sheet: MenuSheet | undefined): void;
 }

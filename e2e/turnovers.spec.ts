@@ -1,0 +1,223 @@
+import { addProperty } from '../backend/test/support/client';
+import { addCleaner, cabinWithCrew } from '../backend/test/support/crew';
+import { jpeg } from '../backend/test/support/pictures';
+import { choosePhotos, expect, expectAccessible, field, press, shown, test } from './support/test';
+
+const task = (page, name) => page.getByRole('checkbox', { name });
+
+async function tick(page, name) {
+  await task(page, name).click();
+  await expect(task(page, name)).toBeChecked();
+}
+
+async function opened(device, client, path, options) {
+  const page = await device(client, options);
+  await page.goto(path);
+  return page;
+}
+
+async function printed(page) {
+  const [tab] = await Promise.all([page.context().waitForEvent('page'), press(page, 'Print report')]);
+  return tab;
+}
+
+test('check 7: a cleaner starts, checks every item and submits, and the host sees it live', async ({
+  device,
+  server,
+}) => {
+  const { host, cleaner, board } = await cabinWithCrew(server.url);
+  const desk = await opened(device, host, board);
+  await press(desk, 'Assign');
+  await press(desk, /Cleo Cleaner/, 'radio');
+  await press(desk, /Usual cleaner/, 'switch');
+  await press(desk, 'Tomorrow', 'radio');
+  await press(desk, /^Due time/);
+  await press(desk, '11', 'radio');
+  await press(desk, 'AM', 'radio');
+  await expectAccessible(desk);
+  await press(desk, 'Save');
+  await expect(shown(desk, 'Assigned to Cleo Cleaner')).toBeVisible();
+  await press(desk, 'Back');
+  await expect(shown(desk, 'Due tomorrow, 11:00 AM')).toBeVisible();
+
+  const phone = await opened(device, cleaner, '/home');
+  await expect(shown(phone, 'Your jobs')).toBeVisible();
+  await expectAccessible(phone);
+  await press(phone, /Lake Cabin.*Assigned to you/);
+  await expect(shown(phone, '0042#')).toBeVisible();
+  await press(phone, 'Start turnover');
+  await press(phone, 'Undo start');
+  await press(phone, 'Start turnover');
+  await tick(phone, 'Put away the dishes');
+  await expect(shown(desk, 'Cleo Cleaner is cleaning')).toBeVisible();
+  await expect(shown(desk, '1 of 3 done')).toBeVisible();
+  await expectAccessible(phone);
+
+  await press(phone, 'Submit turnover');
+  await expect(shown(phone, '2 tasks and 1 photo missing')).toBeVisible();
+  await press(phone, 'Submit incomplete');
+  await expect(shown(phone, 'Say what was left undone, and why.')).toBeVisible();
+  await expectAccessible(phone);
+  await press(phone, /Make the bed.*Needs a photo/);
+  await expect(task(phone, 'Make the bed')).toBeInViewport();
+  await expect(task(phone, 'Put away the dishes')).toBeHidden();
+  await tick(phone, 'Make the bed');
+  await choosePhotos(phone, 'Take photo: Make the bed', [await jpeg()]);
+  await expect(shown(phone, 'Photos (1)')).toBeVisible();
+  await tick(phone, 'Wipe the counters');
+  await press(phone, 'Submit turnover');
+  await field(phone, 'Note for the host (optional)').fill('Low on coffee');
+  await press(phone, 'Submit');
+
+  await expect(shown(phone, 'Ready for Guests')).toBeVisible();
+  await expect(shown(desk, 'Ready for Guests')).toBeVisible();
+  await press(desk, /^Notifications, 1 new/);
+  await press(desk, /Cleo Cleaner submitted the turnover/);
+  await expect(shown(desk, 'Low on coffee')).toBeVisible();
+  await expect(desk.getByRole('button', { name: 'Open photo 1', exact: true })).toBeVisible();
+  await expectAccessible(desk);
+  await expect((await printed(desk)).getByText('Make the bed').first()).toBeVisible();
+});
+
+test('two cleaners share a turnover, and the host resets it with a note', async ({ device, server }) => {
+  const { id, host, cleaner, board, current } = await cabinWithCrew(server.url);
+  const cleo = await opened(device, cleaner, board);
+  const dev = await opened(device, await addCleaner(host, [id], 'Dev Helper'), board);
+  await Promise.all([tick(cleo, 'Put away the dishes'), tick(dev, 'Wipe the counters')]);
+  await expect(task(cleo, /Wipe the counters.*Dev Helper/)).toBeChecked();
+  await expect(task(dev, /Put away the dishes.*Cleo Cleaner/)).toBeChecked();
+
+  await press(dev, 'Notes');
+  await field(dev, 'Write a note').fill('<b>No</b> clean sheets left');
+  await press(dev, 'Send note');
+  await press(dev, 'Close');
+  await expect(shown(cleo, '<b>No</b> clean sheets left')).toBeVisible();
+
+  await press(cleo, 'More');
+  await expect(shown(cleo, 'History')).toBeVisible();
+  await expect(shown(cleo, /Reset|Cleaner and due time|Checklist/)).toHaveCount(0);
+  await press(cleo, 'Close');
+  await press(cleo, 'Submit turnover');
+  await field(cleo, "Can't finish? Tell the host why").fill('The sheets are still wet');
+  await press(cleo, 'Submit incomplete');
+  await expect(shown(dev, 'The sheets are still wet')).toBeVisible();
+  await expect(task(dev, 'Make the bed')).toBeDisabled();
+
+  const desk = await opened(device, host, board);
+  await press(desk, 'Reset to Needs Cleaning');
+  await field(desk, 'What to redo (optional)').fill('Use the spare sheets');
+  await press(desk, 'Reset');
+  await expect(shown(cleo, 'Use the spare sheets')).toBeVisible();
+  await expect(task(cleo, 'Put away the dishes')).not.toBeChecked();
+  expect((await current()).status).toBe('needs_cleaning');
+
+  await press(desk, 'More');
+  await press(desk, 'History');
+  await expect(shown(desk, '2 of 3 tasks')).toBeVisible();
+  await expectAccessible(desk);
+  await press(desk, /Incomplete.*2 of 3 tasks/);
+  await expect(shown(desk, 'Skipped')).toHaveCount(1);
+  await expect(shown(desk, 'Photo missing')).toHaveCount(1);
+});
+
+test('a damage report survives a reload, and the host resolves it from the evidence', async ({ device, server }) => {
+  const { host, cleaner, board } = await cabinWithCrew(server.url);
+  await addProperty(host, { name: 'Dune House' });
+  const desk = await opened(device, host, '/issues');
+  await expect(shown(desk, 'No open issues')).toBeVisible();
+
+  const phone = await opened(device, cleaner, board);
+  await press(phone, 'Report');
+  await press(phone, 'Send report');
+  await expect(shown(phone, 'Choose damage or maintenance.')).toBeVisible();
+  await press(phone, /^Damage/, 'radio');
+  await phone.keyboard.type('The hob is cracked');
+  await press(phone, 'Kitchen', 'radio');
+  await press(phone, /^Urgent/, 'switch');
+  await choosePhotos(phone, 'Add photos', [await jpeg(), await jpeg(480, 640, 'tomato')]);
+  await expect(phone.getByRole('button', { name: 'Open photo 2' })).toBeVisible();
+  await phone.reload();
+  await expect(field(phone, 'What is wrong?')).toHaveValue('The hob is cracked');
+  await expect(phone.getByRole('button', { name: 'Open photo 2' })).toBeVisible();
+  await expectAccessible(phone);
+  await press(phone, 'Send report');
+  await expect(shown(phone, 'Start turnover')).toBeVisible();
+  await expect(shown(phone, 'Kitchen: The hob is cracked')).toBeVisible();
+
+  await expect(shown(desk, 'Lake Cabin · Kitchen')).toBeVisible();
+  await expectAccessible(desk);
+  await press(desk, 'Maintenance', 'radio');
+  await expect(shown(desk, 'No open maintenance issues')).toBeVisible();
+  await press(desk, 'All', 'radio');
+  await press(desk, 'All properties');
+  await press(desk, 'Dune House');
+  await expect(shown(desk, 'No open issues')).toBeVisible();
+  await press(desk, 'Dune House');
+  await press(desk, 'Show all properties');
+  await press(desk, /The hob is cracked/);
+
+  await press(desk, 'Photo details and downloads');
+  await expect(shown(desk, /^SHA-256/)).toHaveCount(2);
+  const [issue] = (await host.call('GET /issues')).items;
+  await expect(shown(desk, issue.media[0].sha256)).toBeVisible();
+  await expectAccessible(desk);
+  const [download] = await Promise.all([desk.waitForEvent('download'), press(desk, 'Download photo 1')]);
+  expect(await download.failure()).toBeNull();
+  await expect((await printed(desk)).getByText('The hob is cracked').first()).toBeVisible();
+
+  await press(desk, 'Resolve');
+  await field(desk, 'What was done (optional)').fill('New glass fitted');
+  await press(desk, 'Mark resolved');
+  await expect(shown(desk, /Resolved by Ana Host/)).toBeVisible();
+  await expect(shown(phone, 'Already reported')).toBeHidden();
+  await press(desk, 'Reopen');
+  await press(desk, 'Reopen issue');
+  await expect(shown(phone, 'Kitchen: The hob is cracked')).toBeVisible();
+});
+
+test('a host builds a checklist by pasting, editing, reordering and copying', async ({ device, server }) => {
+  const { host } = await cabinWithCrew(server.url);
+  const { id } = await addProperty(host, { name: 'Dune House' });
+  const desk = await opened(device, host, `/properties/${id}/checklist`);
+  await press(desk, 'Paste a list');
+  await field(desk, 'Your list').fill('Porch:\r\n☐ Sweep\r\n\r\n2. Shake the mat\r\nKitchen:\r\n• Wipe the counters');
+  await expect(shown(desk, 'Preview: 3 tasks in 2 rooms')).toBeVisible();
+  await expectAccessible(desk);
+  await press(desk, 'Add 3 tasks');
+
+  await press(desk, 'Sweep');
+  await field(desk, 'Instruction (optional)').fill('The broom is behind the door');
+  await press(desk, /^Photo required/, 'switch');
+  await choosePhotos(desk, 'Add photo', [await jpeg()]);
+  await expect(desk.getByRole('button', { name: 'Remove photo 1' })).toBeVisible();
+  await expectAccessible(desk);
+  await press(desk, 'Done');
+
+  await press(desk, 'Copy from another property');
+  await press(desk, 'Lake Cabin');
+  await expect(shown(desk, '1 task already on the list will be left out.')).toBeVisible();
+  await press(desk, 'Add 2 tasks');
+
+  await desk.reload();
+  await press(desk, 'Reorder');
+  await press(desk, 'Move Porch');
+  await press(desk, 'Move down');
+  await press(desk, 'Done reordering');
+  await expectAccessible(desk);
+  await press(desk, 'Save');
+  await expect(shown(desk, 'Checklist saved')).toBeVisible();
+
+  const { items } = await host.call('GET /properties/:id/checklists/:kind', { params: { id, kind: 'turnover' } });
+  expect(items.map(({ section, text }) => `${section}: ${text}`)).toEqual([
+    'Kitchen: Wipe the counters',
+    'Kitchen: Put away the dishes',
+    'Porch: Sweep',
+    'Porch: Shake the mat',
+    'Bedroom: Make the bed',
+  ]);
+  expect(items[2]).toMatchObject({
+    instruction: 'The broom is behind the door',
+    photoRequired: true,
+    referencePhoto: { kind: 'image' },
+  });
+});
