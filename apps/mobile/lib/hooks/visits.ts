@@ -1,33 +1,27 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { onWake } from '@/lib/api/connection';
 import { ApiError } from '@/lib/api/errors';
 import { deleteStay, type Stay, type Via } from '@/lib/api/guest';
-import { onLive } from '@/lib/api/live';
+import { files } from '@/lib/device/files';
 import { takeFirstGuidebook } from '@/lib/device/firstGuidebook';
 import { offerHomeScreenIcon } from '@/lib/device/offlineApp';
 import { drafts } from '@/lib/offline/drafts';
 import { forgetDeviceId } from '@/lib/offline/guidebook/deviceId';
-import { readShelf, type ShelfEntry } from '@/lib/offline/guidebook/shelf';
+import { keepFresh } from '@/lib/offline/guidebook/keepFresh';
+import { noteOpened, readShelf, type ShelfEntry } from '@/lib/offline/guidebook/shelf';
 import { createVisit, type Visit } from '@/lib/offline/guidebook/visit';
-import type { VisitState } from '@/lib/offline/guidebook/visitState';
 import { useLive } from './live';
 import { queryClient } from './queryClient';
 import { forgetOutbox, useStayDelivery } from './stayDelivery';
 
 export type { Visit };
 
-const RETRY_MS = 10_000;
-const NO_ROOM_MS = 60_000;
-/** Media addresses last an hour at least. */
-const RENEW_MS = 30 * 60_000;
-const GATHER_MS = 150;
-
 const visits = new Map<string, { visit: Visit; screens: number }>();
 
 async function forgetStay({ stayId }: Stay, forGood: boolean) {
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(stayId) });
-  if (forGood) await Promise.all([forgetOutbox(stayId), drafts.removeAll(stayId)]);
+  if (forGood) await Promise.all([forgetOutbox(stayId), drafts.removeAll(stayId), files.removeFolder(`drafts/${stayId}`)]);
 }
 
 /** Code entry and the screens that follow it share one visit, and so one request. */
@@ -53,42 +47,6 @@ export async function enterCode(code: string, via: Via): Promise<void> {
   throw error ?? new Error('Code not found');
 }
 
-/** How long to leave the server alone, when nothing else prompts a refresh. */
-function waitAfter({ error, save }: VisitState): number {
-  if (error) return error.passing ? (error.retryAfterSeconds ?? 0) * 1000 : Infinity;
-  if (save.status === 'interrupted') return 0;
-  return save.status === 'noRoom' ? NO_ROOM_MS : RENEW_MS;
-}
-
-function keepFresh({ store, refresh }: Visit): () => void {
-  let askedAt = Date.now();
-  let gathering: ReturnType<typeof setTimeout> | undefined;
-  let asking = 0;
-  function ask() {
-    askedAt = Date.now();
-    asking++;
-    void refresh().finally(() => asking--);
-  }
-
-  const ticks = setInterval(() => {
-    if (asking === 0 && Math.abs(Date.now() - askedAt) >= waitAfter(store.getState())) ask();
-  }, RETRY_MS);
-  const stopWaking = onWake(ask);
-  const stopListening = onLive(({ topic }) => {
-    if (topic !== 'property' && topic !== 'access') return;
-    clearTimeout(gathering);
-    gathering = setTimeout(ask, GATHER_MS);
-  });
-  if (!store.getState().signature) ask();
-
-  return () => {
-    clearInterval(ticks);
-    clearTimeout(gathering);
-    stopWaking();
-    stopListening();
-  };
-}
-
 /** Opens a guidebook and keeps it fresh while mounted. `scanned` is true while the address says that a QR led here. */
 export function useVisit(code: string, scanned: boolean) {
   const [shared] = useState(() => sharedVisit(code));
@@ -102,7 +60,14 @@ export function useVisit(code: string, scanned: boolean) {
     if (scanned) void visit.enter('qr');
   }, [visit, scanned]);
   useEffect(() => holdOpen(shared), [shared]);
-  useEffect(() => (shown ? offerHomeScreenIcon(code) : undefined), [code, shown]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!shown) return;
+      // With storage full, the start only reopens an earlier guidebook.
+      noteOpened(code).catch(() => undefined);
+      return offerHomeScreenIcon(code);
+    }, [code, shown]),
+  );
   return visit;
 }
 
@@ -146,4 +111,6 @@ export async function clearStay(code: string, onServer: boolean): Promise<void> 
   visits.delete(code);
   if (stay) await forgetStay(stay, true);
   if ((await readShelf()).length === 0) await forgetDeviceId();
+  // The same guidebook may still be open further back in the history.
+  visit.end('You cleared your stay data.');
 }

@@ -5,7 +5,7 @@ import { keepAppOffline } from '@/lib/device/offlineApp';
 import { tabs } from '@/lib/device/tabs';
 import { inTurn } from '../inTurn';
 import { eraseCopy, saveCopy, type Copy } from './copy';
-import { NewerFormat, noteUpdated, putFirst, readShelf } from './shelf';
+import { NewerFormat, noteUpdated, putOnShelf, readShelf } from './shelf';
 import { NO_IMAGES, type SaveStatus, type VisitStore } from './visitState';
 
 /** Sharp on a phone, at about a third of the bytes of the next size up. */
@@ -35,7 +35,7 @@ export function createKeeper(code: string, store: VisitStore) {
     store.setState(({ save }) => ({ save: { status, updatedAt: save.updatedAt, ...counts } }));
 
   async function shelve({ guidebook: { property } }: Copy, stay: Stay) {
-    await putFirst({ code, propertyId: property.id, name: property.name, stay });
+    await putOnShelf({ code, propertyId: property.id, name: property.name, stay });
     const underOldCodes = (await readShelf()).filter(
       (entry) => entry.propertyId === property.id && entry.code !== code,
     );

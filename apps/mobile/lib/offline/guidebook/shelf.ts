@@ -45,13 +45,16 @@ const change = (edit: (entries: ShelfEntry[]) => ShelfEntry[]) =>
 
 const without = (entries: ShelfEntry[], code: string) => entries.filter((entry) => entry.code !== code);
 
-export const putFirst = (entry: ShelfEntry) =>
-  change((entries) => [
-    { ...entries.find(({ code }) => code === entry.code), ...entry },
-    ...without(entries, entry.code),
-  ]);
+const amended = (entries: ShelfEntry[], code: string, fields: Partial<ShelfEntry>) =>
+  entries.map((entry) => (entry.code === code ? { ...entry, ...fields } : entry));
 
-export const noteUpdated = (code: string, updatedAt: string) =>
-  change((entries) => entries.map((entry) => (entry.code === code ? { ...entry, updatedAt } : entry)));
+/** A new guidebook goes first; one that is already there keeps its place. */
+export const putOnShelf = (entry: ShelfEntry) =>
+  change((entries) => (entries.some(({ code }) => code === entry.code) ? amended(entries, entry.code, entry) : [entry, ...entries]));
+
+export const noteOpened = (code: string) =>
+  change((entries) => [...entries.filter((entry) => entry.code === code), ...without(entries, code)]);
+
+export const noteUpdated = (code: string, updatedAt: string) => change((entries) => amended(entries, code, { updatedAt }));
 
 export const takeOffShelf = (code: string) => change((entries) => without(entries, code));

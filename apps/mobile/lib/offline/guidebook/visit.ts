@@ -6,7 +6,7 @@ import { keepAppOffline } from '@/lib/device/offlineApp';
 import { isComplete, readCopy, savedImages, type Copy } from './copy';
 import { deviceId } from './deviceId';
 import { createKeeper } from './keeper';
-import { NewerFormat, putFirst, readShelf } from './shelf';
+import { NewerFormat, readShelf } from './shelf';
 import { createVisitStore } from './visitState';
 
 /** With no answer for this long, the guest is told that what they see is the saved copy. */
@@ -43,7 +43,6 @@ export function createVisit(code: string, { first, onEnded }: Options) {
       evicted: !saved && entry.updatedAt !== undefined,
       save: complete ? { status: 'checking', updatedAt: entry.updatedAt } : { status: 'interrupted' },
     });
-    await putFirst(entry);
     void keepAppOffline('guest').then((status) =>
       store.setState(({ save }) => (save.status === 'checking' ? { save: { ...save, status } } : {})),
     );
@@ -95,15 +94,14 @@ export function createVisit(code: string, { first, onEnded }: Options) {
       await keeper.erase();
       await onEnded(stay, error.detail.code === 'property_deleted');
     } finally {
-      store.setState(
-        (state) => ({
-          ...createVisitStore().getState(),
-          error: state.error?.status === 404 ? state.error : undefined,
-          ended: error.message,
-        }),
-        true,
-      );
+      end(error.message);
     }
+  }
+
+  /** Leaves nothing in memory but the reason, and the refusal of a code that was just entered. */
+  function end(ended: string) {
+    const { error } = store.getState();
+    store.setState({ ...createVisitStore().getState(), error: error?.status === 404 ? error : undefined, ended }, true);
   }
 
   async function attempt(signal: AbortSignal) {
@@ -139,6 +137,7 @@ export function createVisit(code: string, { first, onEnded }: Options) {
     loaded,
     refresh,
     hurry: keeper.hurry,
+    end,
     /** Counts a scan or a code entry, now or when the server is next reached. */
     enter(via: Via) {
       uncounted = via;

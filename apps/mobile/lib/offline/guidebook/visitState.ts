@@ -36,7 +36,7 @@ export interface VisitState {
   /** The server is slow to answer, or the last refresh failed. */
   behind?: boolean;
   error?: ApiError;
-  /** Why the host's change erased the copy. */
+  /** Why the copy was erased. */
   ended?: string;
   /** The device had a copy, and its storage lost it. */
   evicted?: boolean;
