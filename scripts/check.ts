@@ -4,7 +4,8 @@ import { expoEnv, MOBILE, runNode, toolPath } from './lib/tools';
 export default async function check(): Promise<void> {
   await runNode([toolPath('prettier'), '--check', '--cache', '.']);
   await runNode([toolPath('eslint'), '--max-warnings', '0', '.']);
-  for (const project of ['.', MOBILE]) await runNode([toolPath('typescript', 'tsc'), '--noEmit', '-p', project]);
+  for (const project of ['.', MOBILE, `${MOBILE}/worker`])
+    await runNode([toolPath('typescript', 'tsc'), '--noEmit', '-p', project]);
   await runNode(
     [
       toolPath('expo'),

@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import { createServer, request as forward } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
-const SCRIPT_HASH = /-([0-9a-f]{32})\.js/g;
-const renamed = (text) => text.replace(SCRIPT_HASH, (_, hash) => `-${[...hash].reverse().join('')}.js`);
+const HASH = /(?<=-)[0-9a-f]{32}(?=\.js)|(?<=index\.html\?revision=)[0-9a-f]{32}/g;
+const renamed = (text) => text.replace(HASH, (hash) => [...hash].reverse().join(''));
 
 /** What a bad network does with a request. */
 export const faults = {
@@ -26,7 +26,7 @@ export async function openHotspot(server) {
     /** From now on the server seems to run a new build: every script has a new name, and the old names are gone. */
     async release() {
       const worker = await (await fetch(`${server.url}/sw.js`)).text();
-      hashesOfFirstRelease = [...worker.matchAll(SCRIPT_HASH)].map(([, hash]) => hash);
+      hashesOfFirstRelease = worker.match(HASH);
     },
     close() {
       proxy.closeAllConnections();

@@ -1,4 +1,3 @@
-/// <reference lib="webworker" />
 import { normalizeCode } from '@guestbook/domain/codes';
 import { guidebookFolder } from '@guestbook/domain/savedGuidebook';
 import { files } from '../lib/device/files.web';

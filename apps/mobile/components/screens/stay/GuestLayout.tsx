@@ -7,6 +7,9 @@ import { useVisit, useVisitProperty } from '@/lib/hooks/visits';
 import { stackOptions } from '../shell/stackOptions';
 import { NoGuidebook } from './NoGuidebook';
 
+/** Also the layout of `/g`: the router tells one guidebook from another only if `[code]` is a level of its own. */
+export const GuestStack = () => <Stack screenOptions={stackOptions} />;
+
 function OpenGuidebook({ code }: { code: string }) {
   const address = useGlobalSearchParams<{ code?: string; via?: string }>();
   const scanned = address.via === 'qr' && normalizeCode(address.code ?? '') === code;
@@ -26,7 +29,7 @@ function OpenGuidebook({ code }: { code: string }) {
   return (
     <GuidebookContext value={visit}>
       <ThemeScope themeColor={property.themeColor} themeFont={property.themeFont}>
-        <Stack screenOptions={stackOptions} />
+        <GuestStack />
       </ThemeScope>
     </GuidebookContext>
   );

@@ -45,7 +45,7 @@ export function createKeeper(code: string, store: VisitStore) {
   async function save(copy: Copy, stay: Stay, signal: AbortSignal) {
     const total = imagesToSave(copy.guidebook).length + OTHER_PARTS;
     await shelve(copy, stay);
-    await tabs.exclusive(`guidebook ${code}`, async () => {
+    await tabs.exclusive(`guidebook ${copy.guidebook.property.id}`, async () => {
       if (signal.aborted) return;
       await saveCopy(code, copy, {
         signal,

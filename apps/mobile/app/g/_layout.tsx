@@ -1,0 +1,1 @@
+export { GuestStack as default } from '@/components/screens/stay/GuestLayout';
