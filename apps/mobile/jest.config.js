@@ -10,6 +10,8 @@ const project = (platform) => {
       '^@/(.*)$': '<rootDir>/$1',
       // Jest has no XMLHttpRequest, so requests reach the real server through Node.
       '^axios$': '<rootDir>/../../node_modules/axios/dist/node/axios.cjs',
+      // Tests make their videos with it, and it has no entry for React Native.
+      '^mediabunny$': '<rootDir>/../../node_modules/mediabunny/dist/bundles/mediabunny.node.cjs',
     },
   };
 };

@@ -1,7 +1,7 @@
 import { lazy, Suspense } from 'react';
 import { View } from 'react-native';
 
-const Drawing = lazy(() => import('react-native-qrcode-svg'));
+const Drawing = lazy(() => import('./QrSquares'));
 
 /** Renders the drawn code as a base64 PNG. */
 export interface QrDrawing {
@@ -18,9 +18,14 @@ interface Props {
 
 export function QrCode({ value, size, label, onDrawn }: Props) {
   return (
-    <View accessible role="img" aria-label={label} style={{ width: size, height: size }}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}
+    >
       <Suspense>
-        <Drawing value={value} size={size} quietZone={size / 12} getRef={onDrawn} />
+        <Drawing value={value} size={size} getRef={onDrawn} />
       </Suspense>
     </View>
   );

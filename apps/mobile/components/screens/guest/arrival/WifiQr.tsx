@@ -14,7 +14,7 @@ export function WifiQr({ wifi }: { wifi: Wifi }) {
   if (!wifi.wifiName || code.length > LONGEST_CODE) return null;
   return (
     <Inline wrap style={styles.box}>
-      <QrCode value={code} size={148} label="QR code that joins the WiFi" />
+      <QrCode value={code} size={168} label="QR code that joins the WiFi" />
       <Column gap="hair" grow style={styles.words}>
         <Text step="label">For the rest of your party</Text>
         <Text tone="secondary">They point their camera here to join.</Text>
