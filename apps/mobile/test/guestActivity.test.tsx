@@ -17,7 +17,7 @@ jest.mock('expo-constants', () => {
 
 afterEach(() => void (Constants.expoConfig.extra = {}));
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const press = async (name, role = 'button') => void fireEvent.press(await screen.findByRole(role, { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function cabin() {

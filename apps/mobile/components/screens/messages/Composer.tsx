@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import { limits } from '@guestbook/domain/limits';
 import { messageCategories, messageCategoryLabels, type MessageCategory } from '@guestbook/domain/messageCategories';
 import { textProblem } from '@guestbook/domain/textProblem';
@@ -10,7 +10,7 @@ import { useLook } from '@/components/ui/look';
 import { Notice } from '@/components/ui/Notice';
 import { Column, Inline } from '@/components/ui/Stack';
 import { Thumbnails } from '@/components/ui/Thumbnails';
-import { corners } from '@/constants/tokens';
+import { corners, sizes } from '@/constants/tokens';
 import type { Picked } from '@/lib/device/picker';
 import { usePhotoDraft } from '@/lib/hooks/photoDraft';
 import { useDraft } from '@/lib/hooks/useDraft';
@@ -34,15 +34,19 @@ interface Props {
 const categories = messageCategories.map((value) => ({ value, label: messageCategoryLabels[value] }));
 const blank: Omit<Written, 'photos'> = { text: '', category: 'question' };
 
-/** Browsers do not grow a field with its text. */
-const rowsFor = (text: string) =>
-  Math.min(
-    5,
-    text.split('\n').reduce((rows, line) => rows + Math.max(1, Math.ceil(line.length / 22)), 0),
-  );
+const BUTTONS_WIDTH = 195;
+const LETTER_WIDTH = 8.5;
+
+/** Browsers do not grow a field with its text, so its rows are estimated. */
+function rowsFor(text: string, windowWidth: number) {
+  const letters = (Math.min(windowWidth, sizes.column) - BUTTONS_WIDTH) / LETTER_WIDTH;
+  const rows = text.split('\n').reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / letters)), 0);
+  return Math.min(5, rows);
+}
 
 export function Composer({ owner, name, withCategory, onSend }: Props) {
   const { main, onMain } = useLook();
+  const { width } = useWindowDimensions();
   const draft = useDraft(owner, name, blank);
   const attached = usePhotoDraft(owner, name, limits.photosPerMessage);
   const { pick, busy: picking } = usePhotoPicker(attached.picker);
@@ -101,7 +105,7 @@ export function Composer({ owner, name, withCategory, onSend }: Props) {
             label="Message"
             hideLabel
             multiline
-            numberOfLines={Platform.OS === 'web' ? rowsFor(text) : undefined}
+            numberOfLines={Platform.OS === 'web' ? rowsFor(text, width) : undefined}
             placeholder="Write a message"
             value={text}
             onChangeText={(typed) => {
