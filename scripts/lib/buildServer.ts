@@ -16,6 +16,7 @@ export async function buildServer(): Promise<void> {
     format: 'esm',
     platform: 'node',
     target: 'node20',
+    // Libraries made of many small modules are dev dependencies: bundled, they start sooner and hold less memory.
     external: Object.keys(dependencies),
     define: { 'process.env.NODE_ENV': '"production"' },
     // React's server renderer is CommonJS, and requires Node's own modules.
