@@ -35,6 +35,8 @@ jest.mock('expo/dom/internal', () => {
   const { View } = require('react-native');
   return { WebView: (props) => <View testID="web view" {...props} /> };
 });
+// The router's test library swaps in a mock that the sortable list cannot run on.
+jest.dontMock('react-native-reanimated');
 
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
@@ -98,7 +100,9 @@ test('pages move without dragging, and a switch that could not be saved springs 
 test('a video over a limit is never sent, and a .mov that fails goes on a retry, to a page kept hidden', async () => {
   const book = await start();
   let uploads = 0;
-  network.intercept((config, pass) => (config.url === '/media' && ++uploads === 1 ? Promise.reject(new Error()) : pass()));
+  network.intercept((config, pass) =>
+    config.url === '/media' && ++uploads === 1 ? Promise.reject(new Error()) : pass(),
+  );
   openApp(`/properties/${book.id}/arrival`, book.host);
   await type('Parking', 'By the shed');
   await press(/Show to guests/, 'switch');
@@ -148,7 +152,9 @@ test('the link goes to the share sheet, the QR to a local file and the sign to t
   const { instance } = await waitFor(() => screen.UNSAFE_getByType(Svg));
   instance.toDataURL = (done) => done('iVBO\nRw==\n');
   await press('Share the QR image');
-  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^file:.*png$/), expect.anything()));
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^file:.*png$/), expect.anything()),
+  );
   expect([...(await new File(shareAsync.mock.calls[0][0]).bytes())]).toEqual([0x89, 0x50, 0x4e, 0x47]);
 
   await press('Print a sign');
