@@ -1,40 +1,20 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { may, type Action } from '@guestbook/domain/permissions';
-import { BottomBar, type BarItem } from '@/components/ui/BottomBar';
+import { BottomBar } from '@/components/ui/BottomBar';
 import { AboveBarContext } from '@/components/ui/Screen';
-import { useMemberships } from '@/lib/hooks/team';
-import { useWorkspace } from '@/lib/hooks/workspace';
-
-interface Tab extends Pick<BarItem, 'label' | 'icon'> {
-  name: string;
-  /** The tab shows for people who may do this at some property, and for new hosts, who have none yet. */
-  needs?: Action;
-  counts?: 'openIssues' | 'unreadMessages';
-}
-
-const tabs: Tab[] = [
-  { name: 'home', label: 'Properties', icon: 'home-outline' },
-  { name: 'issues', label: 'Issues', icon: 'construct-outline', counts: 'openIssues' },
-  { name: 'inbox', label: 'Inbox', icon: 'chatbubbles-outline', needs: 'viewMessages', counts: 'unreadMessages' },
-  { name: 'team', label: 'Team', icon: 'people-outline', needs: 'own' },
-  { name: 'settings', label: 'Settings', icon: 'settings-outline' },
-];
+import { useStaffBar } from '@/lib/hooks/staffBar';
 
 function Bar({ current, open }: { current: string | undefined; open(name: string): void }) {
-  const { data: properties } = useWorkspace();
-  const empty = properties?.length === 0;
-  const { data: memberships } = useMemberships(empty);
-  const newHost = empty && memberships?.length === 0;
-  const works = ({ needs }: Tab) => !needs || newHost || properties?.some(({ access }) => may(access, needs));
+  const { openIssues, unreadMessages, hasInbox, hasTeam } = useStaffBar();
+  const tabs = [
+    { name: 'home', label: 'Properties', icon: 'home-outline', works: true },
+    { name: 'issues', label: 'Issues', icon: 'construct-outline', works: true, count: openIssues },
+    { name: 'inbox', label: 'Inbox', icon: 'chatbubbles-outline', works: hasInbox, count: unreadMessages },
+    { name: 'team', label: 'Team', icon: 'people-outline', works: hasTeam },
+    { name: 'settings', label: 'Settings', icon: 'settings-outline', works: true },
+  ] as const;
   const items = tabs
-    .filter((tab) => tab.name === current || works(tab))
-    .map(({ name, label, icon, counts }) => ({
-      label,
-      icon,
-      count: counts && properties?.reduce((sum, property) => sum + property[counts], 0),
-      current: name === current,
-      onPress: () => open(name),
-    }));
+    .filter(({ name, works }) => works || name === current)
+    .map((tab) => ({ ...tab, current: tab.name === current, onPress: () => open(tab.name) }));
   return <BottomBar items={items} />;
 }
 
