@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 import { plural } from '@guestbook/domain/words';
 import { AddButton, Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -7,6 +7,7 @@ import { Column } from '@/components/ui/Stack';
 import { Empty, Loaded, Loading } from '@/components/ui/States';
 import { space } from '@/constants/tokens';
 import { useMemberships } from '@/lib/hooks/team';
+import { useHeldWhileCovered } from '@/lib/hooks/useHeldWhileCovered';
 import { useWorkspace, type PropertyRow } from '@/lib/hooks/workspace';
 import { AlertsOffer } from '../notifications/AlertsOffer';
 import { Bell } from '../notifications/Bell';
@@ -100,7 +101,7 @@ export function Home() {
   const { data, error, refetch } = useWorkspace();
   // `refetch` is new at each render, and any one of them will do.
   const [reload] = useState(() => refetch);
-  return <HomeScreen data={useDeferredValue(data)} error={error} refetch={reload} />;
+  return <HomeScreen data={useHeldWhileCovered(data)} error={error} refetch={reload} />;
 }
 
 const end = { paddingTop: space.sm };
