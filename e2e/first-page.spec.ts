@@ -1,4 +1,4 @@
-import { signUp } from '../backend/test/support/client';
+import { Client, signUp } from '../backend/test/support/client';
 import { openGuidebook } from '../backend/test/support/guidebooks';
 import { expect, expectAccessible, field, press, shown, test } from './support/test';
 
@@ -104,4 +104,20 @@ test('a wrong link gets the code field, with or without scripts, and counts towa
     true,
     false,
   ]);
+});
+
+test('a browser with no service worker does not get a door code that changed after its checkout', async ({
+  server,
+  device,
+}) => {
+  const { property, editArrival } = await cabin(server);
+  const page = await device(undefined, { serviceWorkers: 'block' });
+  const [lookup] = await Promise.all([page.waitForResponse(/guest\/property/), page.goto(property.guestUrl)]);
+  await new Client(server.url, (await lookup.json()).token).call('POST /guest/checkout', { body: {} });
+  await editArrival({ doorAccess: '7781#', parking: 'On the lane' });
+  await expect(shown(page, 'On the lane')).toBeVisible();
+
+  expect(await (await page.reload()).text()).not.toContain('7781#');
+  await expect(shown(page, '0042#')).toBeVisible();
+  expect(await (await fetch(property.guestUrl)).text()).toContain('7781#');
 });

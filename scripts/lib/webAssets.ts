@@ -27,7 +27,7 @@ const FACES = [
   { family: 'Nunito', weight: 700, range: '600 900' },
 ];
 
-/** Copies the fonts, cut by script so that a browser fetches only what a page uses. Resolves to their CSS. */
+/** Copies the fonts, cut by script so that a browser fetches only what a page uses. Resolves to their CSS, which print pages get as a file. */
 export async function writeFonts(webDir: string): Promise<string> {
   let css = '';
   for (const { family, weight, range } of FACES) {
@@ -40,6 +40,7 @@ export async function writeFonts(webDir: string): Promise<string> {
       css += `@font-face{font-family:${family};font-weight:${range};font-display:swap;src:url(/fonts/${file});unicode-range:${scripts[script]}}`;
     }
   }
+  await writeFile(join(webDir, 'fonts', 'faces.css'), css);
   return css;
 }
 

@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking, Platform } from 'react-native';
 import { cabinArrival, lakeCabin } from '../../../backend/test/support/lakeCabin';
@@ -50,4 +51,16 @@ test('with no signal a search opens a saved page as native text, and its video s
   await press(/Quiet after/);
   expect(await screen.findByRole('heading', { name: 'Neighbours' })).toBeTruthy();
   expect(screen.getByText('Videos need a connection.')).toBeTruthy();
+});
+
+test("printing hands the whole guidebook to the phone's browser, which needs no token", async () => {
+  const book = await lakeCabin(serverUrl);
+  const openURL = jest.spyOn(Linking, 'openURL').mockClear().mockResolvedValue(true);
+  openApp(`/g/${book.property.guestCode}/settings`);
+  await screen.findByText(/Saved for offline/);
+
+  await press(/^Print or save as PDF/);
+  await waitFor(() => expect(openURL).toHaveBeenCalledTimes(1));
+  const { data } = await axios.get(openURL.mock.calls[0][0], { adapter: 'http', proxy: false });
+  expect(data).toContain('Neighbours');
 });

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { FastifyInstance } from 'fastify';
 import { normalizeCode } from '@guestbook/domain/codes';
 import type { Guidebook } from '@guestbook/domain/contract/guest';
-import { pageOutline, type FirstPageRenderer } from '@guestbook/domain/guidebook';
+import { checkedOutCookie, pageOutline, type FirstPageRenderer } from '@guestbook/domain/guidebook';
 import { Refusal } from '../core/errors';
 import type { Env } from '../services/context';
 import { guidebookOfCode } from '../services/guest/lookup';
@@ -46,6 +46,7 @@ export function serveFirstPage(app: FastifyInstance, env: Env, webDir: string, s
 
   app.get<{ Params: { code: string } }>('/g/:code', async (request, reply) => {
     void reply.type('text/html; charset=utf-8').header('cache-control', 'no-store');
+    if (request.headers.cookie?.includes(checkedOutCookie(normalizeCode(request.params.code)))) return shell;
     try {
       const { code, guidebook } = await guidebookOfCode(env, originOf(request).address, request.params.code);
       const first = { code, guidebook: homePart(guidebook) };

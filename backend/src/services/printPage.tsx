@@ -18,6 +18,7 @@ export function printPage({ title, styles, hint = HOW_TO_PRINT }: Head, content:
         <meta charSet="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>{title}</title>
+        <link rel="stylesheet" href="/fonts/faces.css" />
         <style>{styles}</style>
       </head>
       <body>

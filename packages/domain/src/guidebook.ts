@@ -19,3 +19,6 @@ export interface FirstPageRenderer {
   home(guidebook: ShownGuidebook): { html: string; css: string };
   refusal(message: string): { html: string; css: string };
 }
+
+/** The cookie of a browser whose stay at this guidebook has checked out. It names no one. */
+export const checkedOutCookie = (code: string) => `out-${code}=1`;

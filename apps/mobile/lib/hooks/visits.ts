@@ -5,6 +5,7 @@ import { ApiError } from '@/lib/api/errors';
 import { deleteStay, type Stay, type Via } from '@/lib/api/guest';
 import { files } from '@/lib/device/files';
 import { takeFirstGuidebook } from '@/lib/device/firstGuidebook';
+import { declineFirstPage } from '@/lib/device/firstPage';
 import { offerHomeScreenIcon } from '@/lib/device/offlineApp';
 import { drafts } from '@/lib/offline/drafts';
 import { forgetDeviceId } from '@/lib/offline/guidebook/deviceId';
@@ -21,7 +22,8 @@ const visits = new Map<string, { visit: Visit; screens: number }>();
 
 async function forgetStay({ stayId }: Stay, forGood: boolean) {
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(stayId) });
-  if (forGood) await Promise.all([forgetOutbox(stayId), drafts.removeAll(stayId), files.removeFolder(`drafts/${stayId}`)]);
+  if (forGood)
+    await Promise.all([forgetOutbox(stayId), drafts.removeAll(stayId), files.removeFolder(`drafts/${stayId}`)]);
 }
 
 /** Code entry and the screens that follow it share one visit, and so one request. */
@@ -68,6 +70,10 @@ export function useVisit(code: string, scanned: boolean) {
       return offerHomeScreenIcon(code);
     }, [code, shown]),
   );
+  const checkedOut = useStore(visit.store, ({ guidebook }) => guidebook && guidebook.checkedOutAt !== null);
+  useEffect(() => {
+    if (checkedOut !== undefined) declineFirstPage(code, checkedOut);
+  }, [code, checkedOut]);
   return visit;
 }
 
@@ -109,6 +115,7 @@ export async function clearStay(code: string, onServer: boolean): Promise<void> 
     });
   });
   visits.delete(code);
+  declineFirstPage(code, false);
   if (stay) await forgetStay(stay, true);
   if ((await readShelf()).length === 0) await forgetDeviceId();
   // The same guidebook may still be open further back in the history.

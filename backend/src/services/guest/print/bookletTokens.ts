@@ -26,7 +26,7 @@ code.large { font-size: 1.7em; line-height: 1.2 }
 .body > * { margin-top: 0.6em; orphans: 2; widows: 2 }
 .body h2 { margin-top: 1em; font-size: 1.2em }
 .body h3 { margin-top: 1em; font-size: 1em }
-.body :is(ul, ol) { padding-inline-start: 1.5em }
+.body :is(ul, ol) { padding-inline-start: 1.5em; break-inside: avoid }
 .body li::marker { color: var(--accent) }
 .body blockquote { padding: 0.6em 1em; border-radius: 8px; background: var(--tint); break-inside: avoid }
 .body a { color: var(--accent) }

@@ -40,9 +40,10 @@ export interface Network extends Wifi {
   qr?: string;
 }
 
-export function WifiDetail({ network: { wifiName, wifiPassword, qr } }: { network: Network }) {
+export function WifiDetail({ label, network }: { label: string; network: Network }) {
+  const { wifiName, wifiPassword, qr } = network;
   return (
-    <Detail label="WiFi">
+    <Detail label={label}>
       {qr && (
         <figure className="join">
           <img src={qr} alt="QR code that joins the WiFi" />
@@ -61,7 +62,7 @@ export function ArrivalDetails({ arrival, network }: { arrival: ArrivalInfo; net
   return (
     <>
       <Detail label="Door">{doorAccess && <Door text={doorAccess} />}</Detail>
-      {network && <WifiDetail network={network} />}
+      {network && <WifiDetail label="WiFi" network={network} />}
       <Detail label="Parking">{parking}</Detail>
       <Detail label="Thermostat">{thermostat}</Detail>
       <Detail label="Emergency contacts">
