@@ -1,4 +1,4 @@
-import { afterEach, expect, jest, test } from '@jest/globals';
+import { afterEach, beforeAll, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Linking, Platform, Share } from 'react-native';
@@ -13,6 +13,12 @@ jest.mock('expo-constants', () => {
     __esModule: true,
     default: { ...actual.default, expoConfig: { scheme: 'guestbook', extra: {} } },
   };
+});
+
+// On a cold cache, compiling these takes longer than a test waits for a screen.
+beforeAll(() => {
+  require('@/components/screens/staff');
+  require('@/components/screens/guestExtras');
 });
 
 afterEach(() => void (Constants.expoConfig.extra = {}));
@@ -74,7 +80,7 @@ test('a guest gets the map where it can run, hearts at once, and shares a plan',
   await screen.findByRole('checkbox', { checked: false });
 
   await press('Add to plan: Drip');
-  await press('Add to plan');
+  fireEvent.press(await screen.findByLabelText('Add to plan'));
   await screen.findByText('Planned');
   await press('My plans');
   await press(/Our trip/);
