@@ -1,4 +1,5 @@
 import { createHmac, hash, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 import { CODE_ALPHABET, CODE_LENGTH } from '@guestbook/domain/codes';
 
 export const randomToken = () => randomBytes(32).toString('base64url');
@@ -12,8 +13,14 @@ export type Signer = ReturnType<typeof createSigner>;
 
 /** Seals dot-free parts for one purpose, so that a seal made for one use opens for no other. */
 export function createSigner(secret: string) {
-  const mac = (purpose: string, payload: string) =>
-    createHmac('sha256', secret).update(`${purpose}\n${payload}`).digest('base64url').slice(0, 27);
+  // A guest's every request checks one seal and makes another, always the same two.
+  const macs = new LRUCache<string, string>({
+    max: 5000,
+    memoMethod: (message) => createHmac('sha256', secret).update(message).digest('base64url').slice(0, 27),
+    maxSize: 1_000_000,
+    sizeCalculation: (_mac, message) => message.length,
+  });
+  const mac = (purpose: string, payload: string) => macs.memo(`${purpose}\n${payload}`);
 
   return {
     seal(purpose: string, parts: (string | number)[]): string {

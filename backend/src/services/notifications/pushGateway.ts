@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { v7 as orderedId } from 'uuid';
 import dayjs from 'dayjs';
 import type { PushEvent } from '@guestbook/domain/notifications';
 import { flag } from '../../db/tables/columns';
@@ -43,7 +43,7 @@ export const localPushGateway = ({ env, db, caller, now, publish }: Context): Pu
       createdAt: now,
       mailAfter: env.settings.SMTP_URL ? dayjs(now).add(MAIL_AFTER_SECONDS, 'second').toISOString() : null,
     };
-    const rows = userIds.map((userId) => ({ ...shared, id: randomUUID(), userId }));
+    const rows = userIds.map((userId) => ({ ...shared, id: orderedId(), userId }));
     await db.insertInto('notifications').values(rows).execute();
     for (const { id, userId } of rows) publish({ topic: 'notification', userId, id });
   },

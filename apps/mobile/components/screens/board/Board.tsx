@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { allows } from '@guestbook/domain/turnoverRules';
 import { IconButton } from '@/components/ui/Button';
@@ -73,7 +74,10 @@ const screen = <BoardScreen />;
 export function Board() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = usePropertyWork(id);
-  if (!query.data) {
+  // A ticked row draws itself at once; the counts, the summary and the footer follow a frame later.
+  const lagging = useDeferredValue(query.data);
+  const work = query.data && lagging?.turnover.id === query.data.turnover.id ? lagging : query.data;
+  if (!work) {
     return (
       <Screen title="Turnover" back="/home">
         <Loaded query={query}>{() => null}</Loaded>
@@ -82,7 +86,7 @@ export function Board() {
   }
   // A sheet that was opened for one turnover must never act on the next.
   return (
-    <BoardState key={query.data.turnover.id} work={query.data}>
+    <BoardState key={work.turnover.id} work={work}>
       {screen}
     </BoardState>
   );

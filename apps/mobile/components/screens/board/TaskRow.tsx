@@ -16,6 +16,7 @@ import { tapFeedback } from '@/lib/device/haptics';
 import { useFieldActions } from '@/lib/hooks/fieldActions';
 import { useUser } from '@/lib/hooks/session';
 import { useWorkPhotos, useWorkPicture } from '@/lib/hooks/workPhotos';
+import { useIsChecked } from '@/lib/hooks/workspace';
 import { usePhotoPicker } from '../media/AddPhoto';
 import { useErrand } from '../turnover/useErrand';
 import { useBoard, useTicks, type BoardSheet } from './boardState';
@@ -29,7 +30,6 @@ interface Props {
   highlighted: boolean;
   propertyId: string;
   turnoverId: string;
-  checked: boolean;
   byline: string | undefined;
   photos: Media[];
   editable: boolean;
@@ -101,7 +101,8 @@ function CameraButton({ item, propertyId, turnoverId, photos, open }: Props) {
 }
 
 const Task = memo(function Task(props: Props) {
-  const { item, checked, byline, photos, editable, highlighted } = props;
+  const { item, byline, photos, editable, highlighted } = props;
+  const checked = useIsChecked(props.propertyId, item.id);
   const { tick } = useFieldActions(props.propertyId);
   const toggle = () => {
     tapFeedback();
@@ -136,7 +137,7 @@ const Task = memo(function Task(props: Props) {
 /** Hands the task only what concerns it, so that a tick elsewhere costs it next to nothing. */
 export function TaskRow({ item, highlighted }: Pick<Props, 'item' | 'highlighted'>) {
   const { work, photos, editable, photoRoom, open } = useBoard();
-  const { checked, ticks } = useTicks();
+  const { ticks } = useTicks();
   const userId = useUser().id;
   const byOther = ticks.get(item.id)?.find(({ authorId }) => authorId !== userId);
   return (
@@ -145,7 +146,6 @@ export function TaskRow({ item, highlighted }: Pick<Props, 'item' | 'highlighted
       highlighted={highlighted}
       propertyId={work.summary.id}
       turnoverId={work.turnover.id}
-      checked={checked.has(item.id)}
       byline={byOther && `${byOther.authorName}, ${momentLabel(byOther.at)}`}
       photos={photos.get(item.id) ?? NO_PHOTOS}
       editable={editable}
