@@ -1,4 +1,4 @@
-import { expect, jest, test } from '@jest/globals';
+import { beforeAll, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
@@ -37,6 +37,8 @@ jest.mock('expo/dom/internal', () => {
 });
 // The router's test library swaps in a mock that the sortable list cannot run on.
 jest.dontMock('react-native-reanimated');
+// Compiling it on a cold cache takes longer than a query waits.
+beforeAll(() => void require('@/components/ui/SortableRows'));
 
 const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
