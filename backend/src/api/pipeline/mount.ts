@@ -1,4 +1,3 @@
-import { clearTimeout, setTimeout } from 'node:timers';
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { idempotencyKey } from '@guestbook/domain/contract/batch';
@@ -59,7 +58,7 @@ async function readForm(request: FastifyRequest) {
  */
 async function discardUnread({ raw }: FastifyRequest) {
   if (raw.complete) return;
-  const timer = setTimeout(() => raw.destroy(), DISCARD_MILLISECONDS).unref();
+  const timer = setTimeout(() => raw.destroy(), DISCARD_MILLISECONDS);
   raw.once('close', () => clearTimeout(timer));
   raw.unpipe().resume();
 }
