@@ -86,7 +86,7 @@ test('a link counts one scan; a lost stay reopens silently; clearing erases only
   await waitFor(async () => expect((await readShelf())[0].stay.stayId).not.toBe(stay.stayId));
   expect(await counts(book)).toMatchObject({ qrScans: 1, codeOpens: 0 });
 
-  await AsyncStorage.setItem(`draft/${(await readShelf())[0].stay.stayId}/message`, '"Hello"');
+  await AsyncStorage.setItem(`draft/${stay.stayId}/message`, '"Hello"');
   await press('Clear my stay data');
   await press(/Also delete/, 'checkbox');
   act(() => network.disconnect());

@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { ApiError } from '@/lib/api/errors';
-import { deleteStay, type Stay, type Via } from '@/lib/api/guest';
+import { deleteStay, type Via } from '@/lib/api/guest';
 import { files } from '@/lib/device/files';
 import { takeFirstGuidebook } from '@/lib/device/firstGuidebook';
 import { declineFirstPage } from '@/lib/device/firstPage';
@@ -20,7 +20,7 @@ export type { Visit };
 
 const visits = new Map<string, { visit: Visit; screens: number }>();
 
-async function forgetStay({ stayId }: Stay, forGood: boolean) {
+async function forgetStay(stayId: string, forGood: boolean) {
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(stayId) });
   if (forGood)
     await Promise.all([forgetOutbox(stayId), drafts.removeAll(stayId), files.removeFolder(`drafts/${stayId}`)]);
@@ -80,6 +80,8 @@ export function useVisit(code: string, scanned: boolean) {
 function holdOpen(shared: ReturnType<typeof sharedVisit>): () => void {
   const { code } = shared.visit;
   shared.screens++;
+  // A screen that replaces another of the same guidebook starts just after that one has let go.
+  if (!visits.has(code)) visits.set(code, shared);
   const stop = keepFresh(shared.visit);
   return () => {
     stop();
@@ -107,6 +109,7 @@ export async function clearStay(code: string, onServer: boolean): Promise<void> 
   const { visit } = sharedVisit(code);
   await visit.loaded;
   const { stay } = visit.store.getState();
+  const stayIds = await visit.stayIds();
   await visit.erase(async () => {
     if (!stay || !onServer) return;
     await deleteStay(stay).catch((error: unknown) => {
@@ -116,7 +119,7 @@ export async function clearStay(code: string, onServer: boolean): Promise<void> 
   });
   visits.delete(code);
   declineFirstPage(code, false);
-  if (stay) await forgetStay(stay, true);
+  for (const stayId of stayIds) await forgetStay(stayId, true);
   if ((await readShelf()).length === 0) await forgetDeviceId();
   // The same guidebook may still be open further back in the history.
   visit.end('You cleared your stay data.');

@@ -65,7 +65,7 @@ export function SaveStatus() {
   if (status === 'checking') return <Line saved={false}>{updated ?? 'Getting ready to save'}</Line>;
   return (
     <Column gap="xs" role="status">
-      <Line saved>{`Saved for offline · ${updated}`}</Line>
+      <Line saved>{updated ? `Saved for offline · ${updated}` : 'Saved for offline'}</Line>
       {dropsIdleData() && (
         <Text step="caption" tone="secondary">
           Safari may drop it after seven days unused. To keep it, tap Share, then Add to Home Screen, and open it once

@@ -30,6 +30,7 @@ export function ClearStaySheet({ onClose }: { onClose(): void }) {
 
   const footer = (
     <>
+      {problem && <Notice tone="bad" title={problem} detail="Your stay data is still here." />}
       <Button kind="destroy" label="Clear data" busy={busy} onPress={clear} />
       <Button label="Cancel" disabled={busy} onPress={onClose} />
     </>
@@ -47,7 +48,6 @@ export function ClearStaySheet({ onClose }: { onClose(): void }) {
         onChange={setOnServer}
         disabled={busy}
       />
-      {problem && <Notice tone="bad" title={problem} detail="Your stay data is still here." />}
     </Sheet>
   );
 }

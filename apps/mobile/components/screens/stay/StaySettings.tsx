@@ -23,13 +23,13 @@ export function StaySettings() {
           Arrival details, and the pages that your host chose, open with no signal. Videos need a connection.
         </Text>
       </Section>
-      <SavedGuidebooks except={code} />
       <Card rows>
         <Row icon="key-outline" title="Guest code" detail={spacedCode(code)} />
         <PrintRow />
         <Row icon="add-circle-outline" title="Open another guidebook" onPress={() => router.push('/code')} />
         <Row icon="person-outline" title="Host or team sign-in" onPress={() => router.push('/sign-in')} />
       </Card>
+      <SavedGuidebooks except={code} />
       <Button kind="danger" icon="trash-outline" label="Clear my stay data" onPress={() => setClearing(true)} />
       {clearing && <ClearStaySheet onClose={() => setClearing(false)} />}
     </Screen>

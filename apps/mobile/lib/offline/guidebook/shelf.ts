@@ -11,6 +11,8 @@ export interface ShelfEntry {
   propertyId: string;
   name: string;
   stay: Stay;
+  /** This stay and those before it. */
+  stayIds: string[];
   /** When the server last confirmed a complete copy. */
   updatedAt?: string;
 }
@@ -49,8 +51,12 @@ const amended = (entries: ShelfEntry[], code: string, fields: Partial<ShelfEntry
   entries.map((entry) => (entry.code === code ? { ...entry, ...fields } : entry));
 
 /** A new guidebook goes first; one that is already there keeps its place. */
-export const putOnShelf = (entry: ShelfEntry) =>
-  change((entries) => (entries.some(({ code }) => code === entry.code) ? amended(entries, entry.code, entry) : [entry, ...entries]));
+export const putOnShelf = (fields: Omit<ShelfEntry, 'stayIds'>) =>
+  change((entries) => {
+    const known = entries.find(({ code }) => code === fields.code);
+    const entry = { ...fields, stayIds: [...new Set([...(known?.stayIds ?? []), fields.stay.stayId])] };
+    return known ? amended(entries, entry.code, entry) : [entry, ...entries];
+  });
 
 export const noteOpened = (code: string) =>
   change((entries) => [...entries.filter((entry) => entry.code === code), ...without(entries, code)]);

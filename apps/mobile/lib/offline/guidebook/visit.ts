@@ -1,7 +1,7 @@
 import { codeNotFoundMessage, isCode } from '@guestbook/domain/codes';
 import type { ShownGuidebook } from '@guestbook/domain/guidebook';
 import { ApiError, unreachable } from '@/lib/api/errors';
-import { lookUpCode, syncGuidebook, type Stay, type Synced, type Via } from '@/lib/api/guest';
+import { lookUpCode, syncGuidebook, type Synced, type Via } from '@/lib/api/guest';
 import { keepAppOffline } from '@/lib/device/offlineApp';
 import { isComplete, readCopy, savedImages, type Copy } from './copy';
 import { deviceId } from './deviceId';
@@ -17,7 +17,7 @@ interface Options {
   /** What the page's own HTML held; it shows until the server answers. */
   first?: ShownGuidebook;
   /** Runs once the copy is erased. `forGood` is false when a new code would open the same stay. */
-  onEnded(stay: Stay, forGood: boolean): Promise<void>;
+  onEnded(stayId: string, forGood: boolean): Promise<void>;
 }
 
 /** One open guidebook: the saved copy at once, and the server's behind it. */
@@ -84,6 +84,13 @@ export function createVisit(code: string, { first, onEnded }: Options) {
     void keeper.keep(copy, stay);
   }
 
+  /** Every stay that this device has had here. Each may have left drafts behind. */
+  async function stayIds(): Promise<string[]> {
+    const entry = (await readShelf().catch(() => [])).find((one) => one.code === code);
+    const { stay } = store.getState();
+    return [...new Set([...(entry?.stayIds ?? []), ...(stay ? [stay.stayId] : [])])];
+  }
+
   async function fail(error: ApiError) {
     const { stay, guidebook } = store.getState();
     if (!stay || error.status !== 410 || !ENDINGS.includes(error.detail.code)) {
@@ -91,8 +98,9 @@ export function createVisit(code: string, { first, onEnded }: Options) {
     }
     copy = undefined;
     try {
+      const ended = await stayIds();
       await keeper.erase();
-      await onEnded(stay, error.detail.code === 'property_deleted');
+      for (const stayId of ended) await onEnded(stayId, error.detail.code === 'property_deleted');
     } finally {
       end(error.message);
     }
@@ -138,6 +146,7 @@ export function createVisit(code: string, { first, onEnded }: Options) {
     refresh,
     hurry: keeper.hurry,
     end,
+    stayIds,
     /** Counts a scan or a code entry, now or when the server is next reached. */
     enter(via: Via) {
       uncounted = via;
