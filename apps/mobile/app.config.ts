@@ -12,19 +12,18 @@ const withPlainHttp = (config: ExpoConfig) =>
 
 /** Adds to app.json what depends on the operator's settings: identity, links, the map key and local HTTP. */
 export default function appConfig({ config: base }: ConfigContext): ExpoConfig {
-  const { EXPO_PUBLIC_API_URL, IOS_APP_ID, ANDROID_PACKAGE, GOOGLE_MAPS_API_KEY } = process.env;
   const config = structuredClone(base) as ExpoConfig;
   const ios = (config.ios ??= {});
   const android = (config.android ??= {});
-  const server = EXPO_PUBLIC_API_URL ? new URL(EXPO_PUBLIC_API_URL) : undefined;
+  const server = process.env.EXPO_PUBLIC_API_URL ? new URL(process.env.EXPO_PUBLIC_API_URL) : undefined;
 
-  if (IOS_APP_ID) {
-    const [team, ...bundle] = IOS_APP_ID.split('.');
+  if (process.env.IOS_APP_ID) {
+    const [team, ...bundle] = process.env.IOS_APP_ID.split('.');
     Object.assign(ios, { appleTeamId: team, bundleIdentifier: bundle.join('.') });
   }
-  if (ANDROID_PACKAGE) android.package = ANDROID_PACKAGE;
-  if (GOOGLE_MAPS_API_KEY) {
-    (config.plugins ??= []).push(['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }]);
+  if (process.env.ANDROID_PACKAGE) android.package = process.env.ANDROID_PACKAGE;
+  if (process.env.GOOGLE_MAPS_API_KEY) {
+    (config.plugins ??= []).push(['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }]);
     config.extra = { ...config.extra, hasMapKey: true };
   }
 
