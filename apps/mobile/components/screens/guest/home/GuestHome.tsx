@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useLayoutEffect, useCallback } from 'react';
+import { useCallback, useDeferredValue, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from '@/components/ui/BottomBar';
@@ -15,17 +15,23 @@ import { copyWithToast, useGuestNavigation } from '../useGuestActions';
 import { guestBarItems } from './guestBar';
 import { HomeView } from './HomeView';
 
+/** The door code does not wait for the links to any more pages than these. */
+const FIRST_LINKS = 12;
+
 export function GuestHome() {
-  useLayoutEffect(() => takeOverFirstPage(), []);
   const { guidebook, stay, online, preview } = useGuidebook();
   const { open } = useGuestNavigation();
   const { top } = useSafeAreaInsets();
   const unread = useGuestUnread(stay);
   const { name } = guidebook.property;
   useFocusEffect(useCallback(() => setPageTitle(name), [name]));
-  const pages = guidebook.pages.map((page) =>
-    page.partial && !online ? { ...page, excerpt: 'Needs a connection' } : page,
-  );
+  const whole = useDeferredValue(true, guidebook.pages.length <= FIRST_LINKS);
+  useLayoutEffect(() => {
+    if (whole) takeOverFirstPage();
+  }, [whole]);
+  const pages = guidebook.pages
+    .filter(({ type }, index) => whole || index < FIRST_LINKS || type === 'arrival')
+    .map((page) => (page.partial && !online ? { ...page, excerpt: 'Needs a connection' } : page));
 
   return (
     // The status bar keeps a pale ground of its own: its icons would be lost on a dark cover.
