@@ -27,7 +27,7 @@ const hexColor = '/#([0-9a-fA-F]{6}|[0-9a-fA-F]{3})\\b/';
 const noHex = 'Colours come from the tokens.';
 
 export default defineConfig(
-  { ignores: ['**/dist', '**/.expo', '**/expo-env.d.ts', 'data', 'test-results'] },
+  { ignores: ['**/dist', '**/.expo', '**/expo-env.d.ts', 'data', 'test-results', '.*/'] },
   expo,
   { files: ['**/*.ts', '**/*.tsx'], rules: typescript.configs.recommended.at(-1).rules },
   {
@@ -64,6 +64,11 @@ export default defineConfig(
         { selector: `TemplateElement[value.raw=${hexColor}]`, message: noHex },
       ],
     },
+  },
+  {
+    // Only app code has its settings inlined.
+    files: ['apps/mobile/app.config.ts', 'backend/**', 'scripts/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   {
     // Jest's mock factories must load modules late, and Playwright's fixtures are not React hooks.
