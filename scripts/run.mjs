@@ -2,8 +2,7 @@
 // It installs dependencies when they are missing or stale, then runs scripts/NAME.ts.
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, lstatSync, mkdirSync, readFileSync, unlinkSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));
@@ -12,17 +11,6 @@ const [major, minor] = process.versions.node.split('.').map(Number);
 if (major < 20 || (major === 20 && minor < 19)) {
   console.error(`Guestbook needs Node 20.19 or later; this is ${process.version}.`);
   process.exit(1);
-}
-
-// `npm install --global GIT_URL` links its own temporary clone into the global folder, unpacks the package through
-// that link, and then deletes the clone. In its last run of `prepare`, the link is swapped for a folder.
-const { npm_config_global: isGlobal, npm_config_global_prefix: prefix = '', _PACOTE_NO_PREPARE_: inner } = process.env;
-if (isGlobal && !inner && /git-clone\w+$/.test(process.cwd())) {
-  const link = join(prefix, process.platform === 'win32' ? '' : 'lib', 'node_modules', 'guestbook');
-  if (lstatSync(link, { throwIfNoEntry: false })?.isSymbolicLink()) {
-    unlinkSync(link);
-    mkdirSync(link);
-  }
 }
 
 const stamp = 'node_modules/.installed';
@@ -35,8 +23,7 @@ const justInstalled = ['install', 'ci'].includes(process.env.npm_command) && exi
 if (!justInstalled && (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== wanted)) {
   console.log('Installing dependencies. The first time takes a few minutes.');
   // Under `npm install --global GIT_URL` the outer npm's settings would send these to the global folder.
-  const command =
-    'npm install --global=false --prefix . --include=dev --no-save --no-audit --no-fund --loglevel=error --progress';
+  const command = 'npm install --global=false --prefix . --include=dev --no-save --no-audit --no-fund --loglevel=error --progress';
   const { status } = spawnSync(command, { shell: true, stdio: 'inherit' });
   if (status !== 0) process.exit(status ?? 1);
 }
