@@ -131,6 +131,8 @@ test('a host reorders pages, pastes and formats text, and retries a failed uploa
   const top = await handle('I just arrived').boundingBox();
   await handle('WiFi').hover();
   await host.mouse.down();
+  // A pointer that leaves before the row has lifted is a scroll, not a drag.
+  await expect.poll(async () => (await handle('WiFi').boundingBox()).x).toBeLessThan(top.x);
   await expect(async () => {
     await host.mouse.move(top.x + 20, top.y + 20, { steps: 10 });
     await host.mouse.move(top.x + 20, top.y, { steps: 2 });
@@ -153,7 +155,10 @@ test('a host reorders pages, pastes and formats text, and retries a failed uploa
     const item = (words) =>
       `<p style="mso-list:l0 level1 lfo1"><span style="mso-list:Ignore">·&nbsp;&nbsp;</span>${words}</p>`;
     const clipboardData = new DataTransfer();
-    clipboardData.setData('text/html', `<b style="font-weight:normal">${item('No *loud* music')}${item('No fires')}</b>`);
+    clipboardData.setData(
+      'text/html',
+      `<b style="font-weight:normal">${item('No *loud* music')}${item('No fires')}</b>`,
+    );
     editor.dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true, cancelable: true }));
   });
   await expect(text.getByRole('listitem')).toHaveCount(2);

@@ -32,8 +32,10 @@ test('check 9: two favourite places go into a plan whose link shows them, read o
   const guest = await device(undefined, { timezoneId: 'Pacific/Auckland' });
   await guest.clock.setSystemTime('2030-03-03T08:00:00+13:00');
   await guest.goto(`/g/${property.guestCode}/places`);
-  for (const name of ['Drip & Sip', 'Sand Harbor'])
-    await guest.getByRole('checkbox', { name: `Favourite ${name}` }).check();
+  for (const name of ['Drip & Sip', 'Sand Harbor']) {
+    await press(guest, `Favourite ${name}`, 'checkbox');
+    await expect(guest.getByRole('checkbox', { name: `Favourite ${name}` })).toBeChecked();
+  }
   await press(guest, 'Add to plan: Drip & Sip');
   await press(guest, 'Time: Choose a time');
   await press(guest, '9', 'radio');

@@ -39,6 +39,8 @@ export const test = base.extend({
 });
 
 export async function expectAccessible(page) {
+  // A sheet becomes a dialog only once it has faded in.
+  await expect(page.locator('[aria-modal=true]:not([role=dialog])')).toHaveCount(0);
   const { violations } = await new AxeBuilder({ page }).analyze();
   expect(
     violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join(' | ')}`),
