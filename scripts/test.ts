@@ -13,8 +13,8 @@ const suites: Record<string, (args: string[]) => Promise<void>> = {
     if (!programs && process.env.CI) throw new Error('CI must have PostgreSQL installed');
     if (!programs) return console.log('PostgreSQL is not installed, so the server tests ran on SQLite only.');
     const cluster = await startCluster(programs);
-    await runNode([toolPath('vitest'), 'run', '--dir', 'backend', ...args], {
-      env: { ...process.env, TEST_DATABASE_URL: cluster.url },
+    await runNode([toolPath('vitest'), 'run', ...(args.length > 0 ? args : ['backend/test'])], {
+      env: { SYNC_RUNS: '20', ...process.env, TEST_DATABASE_URL: cluster.url },
     });
     cluster.remove();
   },

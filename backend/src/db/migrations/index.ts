@@ -5,7 +5,7 @@ import { media } from './003-media';
 import { idempotency } from './004-idempotency';
 import { pages } from './005-pages';
 import { turnovers } from './006-turnovers';
-import { housekeeping } from './010-housekeeping';
+import { housekeeping } from './009-housekeeping';
 import { notifications } from './007-notifications';
 import { guestActivity } from './008-guest-activity';
 
@@ -17,7 +17,7 @@ export const migrations: Record<string, Migration> = {
   '004-idempotency': idempotency,
   '005-pages': pages,
   '006-turnovers': turnovers,
-  '010-housekeeping': housekeeping,
   '007-notifications': notifications,
   '008-guest-activity': guestActivity,
+  '009-housekeeping': housekeeping,
 };
