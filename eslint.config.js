@@ -24,7 +24,7 @@ const zones = [
 ];
 
 const hexColor = '/#([0-9a-fA-F]{6}|[0-9a-fA-F]{3})\\b/';
-const noHex = 'Colours come from the tokens.';
+const noHex = 'Colors come from the tokens.';
 
 export default defineConfig(
   { ignores: ['**/dist', '**/.expo', '**/expo-env.d.ts', 'data', 'test-results', '.*/'] },

@@ -2,7 +2,7 @@ import { addProperty, signUp } from '../backend/test/support/client';
 import { jpeg } from '../backend/test/support/pictures';
 import { choosePhotos, expect, expectAccessible, field, press, shown, test } from './support/test';
 
-test('check 9: two favourite places go into a plan whose link shows them, read only, in any time zone', async ({
+test('check 9: two favorite places go into a plan whose link shows them, read only, in any time zone', async ({
   device,
   server,
 }) => {
@@ -33,8 +33,8 @@ test('check 9: two favourite places go into a plan whose link shows them, read o
   await guest.clock.setSystemTime('2030-03-03T08:00:00+13:00');
   await guest.goto(`/g/${property.guestCode}/places`);
   for (const name of ['Drip & Sip', 'Sand Harbor']) {
-    await press(guest, `Favourite ${name}`, 'checkbox');
-    await expect(guest.getByRole('checkbox', { name: `Favourite ${name}` })).toBeChecked();
+    await press(guest, `Favorite ${name}`, 'checkbox');
+    await expect(guest.getByRole('checkbox', { name: `Favorite ${name}` })).toBeChecked();
   }
   await press(guest, 'Add to plan: Drip & Sip');
   await press(guest, 'Time: Choose a time');

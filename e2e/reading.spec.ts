@@ -50,10 +50,13 @@ test('a guest gets in, joins the WiFi, reads, watches and searches', async ({ se
   await guest.context().setOffline(true);
   await field(guest, 'Search the guidebook').fill('QUIET');
   await press(guest, /^House rules .*Quiet after/);
-  await expect(guest.getByRole('heading', { name: 'Neighbours' })).toBeVisible();
+  await expect(guest.getByRole('heading', { name: 'Neighbors' })).toBeVisible();
 });
 
-test('every layout is accessible on a pale and a dark colour, and the preview counts nothing', async ({ server, device }) => {
+test('every layout is accessible on a pale and a dark color, and the preview counts nothing', async ({
+  server,
+  device,
+}) => {
   const book = await lakeCabin(server.url, { name: `湖の家 ${'W'.repeat(60)}` });
   const host = await device(book.host, { viewport: { width: 320, height: 1400 } });
   for (const body of [
@@ -68,7 +71,7 @@ test('every layout is accessible on a pale and a dark colour, and the preview co
     await expectAccessible(host);
   }
   await press(host, 'House rules');
-  await expect(shown(host, 'Neighbours', { exact: true })).toBeVisible();
+  await expect(shown(host, 'Neighbors', { exact: true })).toBeVisible();
   await press(host, 'Back');
   await press(host, 'Done');
   await expect(shown(host, 'No guest has opened this code yet.')).toBeVisible();

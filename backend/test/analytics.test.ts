@@ -17,7 +17,7 @@ async function cabin(host, name) {
 
 const view = (guest, pageId) => guest.call('POST /events', { body: { type: 'page_view', pageId } });
 
-test('scans, opens, stays, views, messages and favourites each count once', async () => {
+test('scans, opens, stays, views, messages and favorites each count once', async () => {
   const host = await signUp(server.url);
   const { property, params, pageIds } = await cabin(host, 'Lake Cabin');
   const ana = await addGuest(server.url, property, { via: 'qr' });

@@ -127,11 +127,11 @@ describe("a page's files", () => {
     const book = await start();
     const params = { id: (await book.upload('welcome', await jpeg())).body.id };
     const guest = await addGuest(server.url, book.property);
-    const neighbour = await addGuest(server.url, await addProperty(book.host));
+    const neighbor = await addGuest(server.url, await addProperty(book.host));
     const member = await addMember(book.host, { propertyIds: [book.id], canViewAccess: true });
     const status = async (caller) => (await caller.send('GET /media/:id/file', { params })).status;
 
-    expect([await status(guest), await status(neighbour), await status(member)]).toEqual([200, 404, 403]);
+    expect([await status(guest), await status(neighbor), await status(member)]).toEqual([200, 404, 403]);
     expect((await guest.send('DELETE /media/:id', { params })).status).toBe(404);
     await book.edit('welcome', { visible: false });
     expect([await status(guest), await status(book.host)]).toEqual([404, 200]);

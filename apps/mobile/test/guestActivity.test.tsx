@@ -74,7 +74,7 @@ test('a guest gets the map where it can run, hearts at once, and shares a plan',
   network.intercept((config, pass) =>
     config.url.includes('favorites') ? new Promise((_, reject) => (answer.fail = reject)) : pass(),
   );
-  await press('Favourite Drip', 'checkbox');
+  await press('Favorite Drip', 'checkbox');
   await screen.findByRole('checkbox', { checked: true });
   await waitFor(() => answer.fail(new Error('Network Error')));
   await screen.findByRole('checkbox', { checked: false });

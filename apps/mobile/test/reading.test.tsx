@@ -49,7 +49,7 @@ test('with no signal a search opens a saved page as native text, and its video s
   await press('Search');
   fireEvent.changeText(await screen.findByLabelText('Search the guidebook'), 'quiet');
   await press(/Quiet after/);
-  expect(await screen.findByRole('heading', { name: 'Neighbours' })).toBeTruthy();
+  expect(await screen.findByRole('heading', { name: 'Neighbors' })).toBeTruthy();
   expect(screen.getByText('Videos need a connection.')).toBeTruthy();
 });
 
@@ -62,5 +62,5 @@ test("printing hands the whole guidebook to the phone's browser, which needs no 
   await press(/^Print or save as PDF/);
   await waitFor(() => expect(openURL).toHaveBeenCalledTimes(1));
   const { data } = await axios.get(openURL.mock.calls[0][0], { adapter: 'http', proxy: false });
-  expect(data).toContain('Neighbours');
+  expect(data).toContain('Neighbors');
 });

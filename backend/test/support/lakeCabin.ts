@@ -17,7 +17,7 @@ export async function lakeCabin(url, fields) {
   const book = await openGuidebook(await signUp(url), { address: '14 Heron Point Road', ...fields });
   await book.editArrival(cabinArrival);
   await book.edit('rules', {
-    bodyHtml: `<h2>Neighbours</h2><ol><li>Quiet after <b>10 pm</b></li></ol><p>See <a href="https://example.com/map">the map</a>. ${'W'.repeat(60)}</p>`,
+    bodyHtml: `<h2>Neighbors</h2><ol><li>Quiet after <b>10 pm</b></li></ol><p>See <a href="https://example.com/map">the map</a>. ${'W'.repeat(60)}</p>`,
   });
   await book.upload('rules', await jpeg());
   await book.edit('amenities', { bodyHtml: 'The Wi-Fi reaches the café table.' });

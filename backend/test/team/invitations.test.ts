@@ -67,11 +67,11 @@ test('a claim whose answer was lost can be repeated', async () => {
   expect(await claim()).toEqual(await claim());
 });
 
-test('an invitation lasts seven days; renewing or cancelling ends its code', async () => {
+test('an invitation lasts seven days; renewing or canceling ends its code', async () => {
   const host = await signUp(server.url);
-  const [early, late, cancelled] = [await invite(host), await invite(host), await invite(host)];
-  await host.call('DELETE /team/:id', { params: { id: cancelled.id } });
-  expect((await accept(people[0], cancelled.inviteCode)).body.error.message).toBe('Code not found');
+  const [early, late, canceled] = [await invite(host), await invite(host), await invite(host)];
+  await host.call('DELETE /team/:id', { params: { id: canceled.id } });
+  expect((await accept(people[0], canceled.inviteCode)).body.error.message).toBe('Code not found');
 
   vi.setSystemTime(Date.now() + 6.9 * 86_400_000);
   expect((await accept(people[0], early.inviteCode)).status).toBe(200);

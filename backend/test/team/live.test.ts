@@ -25,7 +25,7 @@ test('each socket hears what its holder may see, and nothing else', async () => 
     cleaner: await addMember(host, { propertyIds: [cabin.id] }),
     manager: await addMember(host, { propertyIds: [cabin.id], canViewMessages: true }),
     writer: await addGuest(server.url, cabin),
-    neighbour: await addGuest(server.url, cabin),
+    neighbor: await addGuest(server.url, cabin),
     elsewhere: await addGuest(server.url, loft),
   };
   const lines = await Promise.all(Object.values(clients).map((client) => listen(client)));
@@ -40,14 +40,14 @@ test('each socket hears what its holder may see, and nothing else', async () => 
     cleaner: ['issue', 'turnover'],
     manager: ['issue', 'message', 'notification', 'turnover'],
     writer: ['message'],
-    neighbour: [],
+    neighbor: [],
     elsewhere: [],
   });
 
   await rename(cabin);
   await hearsOf(lines[5], 'property');
   await drained(...lines);
-  expect(heard()).toMatchObject({ stranger: [], neighbour: ['property'], elsewhere: [] });
+  expect(heard()).toMatchObject({ stranger: [], neighbor: ['property'], elsewhere: [] });
 });
 
 test('a changed permission, a removal and a sign-out each hold on an open socket', async () => {

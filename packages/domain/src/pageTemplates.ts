@@ -26,7 +26,7 @@ export const pagePrompts: Record<PageType, string> = {
   rules: 'Quiet hours, pets, smoking, visitors and the trash.',
   amenities: 'What guests can use, where it is and how it works.',
   transport: 'The way from the airport or station, taxis and bikes.',
-  things_to_do: 'Your favourite walks, swims and rainy-day plans.',
+  things_to_do: 'Your favorite walks, swims and rainy-day plans.',
   places_to_see: 'The sights worth the trip, and the best time to go.',
   checkout_list: 'The few tasks that guests tick off as they leave.',
   thank_you: 'Say goodbye, and how to leave a review or book again.',

@@ -23,7 +23,7 @@ function contrast(one: Rgb, other: Rgb): number {
   return Math.max(ratio, 1 / ratio);
 }
 
-/** The colour, darkened by `from` or more, until it can be read on `ground`. */
+/** The color, darkened by `from` or more, until it can be read on `ground`. */
 function darkenedFor(ground: Rgb, color: Rgb, from = 0): Rgb {
   for (let share = from; share < 1; share += 0.04) {
     const darker = mix(color, BLACK, share);
@@ -32,7 +32,7 @@ function darkenedFor(ground: Rgb, color: Rgb, from = 0): Rgb {
   return BLACK;
 }
 
-/** A pale wash of the colour that stays darker than the page, so that what is readable on it is readable there too. */
+/** A pale wash of the color that stays darker than the page, so that what is readable on it is readable there too. */
 function tintOf(color: Rgb): Rgb {
   for (let share = 0.88; share > 0; share -= 0.04) {
     const pale = mix(color, WHITE, share);
@@ -41,7 +41,7 @@ function tintOf(color: Rgb): Rgb {
   return mix(color, BLACK, 0.06);
 }
 
-/** Colours made from the host's own, such that text keeps a contrast of 4.5:1 whichever they pick. */
+/** Colors made from the host's own, such that text keeps a contrast of 4.5:1 whichever they pick. */
 export function paletteOf(themeColor: string) {
   const main = rgbOf(themeColor);
   const tint = tintOf(main);

@@ -16,5 +16,5 @@ export const placeCategoryLabels: Record<PlaceCategory, string> = {
   beach: 'Beaches',
   shopping: 'Shopping',
   entertainment: 'Entertainment',
-  local_favorite: 'Local favourites',
+  local_favorite: 'Local favorites',
 };

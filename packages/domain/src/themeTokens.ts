@@ -1,4 +1,4 @@
-/** The colours offered for a guidebook. Hosts can also type their own. */
+/** The colors offered for a guidebook. Hosts can also type their own. */
 export const themeColors = {
   Pine: '#1F5C4A',
   Lake: '#1D5C8A',

@@ -11,7 +11,7 @@ function contrast(...pair) {
   return (light + 0.05) / (dark + 0.05);
 }
 
-test('text is readable on any colour that a host picks', () => {
+test('text is readable on any color that a host picks', () => {
   const color = fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(6, '0')}`);
   fc.assert(
     fc.property(color, (themeColor) => {

@@ -62,7 +62,7 @@ test.each([
   ['bins', 'Take out the [bins]'],
 ])('%j shows the passage %j', (query, expected) => expect(passage(query)).toContain(expected));
 
-test('every word must be there, and letters of neighbouring words make no word', () => {
+test('every word must be there, and letters of neighboring words make no word', () => {
   expect(titles('orsted cafe')).toEqual(['Café Ørsted']);
   expect(titles('window sauna')).toEqual([]);
   expect(titles('there')).toEqual([]);

@@ -3,7 +3,7 @@ import type { StyleProp } from 'react-native';
 import { colors } from '@/constants/tokens';
 
 interface Props {
-  /** Until this is known, the placeholder colour holds the place. */
+  /** Until this is known, the placeholder color holds the place. */
   uri: string | undefined;
   /** Empty when the picture only decorates. */
   label: string;

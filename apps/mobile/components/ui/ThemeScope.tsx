@@ -4,7 +4,7 @@ import type { ThemeFont } from '@guestbook/domain/vocabulary';
 import { useTypeface } from '@/lib/device/fonts';
 import { LookContext } from './look';
 
-/** Gives the primitives inside it a host's colour and font. */
+/** Gives the primitives inside it a host's color and font. */
 export function ThemeScope({
   themeColor,
   themeFont,

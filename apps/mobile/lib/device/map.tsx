@@ -15,11 +15,11 @@ export interface MapProps {
 /** Google's map crashes on Android without a key. */
 export const hasMap = (): boolean => Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasMapKey === true;
 
-const NEIGHBOURHOOD_DEGREES = 0.02;
+const NEIGHBORHOOD_DEGREES = 0.02;
 
 function span(values: number[], most: number) {
   const [low, high] = [Math.min(...values), Math.max(...values)];
-  return { middle: (low + high) / 2, delta: Math.min(most, Math.max(NEIGHBOURHOOD_DEGREES, (high - low) * 1.5)) };
+  return { middle: (low + high) / 2, delta: Math.min(most, Math.max(NEIGHBORHOOD_DEGREES, (high - low) * 1.5)) };
 }
 
 function regionOf(pins: Pin[]): Region | undefined {

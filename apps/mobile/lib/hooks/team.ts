@@ -37,7 +37,7 @@ export const useInvitation = (code: string) =>
 export function whyDead(error: Error | null): string | undefined {
   if (!(error instanceof ApiError) || error.status !== 404) return undefined;
   const replaced = error.detail.code === 'code_not_found';
-  return replaced ? 'It may have been cancelled or renewed. Ask the host for a new one.' : error.message;
+  return replaced ? 'It may have been canceled or renewed. Ask the host for a new one.' : error.message;
 }
 
 /** Rejects with the reason if a typed or scanned code is no open invitation. */

@@ -10,7 +10,7 @@ const LONG_NAME = 30;
 /** One printable page with a property's QR code. */
 export async function signPage({ name, themeFont, themeColor, guestCode = '', guestUrl = '' }: Property) {
   const qr = await qrImage(guestUrl);
-  const theme = { '--colour': themeColor, fontFamily: signFonts[themeFont] } as CSSProperties;
+  const theme = { '--color': themeColor, fontFamily: signFonts[themeFont] } as CSSProperties;
   const hint = "Choose Print in your browser's menu. The sign fits A4 and Letter.";
   return printPage(
     { title: `${name}: sign`, styles: signStyles, hint },

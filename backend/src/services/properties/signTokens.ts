@@ -6,7 +6,7 @@ export const signFonts: Record<ThemeFont, string> = {
   rounded: 'Nunito, ui-rounded, "Arial Rounded MT Bold", system-ui, sans-serif',
 };
 
-/** Sized in `cqw`, so the sign is the same on a phone's screen, on A4 and on Letter. The host's colour never carries text. */
+/** Sized in `cqw`, so the sign is the same on a phone's screen, on A4 and on Letter. The host's color never carries text. */
 export const signStyles = `
 @page { margin: 12mm }
 * { box-sizing: border-box; margin: 0; print-color-adjust: exact; -webkit-print-color-adjust: exact }
@@ -16,7 +16,7 @@ main { container-type: inline-size; max-width: 176mm; margin: auto; background: 
 article {
   display: flex; flex-direction: column; align-items: center; justify-content: space-between; gap: 3cqw;
   min-height: 136cqw; padding: 9cqw 8cqw 8cqw; overflow-wrap: anywhere;
-  border: 2.4cqw solid var(--colour); outline: 0.2cqw solid var(--colour); outline-offset: -4cqw;
+  border: 2.4cqw solid var(--color); outline: 0.2cqw solid var(--color); outline-offset: -4cqw;
 }
 header p { color: #475569; font-size: 2.9cqw; letter-spacing: 0.24em; text-transform: uppercase }
 h1 { margin-top: 1.5cqw; font-size: 9cqw; line-height: 1.12; text-wrap: balance }

@@ -48,7 +48,7 @@ export const guestEndpoints = {
   },
   'GET /guest/pages/:id': { summary: 'One visible page, with freshly signed media', response: guidePage },
   'DELETE /guest/stay': {
-    summary: "Delete the stay's plans, favourites and messages. Issues and the checkout stay with the host, unlinked.",
+    summary: "Delete the stay's plans, favorites and messages. Issues and the checkout stay with the host, unlinked.",
   },
   'GET /properties/:id/preview': { summary: 'The guidebook as a guest would get it', response: guidebook },
 } satisfies Endpoints;

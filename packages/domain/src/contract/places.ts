@@ -42,7 +42,7 @@ export const placeEndpoints = {
   },
   'PATCH /places/:id': { summary: 'Change a place', body: placeFields.partial(), response: place },
   'DELETE /places/:id': { summary: "Delete a place; guests' plans keep its name" },
-  'GET /guest/places': { summary: "The local guide with this stay's favourites", response: listOf(guestPlace) },
-  'PUT /guest/favorites/:placeId': { summary: 'Save a place as a favourite' },
-  'DELETE /guest/favorites/:placeId': { summary: 'Take a place out of the favourites' },
+  'GET /guest/places': { summary: "The local guide with this stay's favorites", response: listOf(guestPlace) },
+  'PUT /guest/favorites/:placeId': { summary: 'Save a place as a favorite' },
+  'DELETE /guest/favorites/:placeId': { summary: 'Take a place out of the favorites' },
 } satisfies Endpoints;

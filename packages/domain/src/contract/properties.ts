@@ -44,7 +44,7 @@ export const propertyFields = z.object({
   themeColor: z
     .string()
     .trim()
-    .regex(/^#[0-9a-f]{6}$/i, { error: 'Enter a colour as # and six digits or letters A to F.' }),
+    .regex(/^#[0-9a-f]{6}$/i, { error: 'Enter a color as # and six digits or letters A to F.' }),
   layout: z.enum(layouts),
 });
 

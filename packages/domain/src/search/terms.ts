@@ -32,7 +32,7 @@ function termOf(word: string, spaces = '\\p{Zs}'): Term {
 export const firstPlace = (term: Term, folded: string): Range | undefined => term(folded).next().value;
 
 /**
- * The words of a search. Neighbours become one when the guidebook writes them as one or both are fragments,
+ * The words of a search. Neighbors become one when the guidebook writes them as one or both are fragments,
  * which makes "wi fi" the same search as "wifi".
  */
 export function termsOf(query: string, occurs: (term: Term) => boolean): Term[] {

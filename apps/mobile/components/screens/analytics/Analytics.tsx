@@ -29,7 +29,7 @@ const counts = [
   ['codeOpens', 'Code opens'],
   ['uniqueStays', 'Unique stays'],
   ['messages', 'Messages'],
-  ['favorites', 'Favourites'],
+  ['favorites', 'Favorites'],
   ['checkouts', 'Checkouts'],
 ] as const;
 

@@ -14,7 +14,7 @@ export const GuideFill: PictureFill = ({ picture, width }) => {
   return uri ? <Photo uri={uri} label="" color="transparent" style={StyleSheet.absoluteFill} /> : null;
 };
 
-/** Holds the photo's own shape and colour from the start, so that nothing jumps when it loads. */
+/** Holds the photo's own shape and color from the start, so that nothing jumps when it loads. */
 export function GuidePhoto({ photos, index }: { photos: Picture[]; index: number }) {
   const [open, setOpen] = useState(false);
   const photo = photos[index];

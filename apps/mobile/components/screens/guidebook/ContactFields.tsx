@@ -24,7 +24,7 @@ export function ContactFields({ contacts, errors, onChange }: Props) {
 
   return (
     <Section title="Emergency contacts">
-      {contacts.length === 0 && <Text tone="secondary">You, a neighbour, the nearest doctor. Guests tap to call.</Text>}
+      {contacts.length === 0 && <Text tone="secondary">You, a neighbor, the nearest doctor. Guests tap to call.</Text>}
       {contacts.map((_contact, index) => (
         <Card key={index}>
           <Inline gap="xs" style={{ alignItems: 'flex-start' }}>

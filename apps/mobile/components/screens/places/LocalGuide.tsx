@@ -49,7 +49,7 @@ export function LocalGuide() {
           places.length === 0 ? (
             <Empty
               icon="location-outline"
-              title="Share your favourite spots"
+              title="Share your favorite spots"
               detail="Guests can save them and plan their days around them."
               action={add}
             />

@@ -40,7 +40,7 @@ export function PlaceCard({ place, planned, onFavorite, onPlan }: Props) {
         </Column>
         <Tap
           role="checkbox"
-          aria-label={`Favourite ${name}`}
+          aria-label={`Favorite ${name}`}
           aria-checked={favorite}
           onPress={() => onFavorite(!favorite)}
           style={styles.heart}

@@ -22,7 +22,7 @@ export function PlacePhoto({ place: { photo, category } }: { place: Pick<Place, 
   const { accent, tint } = useLook();
   if (photo) return <Photo uri={mediaUrl(photo, 320)} label="" color={photo.color} style={styles.square} />;
   return (
-    <View style={[styles.square, styles.centred, { backgroundColor: tint }]}>
+    <View style={[styles.square, styles.centered, { backgroundColor: tint }]}>
       <Icon name={icons[category]} size={24} color={accent} />
     </View>
   );
@@ -30,5 +30,5 @@ export function PlacePhoto({ place: { photo, category } }: { place: Pick<Place, 
 
 const styles = StyleSheet.create({
   square: { width: 48, height: 48, borderRadius: corners.control },
-  centred: { alignItems: 'center', justifyContent: 'center' },
+  centered: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -34,14 +34,14 @@ export function PlanEditor() {
     work.run((plans) => plans.remove(planId).then(() => goBack(allPlans)), { onError: toastError });
   }
 
-  function moveButton(way: 'up' | 'down', item: PlanItem, neighbour: PlanItem | undefined) {
+  function moveButton(way: 'up' | 'down', item: PlanItem, neighbor: PlanItem | undefined) {
     return (
       <IconButton
         icon={way === 'up' ? 'arrow-up' : 'arrow-down'}
         label={`Move ${item.label} ${way}`}
-        disabled={!neighbour}
+        disabled={!neighbor}
         onPress={() =>
-          plan && neighbour && query.reorder({ planId, itemIds: swapped(plan, item, neighbour) }).catch(toastError)
+          plan && neighbor && query.reorder({ planId, itemIds: swapped(plan, item, neighbor) }).catch(toastError)
         }
       />
     );

@@ -35,8 +35,8 @@ export function LookFields({ look, colorError, onChange }: Props) {
   const own = typing || !Object.values<string>(themeColors).includes(color);
   return (
     <>
-      <Labelled label="Colour">
-        <Inline role="radiogroup" aria-label="Colour" wrap style={styles.swatches}>
+      <Labelled label="Color">
+        <Inline role="radiogroup" aria-label="Color" wrap style={styles.swatches}>
           {Object.entries(themeColors).map(([name, themeColor]) => (
             <Tap
               key={name}
@@ -52,7 +52,7 @@ export function LookFields({ look, colorError, onChange }: Props) {
         </Inline>
         {own ? (
           <Field
-            label="Your own colour"
+            label="Your own color"
             hint="Its hex code: # and six digits or letters."
             exact
             value={look.themeColor}
@@ -61,7 +61,7 @@ export function LookFields({ look, colorError, onChange }: Props) {
             onChangeText={(typed) => onChange({ themeColor: typed.trim().replace(/^#*/, '#') })}
           />
         ) : (
-          <Button kind="link" label="Use my own colour" onPress={() => setTyping(true)} style={styles.start} />
+          <Button kind="link" label="Use my own color" onPress={() => setTyping(true)} style={styles.start} />
         )}
       </Labelled>
       <Labelled label="Font">

@@ -39,7 +39,7 @@ function useCover(property?: Property) {
 
   async function remove() {
     if (!stored) return setWaiting(undefined);
-    const question = { title: 'Remove the cover photo?', detail: 'Guests see your colour in its place.' };
+    const question = { title: 'Remove the cover photo?', detail: 'Guests see your color in its place.' };
     if (await confirm({ ...question, action: 'Remove', danger: true })) {
       removal.mutate(stored.id, { onError: toastError });
     }

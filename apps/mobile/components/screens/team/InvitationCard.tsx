@@ -47,7 +47,7 @@ export function InvitationCard({ member, quiet }: { member: TeamMember; quiet: b
   }
   return (
     <Card style={styles.card}>
-      <Column gap="sm" style={styles.centred}>
+      <Column gap="sm" style={styles.centered}>
         <QrCode value={inviteUrl} size={184} label="QR code of the invitation" />
         <Text step="display" selectable center style={styles.code}>
           {spacedCode(inviteCode)}
@@ -71,7 +71,7 @@ export function InvitationCard({ member, quiet }: { member: TeamMember; quiet: b
 
 const styles = StyleSheet.create({
   card: { padding: space.lg },
-  centred: { alignItems: 'center', paddingBottom: space.sm },
+  centered: { alignItems: 'center', paddingBottom: space.sm },
   code: { letterSpacing: 2 },
   half: { flexGrow: 1, flexBasis: 110 },
 });

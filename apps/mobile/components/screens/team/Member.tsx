@@ -24,7 +24,7 @@ function RemoveButton({ member }: { member: TeamMember }) {
       ? {
           label: 'Cancel invitation',
           question: { title: 'Cancel this invitation?', detail: 'Its code stops working.', action: 'Yes, cancel it' },
-          done: 'Invitation cancelled',
+          done: 'Invitation canceled',
         }
       : {
           label: 'Remove from team',

@@ -44,8 +44,8 @@ export async function bookletPage(guidebook: Guidebook): Promise<string> {
   const { property, arrival, checkoutTasks } = guidebook;
   const network = await networkOf(guidebook);
   const pages = guidebook.pages.toSorted((one, other) => +(other.type === 'arrival') - +(one.type === 'arrival'));
-  const colours = Object.entries(paletteOf(property.themeColor)).map(([name, value]) => [`--${name}`, value]);
-  const theme: CSSProperties = { ...Object.fromEntries(colours), fontFamily: signFonts[property.themeFont] };
+  const colors = Object.entries(paletteOf(property.themeColor)).map(([name, value]) => [`--${name}`, value]);
+  const theme: CSSProperties = { ...Object.fromEntries(colors), fontFamily: signFonts[property.themeFont] };
   const details: Partial<Record<GuidePage['type'], ReactNode>> = {
     arrival: arrival && <ArrivalDetails arrival={arrival} network={network} />,
     wifi: network && <WifiDetail label="Network" network={network} />,

@@ -1,4 +1,4 @@
-/** The colours in `var()` are the host's palette. */
+/** The colors in `var()` are the host's palette. */
 export const bookletStyles = `
 @page { margin: 16mm; @bottom-center { content: counter(page); color: #475569; font: 9pt system-ui, sans-serif } }
 * { box-sizing: border-box; margin: 0; print-color-adjust: exact; -webkit-print-color-adjust: exact }

@@ -14,7 +14,7 @@ import { Scenery } from './Scenery';
 
 interface Props {
   guidebook: Guidebook;
-  /** Without it, pictures keep their places in plain colour. */
+  /** Without it, pictures keep their places in plain color. */
   Fill?: PictureFill;
   /** Over the cover. */
   badge?: ReactNode;

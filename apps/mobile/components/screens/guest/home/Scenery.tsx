@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLook } from '@/components/ui/look';
 import { colors, corners } from '@/constants/tokens';
 
-/** Hills and a sun in the host's colour, in place of a cover. The nearest hill runs into the band below. */
+/** Hills and a sun in the host's color, in place of a cover. The nearest hill runs into the band below. */
 export function Scenery() {
   const { main, tint } = useLook();
   const hill = { backgroundColor: main };
