@@ -7,7 +7,7 @@ import { filesUnder } from './stale';
 import { expoEnv, MOBILE, runNode, toolPath } from './tools';
 import { finishShell, writeFonts, writeIconSprite } from './webAssets';
 
-export const WEB_DIR = resolve('dist/web');
+const WEB_DIR = resolve('dist/web');
 
 /** `QUICK_BUILD=1` trades about a sixth more bytes for a faster build while developing. */
 const BROTLI_QUALITY = process.env.QUICK_BUILD ? 4 : 11;

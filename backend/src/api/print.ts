@@ -6,7 +6,7 @@ import type { Context, Guest, Staff } from '../services/context';
 import { editionOf, guidebookJson } from '../services/guest/edition';
 import { buildGuidebook } from '../services/guest/guidebook';
 import { MEDIA_SCOPE, pictureViewer } from '../services/media/views';
-import { RawReply, route } from './pipeline/route';
+import { htmlReply, route } from './pipeline/route';
 import { ownsProperty } from './properties';
 
 const GUEST_PAGE = '/guest/print';
@@ -19,7 +19,7 @@ const linkTo = ({ env, caller }: Context<Staff | Guest>, path: string) => ({
 
 async function printed(guidebook: Guidebook) {
   const { bookletPage } = await import('../services/guest/print/booklet');
-  return new RawReply(200, { 'content-type': 'text/html; charset=utf-8' }, await bookletPage(guidebook));
+  return htmlReply(await bookletPage(guidebook));
 }
 
 export const printRoutes = [

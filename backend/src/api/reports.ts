@@ -1,9 +1,7 @@
 import { requireIssue } from '../services/issues/views';
 import { reportScope } from '../services/reports/links';
 import { requireTurnover } from '../services/turnovers/records';
-import { RawReply, route } from './pipeline/route';
-
-const page = (html: string) => new RawReply(200, { 'content-type': 'text/html; charset=utf-8' }, html);
+import { htmlReply, route } from './pipeline/route';
 
 export const reportRoutes = [
   route('GET /turnovers/:id/report', {
@@ -12,7 +10,7 @@ export const reportRoutes = [
     authorize: (ctx, { params }) => requireTurnover(ctx, params.id, 'view'),
     async handle(ctx, { query }, { turnover }) {
       const { turnoverReport } = await import('../services/reports/turnoverReport');
-      return page(await turnoverReport(ctx, turnover, query.tz));
+      return htmlReply(await turnoverReport(ctx, turnover, query.tz));
     },
   }),
 
@@ -22,7 +20,7 @@ export const reportRoutes = [
     authorize: (ctx, { params }) => requireIssue(ctx, params.id, 'view'),
     async handle(ctx, { query }, { id }) {
       const { issueReport } = await import('../services/reports/issueReport');
-      return page(await issueReport(ctx, id, query.tz));
+      return htmlReply(await issueReport(ctx, id, query.tz));
     },
   }),
 ];

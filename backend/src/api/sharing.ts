@@ -2,7 +2,7 @@ import { API_PREFIX } from '@guestbook/domain/routeKey';
 import { urlSignature } from '../services/callers';
 import { readOutline } from '../services/pages/outline';
 import { readProperty } from '../services/properties/views';
-import { RawReply, route } from './pipeline/route';
+import { htmlReply, route } from './pipeline/route';
 import { ownsProperty } from './properties';
 
 const signScope = ({ id }: { id: string }) => `sign ${id}`;
@@ -29,7 +29,7 @@ export const sharingRoutes = [
     async handle(ctx, _input, grant) {
       const { signPage } = await import('../services/properties/sign');
       const html = await signPage(await readProperty(ctx, grant));
-      return new RawReply(200, { 'content-type': 'text/html; charset=utf-8' }, html);
+      return htmlReply(html);
     },
   }),
 ];

@@ -63,7 +63,7 @@ export function publicOrigin({ PUBLIC_URL, HOST }: Settings, port: number): stri
   return `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
 }
 
-export function lanAddress(): string {
+function lanAddress(): string {
   const found = Object.values(networkInterfaces())
     .flat()
     .find((nic) => nic?.family === 'IPv4' && !nic.internal && LOCAL_HOST.test(nic.address));

@@ -82,7 +82,7 @@ export function SwitchRow({ value, onChange, disabled, ...words }: Words & OnOff
   );
 }
 
-export function CheckMark({ on, round }: { on: boolean; round?: boolean }) {
+function CheckMark({ on, round }: { on: boolean; round?: boolean }) {
   const { main, onMain } = useLook();
   return (
     <View style={[styles.box, round && styles.round, on && { backgroundColor: main, borderColor: main }]}>

@@ -6,7 +6,7 @@ const LONGEST_REST_MS = 60_000;
 const LONGEST_HOLD_SECONDS = 3600;
 
 /** How long to rest after the nth failure in a row. `spread` (0 to 1) keeps phones from all returning at once. */
-export const restAfter = (failures: number, spread: number) =>
+const restAfter = (failures: number, spread: number) =>
   Math.min(FIRST_REST_MS * 2 ** (failures - 1), LONGEST_REST_MS) * (0.5 + spread / 2);
 
 export interface Task {

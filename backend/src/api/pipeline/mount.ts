@@ -22,7 +22,7 @@ export const originOf = (request: FastifyRequest): Origin => ({
   headers: request.headers,
 });
 
-export const sendRaw = (reply: FastifyReply, { status, headers, body }: RawReply) =>
+const sendRaw = (reply: FastifyReply, { status, headers, body }: RawReply) =>
   reply.code(status).headers(headers).send(body);
 
 function identify(env: Env, route: Route, request: FastifyRequest): Promise<Caller> | Caller {

@@ -36,6 +36,8 @@ export class RawReply {
   ) {}
 }
 
+export const htmlReply = (html: string) => new RawReply(200, { 'content-type': 'text/html; charset=utf-8' }, html);
+
 export interface Route<
   K extends RouteKey = RouteKey,
   Who extends keyof Callers = keyof Callers,

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { QueryOf } from '@guestbook/domain/contract';
 import { eventTypes, type Analytics, type EventType } from '@guestbook/domain/contract/analytics';
+import { countRows } from '../../db/countRows';
 import type { Db } from '../../db/tables';
 import type { Context, Staff } from '../context';
 import { lastDays } from './calendar';
@@ -47,14 +48,10 @@ async function viewsByDay(db: Db, scope: Scope, days: ReturnType<typeof lastDays
   return counted.map(({ day, views }) => ({ day, views }));
 }
 
-async function activeStays(db: Db, scope: Scope): Promise<number> {
-  const { count } = await db
-    .selectFrom('visits')
-    .select(db.fn.countAll<number>().as('count'))
-    .where('propertyId', 'in', propertyIds(db, scope))
-    .where('lastQuarter', '>=', scope.since)
-    .executeTakeFirstOrThrow();
-  return count;
+function activeStays(db: Db, scope: Scope): Promise<number> {
+  return countRows(
+    db.selectFrom('visits').where('propertyId', 'in', propertyIds(db, scope)).where('lastQuarter', '>=', scope.since),
+  );
 }
 
 /** A page's views in the period are all its views less those before the period's first: one index lookup a page. */

@@ -2,6 +2,7 @@ import type { MediaTarget } from '@guestbook/domain/contract/media';
 import { limits } from '@guestbook/domain/limits';
 import { plural } from '@guestbook/domain/words';
 import { badInput, notAllowed, overLimit, tooLarge, unsupportedFile } from '../../core/errors';
+import { countRows } from '../../db/countRows';
 import type { Row } from '../../db/tables';
 import type { Context, Guest, Staff } from '../context';
 import { idTaken, newId } from '../newId';
@@ -15,13 +16,8 @@ type Target = MediaTarget & { propertyId: string };
 const sentBy = ({ caller }: Sending, row: Row<'media'>) =>
   caller.kind === 'staff' ? row.userId === caller.userId : row.stayId === caller.stayId;
 
-async function countMedia({ db }: Sending, match: Partial<Row<'media'>>): Promise<number> {
-  const { count } = await db
-    .selectFrom('media')
-    .select(db.fn.countAll<number>().as('count'))
-    .where((eb) => eb.and(match))
-    .executeTakeFirstOrThrow();
-  return count;
+function countMedia({ db }: Sending, match: Partial<Row<'media'>>): Promise<number> {
+  return countRows(db.selectFrom('media').where((eb) => eb.and(match)));
 }
 
 async function makeRoom(ctx: Sending, target: Target, kind: Row<'media'>['kind']) {

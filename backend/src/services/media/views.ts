@@ -1,6 +1,7 @@
 import type { Media, Picture } from '@guestbook/domain/contract/media';
 import { API_PREFIX } from '@guestbook/domain/routeKey';
 import type { MediaOwnerType } from '@guestbook/domain/vocabulary';
+import { groupBy } from '../../core/groupBy';
 import type { Db, Row } from '../../db/tables';
 import { urlSignature } from '../callers';
 import type { Context, Guest, Staff } from '../context';
@@ -11,8 +12,7 @@ type Viewer = Pick<Context<Staff | Guest>, 'env' | 'caller'>;
 
 /** The files of many records in one query, each record's oldest first. */
 export async function mediaByOwner(db: Db, ownerType: MediaOwnerType, ownerIds: string[]) {
-  const byOwner = new Map<string, Row<'media'>[]>();
-  if (ownerIds.length === 0) return byOwner;
+  if (ownerIds.length === 0) return new Map<string, Row<'media'>[]>();
   const rows = await db
     .selectFrom('media')
     .selectAll()
@@ -21,12 +21,7 @@ export async function mediaByOwner(db: Db, ownerType: MediaOwnerType, ownerIds: 
     .orderBy('createdAt')
     .orderBy('id')
     .execute();
-  for (const row of rows) {
-    const list = byOwner.get(row.ownerId);
-    if (list) list.push(row);
-    else byOwner.set(row.ownerId, [row]);
-  }
-  return byOwner;
+  return groupBy(rows, (row) => row.ownerId);
 }
 
 export function showPicture(row: Row<'media'>, publicUrl: string, signature: string): Picture {

@@ -2,6 +2,7 @@ import type { QueryOf } from '@guestbook/domain/contract';
 import type { Notification } from '@guestbook/domain/contract/notifications';
 import { mayHear, notificationKinds, notificationRules, subjectPath } from '@guestbook/domain/notifications';
 import type { Access } from '@guestbook/domain/permissions';
+import { countRows } from '../../db/countRows';
 import { pageOf, readCursor } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import { accessByProperty } from '../access';
@@ -42,12 +43,9 @@ export async function listNotifications({ db, caller }: Context<Staff>, query: Q
     );
   }
   const page = pageOf(await newest.execute(), query.limit, (row) => row.createdAt);
-  const { unread } = await db
-    .selectFrom('notifications')
-    .select(db.fn.countAll<number>().as('unread'))
-    .where('userId', '=', caller.userId)
-    .where('readAt', 'is', null)
-    .executeTakeFirstOrThrow();
+  const unread = await countRows(
+    db.selectFrom('notifications').where('userId', '=', caller.userId).where('readAt', 'is', null),
+  );
   return { ...page, items: await showNotifications(db, caller.userId, page.items), unread };
 }
 

@@ -3,6 +3,7 @@ import type { Place } from '@guestbook/domain/contract/places';
 import { limits } from '@guestbook/domain/limits';
 import { plural } from '@guestbook/domain/words';
 import { badInput, notFound, overLimit } from '../../core/errors';
+import { countRows } from '../../db/countRows';
 import type { Row } from '../../db/tables';
 import { requireRecord } from '../access';
 import type { Context, Guest, Staff } from '../context';
@@ -56,11 +57,7 @@ async function saved(ctx: Context<Staff>, row: Row<'places'> | undefined): Promi
 
 export async function addPlace(ctx: Context<Staff>, propertyId: string, fields: BodyOf<'POST /properties/:id/places'>) {
   const { db } = ctx;
-  const { count } = await db
-    .selectFrom('places')
-    .select(db.fn.countAll<number>().as('count'))
-    .where('propertyId', '=', propertyId)
-    .executeTakeFirstOrThrow();
+  const count = await countRows(db.selectFrom('places').where('propertyId', '=', propertyId));
   if (count >= limits.placesPerProperty) {
     throw overLimit(`A local guide can hold ${plural(limits.placesPerProperty, 'place')}.`);
   }

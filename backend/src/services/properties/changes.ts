@@ -5,6 +5,7 @@ import { defaultTheme } from '@guestbook/domain/themeTokens';
 import { plural } from '@guestbook/domain/words';
 import { overLimit } from '../../core/errors';
 import { randomCode } from '../../core/secrets';
+import { countRows } from '../../db/countRows';
 import type { Db } from '../../db/tables';
 import { lockAccount, staffOf, type Grant } from '../access';
 import { forgetActivity } from '../analytics/events';
@@ -25,11 +26,7 @@ async function unusedGuestCode(db: Db): Promise<string> {
 export async function createProperty(ctx: Context<Staff>, fields: BodyOf<'POST /properties'>): Promise<Grant> {
   const { db, caller } = ctx;
   await lockAccount(ctx, caller.userId);
-  const { count } = await db
-    .selectFrom('properties')
-    .select(db.fn.countAll<number>().as('count'))
-    .where('ownerId', '=', caller.userId)
-    .executeTakeFirstOrThrow();
+  const count = await countRows(db.selectFrom('properties').where('ownerId', '=', caller.userId));
   if (count >= limits.propertiesPerAccount) {
     throw overLimit(`An account can hold ${plural(limits.propertiesPerAccount, 'property', 'properties')}.`);
   }

@@ -19,7 +19,7 @@ const selectStatuses = preparedForIds((db, ids) =>
 );
 
 /** Properties as the caller sees them, in a fixed number of queries however many there are. */
-export async function showProperties(
+async function showProperties(
   ctx: Context<Staff>,
   rows: Row<'properties'>[],
   accessOf: Map<string, Access>,

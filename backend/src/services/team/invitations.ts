@@ -6,6 +6,7 @@ import { limits } from '@guestbook/domain/limits';
 import { plural } from '@guestbook/domain/words';
 import { conflict, overLimit, Refusal } from '../../core/errors';
 import { randomCode } from '../../core/secrets';
+import { countRows } from '../../db/countRows';
 import type { Db, Row } from '../../db/tables';
 import { lockAccount } from '../access';
 import type { Context, Staff } from '../context';
@@ -30,12 +31,7 @@ export async function invite(ctx: Context<Staff>, fields: BodyOf<'POST /team'>):
   const { db } = ctx;
   const hostId = ctx.caller.userId;
   await lockAccount(ctx, hostId);
-  const { count } = await db
-    .selectFrom('members')
-    .select(db.fn.countAll<number>().as('count'))
-    .where('hostId', '=', hostId)
-    .where('status', '!=', 'removed')
-    .executeTakeFirstOrThrow();
+  const count = await countRows(db.selectFrom('members').where('hostId', '=', hostId).where('status', '!=', 'removed'));
   if (count >= limits.membersPerAccount) {
     throw overLimit(`A team can hold ${plural(limits.membersPerAccount, 'member')}, counting invitations.`);
   }

@@ -1,7 +1,7 @@
 import { addMember, addProperty, signUp } from '../../support/client';
 import { jpeg } from '../../support/pictures';
 
-export const CLEANER = { canRunTurnovers: true, canReportIssues: true, canViewAccess: true };
+const CLEANER = { canRunTurnovers: true, canReportIssues: true, canViewAccess: true };
 
 const tiny = (await jpeg(16, 12)).toString('base64');
 

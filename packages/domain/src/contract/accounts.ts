@@ -20,7 +20,7 @@ export const password = z
 
 export const fitsBcrypt = (value: string) => new TextEncoder().encode(value).length <= limits.passwordBytes;
 
-export const newPassword = password
+const newPassword = password
   .refine((value) => countChars(value) >= limits.passwordMinChars, {
     error: `Use at least ${limits.passwordMinChars} characters.`,
   })

@@ -7,7 +7,7 @@ export const idempotencyKey = z
   .string()
   .regex(/^[ -~]{1,200}$/, { error: 'An idempotency key is 1 to 200 plain characters.' });
 
-export const batchOperation = z.object({
+const batchOperation = z.object({
   key: idempotencyKey,
   route: z.string().max(200).describe('A route marked `x-batchable`, such as `PUT /turnovers/:id/items/:itemId`'),
   params: z.unknown().optional(),
@@ -16,7 +16,7 @@ export const batchOperation = z.object({
 export type BatchOperation = z.infer<typeof batchOperation>;
 
 /** What the same call would have answered alone: `error` from 400 up, otherwise `body`, but none for a start or submit. */
-export const batchResult = z.object({
+const batchResult = z.object({
   status: z.number(),
   body: z.unknown().optional(),
   error: errorBody.shape.error.optional(),

@@ -37,7 +37,7 @@ export const checklistItemInput = z.object({
     ),
 });
 
-export const checklistInput = z.object({
+const checklistInput = z.object({
   items: z
     .array(checklistItemInput)
     .max(limits.checklistItems, { error: `A checklist can hold ${limits.checklistItems} items.` }),

@@ -5,7 +5,7 @@ import type { Endpoints } from './endpoint';
 import { exactText, id, listOf, paging, requiredText, text } from './fields';
 import { media } from './media';
 
-export const checkoutSummary = z.object({
+const checkoutSummary = z.object({
   id: z.string(),
   propertyId: z.string(),
   propertyName: z.string(),

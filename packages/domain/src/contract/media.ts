@@ -38,7 +38,7 @@ export const picture = media.pick({
 });
 export type Picture = z.infer<typeof picture>;
 
-export const mediaTarget = z.object({
+const mediaTarget = z.object({
   id: id.optional(),
   ownerType: z.enum(mediaOwnerTypes),
   ownerId: id,

@@ -59,7 +59,7 @@ export const outline = z.object({
 export type Outline = z.infer<typeof outline>;
 export type OutlinePage = Outline['pages'][number];
 
-export const emergencyContact = z.object({
+const emergencyContact = z.object({
   name: requiredText('Say who this is.', limits.nameChars),
   phone: requiredText('Enter a phone number.', limits.nameChars).regex(/\p{Nd}/u, { error: 'Enter a phone number.' }),
 });
@@ -85,7 +85,7 @@ export type Wifi = z.infer<typeof wifi>;
 export const accessDetails = wifi.extend(arrivalInfo.pick({ doorAccess: true, parking: true }).shape);
 export type AccessDetails = z.infer<typeof accessDetails>;
 
-export const hostArrival = arrivalInfo.extend({
+const hostArrival = arrivalInfo.extend({
   ...page.pick({ propertyId: true, visible: true, offline: true, awaitingContent: true, media: true }).shape,
   pageId: z.string().describe('The Arrival page, which holds the walkthrough video'),
   devices: outline.shape.devices,

@@ -19,7 +19,7 @@ export const place = z.object({
 });
 export type Place = z.infer<typeof place>;
 
-export const guestPlace = place.extend({ favorite: z.boolean() });
+const guestPlace = place.extend({ favorite: z.boolean() });
 export type GuestPlace = z.infer<typeof guestPlace>;
 
 export const placeFields = z.object({

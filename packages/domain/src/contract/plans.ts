@@ -3,7 +3,7 @@ import { limits } from '../limits';
 import type { Endpoints } from './endpoint';
 import { id, listOf, requiredText, text } from './fields';
 
-export const planItem = z.object({
+const planItem = z.object({
   id: z.string(),
   itineraryId: z.string(),
   placeId: z.string().nullable().describe('Null once the host has deleted the place'),

@@ -6,7 +6,7 @@ import type { Endpoints } from './endpoint';
 import { id, listOf, paging, requiredText, text } from './fields';
 import { permissions } from './properties';
 
-export const teamMember = permissions.extend({
+const teamMember = permissions.extend({
   id: z.string(),
   hostId: z.string(),
   userId: z.string().nullable(),

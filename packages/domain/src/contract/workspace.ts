@@ -9,7 +9,7 @@ import { turnover, turnoverHead } from './turnovers';
 export const DETAILS_PER_REQUEST = 50;
 
 /** One row of the first screen. */
-export const propertySummary = property
+const propertySummary = property
   .pick({ id: true, name: true, address: true, cover: true, themeColor: true, access: true, unreadMessages: true })
   .extend({
     stamp: z.string().describe('Differs whenever the detail does, so a saved detail with this stamp is current'),
@@ -23,7 +23,7 @@ export const propertySummary = property
 export type PropertySummary = z.infer<typeof propertySummary>;
 
 /** All that a phone needs to work at one property with no signal. */
-export const propertyDetail = z.object({
+const propertyDetail = z.object({
   summary: propertySummary,
   version: z.number().describe('Grows with every change to the work here. Send it back as `seen`.'),
   turnover,

@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { matching } from '@guestbook/domain/search/matching';
 import { byUrgency, type UrgencyGroup } from '@guestbook/domain/urgency';
 import type { TurnoverStatus } from '@guestbook/domain/vocabulary';
 import { ADD_BUTTON_CLEARANCE } from '@/components/ui/Button';
@@ -14,7 +15,6 @@ import type { PropertyRow } from '@/lib/hooks/workspace';
 import { SyncLine } from '../unsent/SyncLine';
 import { PropertyCard } from './PropertyCard';
 import { StatusCounts, statusOf } from './StatusCounts';
-import { matching } from './matching';
 
 const COUNTS_FROM = 4;
 const SEARCH_FROM = 8;

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { matching } from '@guestbook/domain/search/matching';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { PropertyRow } from '@/lib/hooks/workspace';
-import { matching } from './matching';
 
 const SHOWN = 12;
 

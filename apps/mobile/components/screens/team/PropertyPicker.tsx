@@ -1,10 +1,11 @@
 import { useState } from 'react';
+import { matching } from '@guestbook/domain/search/matching';
 import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { CheckRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { matches, SEARCH_FROM, SearchField } from './SearchField';
+import { SEARCH_FROM, SearchField } from './SearchField';
 import type { OwnProperty } from './useOwnProperties';
 
 const FIRST_SHOWN = SEARCH_FROM - 1;
@@ -23,9 +24,9 @@ export function PropertyPicker({ properties, value, onChange, error }: Props) {
   // Those assigned at the start come first, and stay put while boxes are ticked.
   const [atStart] = useState(() => new Set(value));
   const chosen = new Set(value);
-  const found = properties
-    .filter(({ name, address }) => matches(search, name, address))
-    .sort((a, b) => Number(atStart.has(b.id)) - Number(atStart.has(a.id)));
+  const found = matching(properties, search, ({ name, address }) => [name, address]).sort(
+    (a, b) => Number(atStart.has(b.id)) - Number(atStart.has(a.id)),
+  );
   const allChosen = found.every(({ id }) => chosen.has(id));
 
   function choose(these: OwnProperty[], on: boolean) {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import type { TeamMember } from '@guestbook/domain/contract/team';
+import { matching } from '@guestbook/domain/search/matching';
 import { plural } from '@guestbook/domain/words';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
@@ -10,7 +11,7 @@ import { Empty, Loaded } from '@/components/ui/States';
 import { useMembers } from '@/lib/hooks/team';
 import { Bell } from '../notifications/Bell';
 import { Avatar } from './Avatar';
-import { matches, SEARCH_FROM, SearchField } from './SearchField';
+import { SEARCH_FROM, SearchField } from './SearchField';
 import { nameOf, Status } from './memberStatus';
 import { useOwnProperties, type OwnProperty } from './useOwnProperties';
 
@@ -31,7 +32,7 @@ function Members({ members }: { members: TeamMember[] }) {
   const [search, setSearch] = useState('');
   const properties = useOwnProperties().data;
   const searchable = members.length >= SEARCH_FROM;
-  const listed = members.filter((member) => !searchable || matches(search, nameOf(member), member.role, member.email));
+  const listed = matching(members, searchable ? search : '', (member) => [nameOf(member), member.role, member.email]);
   return (
     <>
       {searchable && <SearchField label="Search the team" value={search} onChange={setSearch} />}

@@ -10,7 +10,7 @@ export type PropertyRow = PropertySummary & Pick<PropertyWork, 'submitUnsent'>;
 
 const NONE: readonly Entry[] = [];
 
-export const sameItems = (a: readonly unknown[], b: readonly unknown[]) =>
+const sameItems = (a: readonly unknown[], b: readonly unknown[]) =>
   a.length === b.length && a.every((item, index) => item === b[index]);
 
 /** Remembers the last result until one of its inputs is another object. */

@@ -1,8 +1,6 @@
-const plain = (words: string) =>
-  words
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
+import { fold } from './fold';
+
+const plain = (words: string) => fold(words).replace(/['’]/g, '');
 
 /** Those whose texts hold every word searched for, whatever the case or accents. */
 export function matching<Each>(all: Each[], search: string, textsOf: (each: Each) => (string | null)[]): Each[] {
