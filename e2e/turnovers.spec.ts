@@ -1,6 +1,7 @@
 import { addProperty } from '../backend/test/support/client';
-import { addCleaner, cabinWithCrew } from '../backend/test/support/crew';
+import { cabinWithCrew } from '../backend/test/support/crew';
 import { jpeg } from '../backend/test/support/pictures';
+import { addCleaner } from '../backend/test/support/turnovers';
 import { choosePhotos, expect, expectAccessible, field, press, shown, test } from './support/test';
 
 const task = (page, name) => page.getByRole('checkbox', { name });
@@ -82,7 +83,7 @@ test('check 7: a cleaner starts, checks every item and submits, and the host see
 test('two cleaners share a turnover, and the host resets it with a note', async ({ device, server }) => {
   const { id, host, cleaner, board, current } = await cabinWithCrew(server.url);
   const cleo = await opened(device, cleaner, board);
-  const dev = await opened(device, await addCleaner(host, [id], 'Dev Helper'), board);
+  const dev = await opened(device, await addCleaner(host, 'Dev Helper', [id]), board);
   await Promise.all([tick(cleo, 'Put away the dishes'), tick(dev, 'Wipe the counters')]);
   await expect(task(cleo, /Wipe the counters.*Dev Helper/)).toBeChecked();
   await expect(task(dev, /Put away the dishes.*Cleo Cleaner/)).toBeChecked();

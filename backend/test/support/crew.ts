@@ -1,13 +1,11 @@
-import { addMember, addProperty, signUp } from './client';
+import { addProperty, signUp } from './client';
+import { addCleaner } from './turnovers';
 
 export const TASKS = [
   { id: 'dishes', section: 'Kitchen', text: 'Put away the dishes', instruction: 'Glasses go on the top shelf.' },
   { id: 'counters', section: 'Kitchen', text: 'Wipe the counters' },
   { id: 'bed', section: 'Bedroom', text: 'Make the bed', photoRequired: true },
 ];
-
-export const addCleaner = (host, propertyIds, name) =>
-  addMember(host, { propertyIds, canRunTurnovers: true, canReportIssues: true, canViewAccess: true }, name);
 
 /** A host, a property with a checklist and a door code, and a cleaner who is assigned to it. */
 export async function cabinWithCrew(url, items = TASKS) {
@@ -18,7 +16,7 @@ export async function cabinWithCrew(url, items = TASKS) {
   return {
     id,
     host,
-    cleaner: await addCleaner(host, [id]),
+    cleaner: await addCleaner(host, 'Cleo Cleaner', [id]),
     board: `/properties/${id}/turnover`,
     current: () => host.call('GET /properties/:id/turnover', { params: { id } }),
   };

@@ -47,7 +47,7 @@ export async function openSite(host, { items = threeItems, members = [], ...fiel
   return site;
 }
 
-export const addCleaner = (host, name, flags = cleanerFlags) => addMember(host, { propertyIds: [], ...flags }, name);
+export const addCleaner = (host, name, propertyIds = []) => addMember(host, { propertyIds, ...cleanerFlags }, name);
 
 /** `start`, `submit`, `reset` and the like. Resolves whatever the status. */
 export const step = (client, name, id, body, key) =>
@@ -69,7 +69,9 @@ export function wholeCleaning({ turnover, nextItems, version: seen }, { newId, n
     newId
       ? operation('POST /turnovers/:id/next', { id: turnover.id }, { id: newId, seen })
       : operation('POST /turnovers/:id/start', { id }, { seen }),
-    ...items.map((item) => operation('PUT /turnovers/:id/items/:itemId', { id, itemId: item.id }, { checked: true, seen })),
+    ...items.map((item) =>
+      operation('PUT /turnovers/:id/items/:itemId', { id, itemId: item.id }, { checked: true, seen }),
+    ),
     operation('POST /turnovers/:id/submit', { id }, { seen, note }),
   ];
 }

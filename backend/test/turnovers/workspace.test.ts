@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
 import { DefaultQueryExecutor } from 'kysely';
-import { addGuest, signUp } from '../support/client';
+import { addMember, addGuest, signUp } from '../support/client';
 import { cleanersForSuite } from '../support/cleaners';
 import { addCleaner, openSite, step, tick, upload } from '../support/turnovers';
 
@@ -9,7 +9,7 @@ const crew = cleanersForSuite();
 
 test('a member gets only their properties, and access details and unread counts only if permitted', async () => {
   const { ana, cleo } = crew;
-  const plumber = await addCleaner(ana, 'Pat', { canViewMessages: true });
+  const plumber = await addMember(ana, { propertyIds: [], canViewMessages: true }, 'Pat');
   const hidden = await crew.site({ members: [] });
   const site = await crew.site({ members: [cleo, plumber] });
   await ana.call('PATCH /properties/:id/arrival', { params: site, body: { doorAccess: '0042#' } });

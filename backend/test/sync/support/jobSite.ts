@@ -1,7 +1,6 @@
 import { addMember, addProperty, signUp } from '../../support/client';
 import { jpeg } from '../../support/pictures';
-
-const CLEANER = { canRunTurnovers: true, canReportIssues: true, canViewAccess: true };
+import { cleanerFlags } from '../../support/turnovers';
 
 const tiny = (await jpeg(16, 12)).toString('base64');
 
@@ -11,8 +10,8 @@ export const picked = (count = 1) => Array.from({ length: count }, () => ({ uri:
 /** A host with two cleaners. Making accounts is slow, so tests share them and each takes new properties. */
 export async function hireCrew(url) {
   const host = await signUp(url);
-  const cleaners = [await addMember(host, CLEANER, 'Cleo'), await addMember(host, CLEANER, 'Bo')];
-  const assign = ({ member }, properties, flags = CLEANER) =>
+  const cleaners = [await addMember(host, cleanerFlags, 'Cleo'), await addMember(host, cleanerFlags, 'Bo')];
+  const assign = ({ member }, properties, flags = cleanerFlags) =>
     host.call('PATCH /team/:id', {
       params: { id: member.id },
       body: { ...flags, propertyIds: properties.map(({ id }) => id) },

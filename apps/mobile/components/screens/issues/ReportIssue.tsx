@@ -18,7 +18,7 @@ import { Column } from '@/components/ui/Stack';
 import { Empty, Loaded } from '@/components/ui/States';
 import { Thumbnails } from '@/components/ui/Thumbnails';
 import { useFieldActions } from '@/lib/hooks/fieldActions';
-import { reportPhotos, useReportPhotos } from '@/lib/hooks/reportDraft';
+import { draftPhotos, useDraftPhotos } from '@/lib/hooks/draftPhotos';
 import { useConnection, useUser } from '@/lib/hooks/session';
 import { useDraft } from '@/lib/hooks/useDraft';
 import { usePropertyWork, type PropertyWork } from '@/lib/hooks/workspace';
@@ -36,7 +36,7 @@ function ReportForm({ work }: { work: PropertyWork }) {
   const userId = useUser().id;
   const { reportIssue } = useFieldActions(propertyId);
   const { value: report, set, clear, loaded } = useDraft(userId, `report/${propertyId}`, BLANK);
-  const photos = useReportPhotos(userId, propertyId).data;
+  const photos = useDraftPhotos(userId, propertyId).data;
   const errand = useErrand({ kind: 'report', propertyId });
   const [picking, setPicking] = useState(false);
   const description = useRef<TextInput>(null);
@@ -50,7 +50,7 @@ function ReportForm({ work }: { work: PropertyWork }) {
 
   async function leave() {
     clear();
-    await reportPhotos
+    await draftPhotos
       .remove(
         userId,
         propertyId,
@@ -119,7 +119,7 @@ function ReportForm({ work }: { work: PropertyWork }) {
           photos={kept.map(({ path, uri }) => ({
             id: path,
             uri,
-            onRemove: () => reportPhotos.remove(userId, propertyId, [path]).catch(toastError),
+            onRemove: () => draftPhotos.remove(userId, propertyId, [path]).catch(toastError),
           }))}
         />
         <AddPhoto

@@ -1,7 +1,7 @@
 import type { Picked } from '@/lib/device/picker';
 import { forgetErrand, noteErrand, type Errand } from '@/lib/hooks/cameraErrand';
 import { useFieldActions } from '@/lib/hooks/fieldActions';
-import { reportPhotos } from '@/lib/hooks/reportDraft';
+import { draftPhotos } from '@/lib/hooks/draftPhotos';
 import { useUser } from '@/lib/hooks/session';
 
 /** A photo picker's callbacks, for photos that must not be lost. */
@@ -13,7 +13,7 @@ export function useErrand(errand: Errand) {
     async onPicked(photos: Picked[]) {
       if (errand.kind === 'turnover') await actions.addPhotos(errand.turnoverId, photos, errand.itemId);
       else if (errand.kind === 'issue') await actions.addIssuePhotos(errand.issueId, photos);
-      else await reportPhotos.add(userId, errand.propertyId, photos);
+      else await draftPhotos.add(userId, errand.propertyId, photos);
     },
     onEnd: () => forgetErrand(userId),
   };
