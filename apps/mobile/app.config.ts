@@ -1,5 +1,5 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withEntitlementsPlist } from 'expo/config-plugins';
 
 const LINK_PATHS = ['/g/', '/join/', '/p/'];
 
@@ -10,9 +10,16 @@ const withPlainHttp = (config: ExpoConfig) =>
     return mod;
   });
 
+/** Notifications are local. The push entitlement that their plugin adds would also stop a free Apple account from signing. */
+const withoutPush = (config: ExpoConfig) =>
+  withEntitlementsPlist(config, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+
 /** Adds to app.json what depends on the operator's settings: identity, links, the map key and local HTTP. */
 export default function appConfig({ config: base }: ConfigContext): ExpoConfig {
-  const config = structuredClone(base) as ExpoConfig;
+  const config = withoutPush(structuredClone(base) as ExpoConfig);
   const ios = (config.ios ??= {});
   const android = (config.android ??= {});
   const server = process.env.EXPO_PUBLIC_API_URL ? new URL(process.env.EXPO_PUBLIC_API_URL) : undefined;

@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { colors, corners, sizes, space, tones } from '@/constants/tokens';
+import { modalGone } from '@/lib/device/modal';
 import { Button } from './Button';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
@@ -26,7 +27,7 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => {
     const answer = (yes: boolean) => {
       useOverlays.setState({ question: undefined });
-      resolve(yes);
+      void modalGone().then(() => resolve(yes));
     };
     useOverlays.setState({ question: { ...question, answer } });
   });

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '@/constants/tokens';
+import { Modal } from '@/lib/device/modal';
 import { IconButton } from './Button';
 import { Overlays } from './Overlays';
 import { Photo } from './Photo';
@@ -40,7 +41,7 @@ export function PhotoViewer({ photos, start, onClose }: { photos: ViewedPhoto[];
   );
 
   return (
-    <Modal statusBarTranslucent animationType="fade" aria-label="Photo viewer" onRequestClose={onClose}>
+    <Modal aria-label="Photo viewer" onRequestClose={onClose}>
       <View style={[styles.stage, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <Inline style={styles.bar}>
           <IconButton icon="close" label="Close" color={colors.onMain} onPress={onClose} />

@@ -3,6 +3,7 @@ import { createContext, useCallback, useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '@/constants/tokens';
+import { onBackButton } from '@/lib/device/backButton';
 import { AboveKeyboard, FormScroll } from '@/lib/device/keyboard';
 import { setPageTitle } from '@/lib/device/pageTitle';
 import { IconButton } from './Button';
@@ -34,6 +35,18 @@ export function Screen({ title, subtitle, back, actions, footer, floating, scrol
   const insets = useSafeAreaInsets();
   const bottom = useContext(AboveBarContext) ? 0 : insets.bottom;
   useFocusEffect(useCallback(() => setPageTitle(title), [title]));
+  // After a link has started the app there is no history, and Android's button would close it.
+  useFocusEffect(
+    useCallback(
+      () =>
+        onBackButton(() => {
+          if (!back || router.canGoBack()) return false;
+          router.replace(back);
+          return true;
+        }),
+      [back],
+    ),
+  );
 
   return (
     <AboveKeyboard style={styles.page} inset={bottom}>

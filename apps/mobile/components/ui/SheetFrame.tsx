@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, corners, sizes, space } from '@/constants/tokens';
 import { AboveKeyboard, FormScroll } from '@/lib/device/keyboard';
+import { Modal } from '@/lib/device/modal';
 import { IconButton } from './Button';
 import { Column, Inline } from './Stack';
 import { Text } from './Text';
@@ -15,17 +16,10 @@ export interface SheetProps {
 }
 
 export function SheetFrame({ title, onClose, footer, children, above }: SheetProps & { above?: ReactNode }) {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <AboveKeyboard style={styles.backdrop} inset={bottom}>
+    <Modal transparent aria-label={title} onRequestClose={onClose}>
+      <AboveKeyboard style={[styles.backdrop, { paddingTop: top }]} inset={bottom}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.sheet, { paddingBottom: bottom }]}>
           <View style={styles.handle} />

@@ -1,0 +1,7 @@
+import { BackHandler } from 'react-native';
+
+/** `handle` returns whether it took the press of Android's back button. Returns the way to stop. */
+export function onBackButton(handle: () => boolean): () => void {
+  const presses = BackHandler.addEventListener('hardwareBackPress', handle);
+  return () => presses.remove();
+}
