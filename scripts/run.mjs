@@ -23,7 +23,8 @@ const justInstalled = ['install', 'ci'].includes(process.env.npm_command) && exi
 if (!justInstalled && (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== wanted)) {
   console.log('Installing dependencies. The first time takes a few minutes.');
   // Under `npm install --global GIT_URL` the outer npm's settings would send these to the global folder.
-  const command = 'npm install --global=false --prefix . --include=dev --no-save --no-audit --no-fund --loglevel=error --progress';
+  const command =
+    'npm install --global=false --prefix . --include=dev --no-save --no-audit --no-fund --loglevel=error --progress';
   const { status } = spawnSync(command, { shell: true, stdio: 'inherit' });
   if (status !== 0) process.exit(status ?? 1);
 }

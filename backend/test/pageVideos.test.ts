@@ -16,7 +16,10 @@ test("an iPhone's upright .mov of ten minutes is accepted, and a guest can seek 
   expect(video).toMatchObject({ kind: 'video', durationSec: 600, width: 1080, height: 1920 });
 
   const guest = await addGuest(server.url, book.property);
-  const part = await guest.send('GET /media/:id/file', { params: { id: video.id }, headers: { Range: 'bytes=900-999' } });
+  const part = await guest.send('GET /media/:id/file', {
+    params: { id: video.id },
+    headers: { Range: 'bytes=900-999' },
+  });
   expect([part.status, part.headers['content-type']]).toEqual([206, 'video/mp4']);
   expect(part.body).toEqual(file.subarray(900, 1000));
 });
@@ -44,7 +47,12 @@ test('a video of 201 MB is refused before it is sent', async () => {
     'content-length': 201 * 1024 * 1024 + 400,
   };
   const upload = request(`${server.url}/api/v1/media`, { method: 'POST', headers });
-  const response = await new Promise((resolve, reject) => upload.on('response', resolve).on('error', reject).flushHeaders());
-  expect([response.statusCode, (await json(response)).error.message]).toEqual([413, 'This file is over the 200 MB limit.']);
+  const response = await new Promise((resolve, reject) =>
+    upload.on('response', resolve).on('error', reject).flushHeaders(),
+  );
+  expect([response.statusCode, (await json(response)).error.message]).toEqual([
+    413,
+    'This file is over the 200 MB limit.',
+  ]);
   upload.destroy();
 });

@@ -15,13 +15,20 @@ const selectKey = prepared((db, { callerId, key }: Pick<KeyRow, 'callerId' | 'ke
     .where('key', '=', key),
 );
 
-const insertKey = prepared((db, { callerId, key, fingerprint, result, userId, stayId, propertyId, createdAt }: KeyRow) =>
-  db.insertInto('idempotencyKeys').values({ callerId, key, fingerprint, result, userId, stayId, propertyId, createdAt }),
+const insertKey = prepared(
+  (db, { callerId, key, fingerprint, result, userId, stayId, propertyId, createdAt }: KeyRow) =>
+    db
+      .insertInto('idempotencyKeys')
+      .values({ callerId, key, fingerprint, result, userId, stayId, propertyId, createdAt }),
 );
 
 /** A write may delete its own caller or property. It then needs no key: a repeat is refused before it gets here. */
 async function ownersRemain({ db }: Context, { userId, stayId, propertyId }: KeyRow): Promise<boolean> {
-  for (const [table, id] of [['users', userId], ['stays', stayId], ['properties', propertyId]] as const) {
+  for (const [table, id] of [
+    ['users', userId],
+    ['stays', stayId],
+    ['properties', propertyId],
+  ] as const) {
     if (id && !(await db.selectFrom(table).select('id').where('id', '=', id).executeTakeFirst())) return false;
   }
   return true;

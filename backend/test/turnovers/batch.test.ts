@@ -70,7 +70,9 @@ test('a passing failure ends the batch, keeps what came before, and can be sent 
 
   server.env.log.level = 'silent';
   await sql`alter table issues rename to issues_away`.execute(server.db);
-  const results = await sendBatch(cleo, backlog).finally(() => sql`alter table issues_away rename to issues`.execute(server.db));
+  const results = await sendBatch(cleo, backlog).finally(() =>
+    sql`alter table issues_away rename to issues`.execute(server.db),
+  );
   server.env.log.level = 'error';
   expect([statuses(results), (await site.current()).notes]).toEqual([[201, 503], 'One']);
   expect(statuses(await sendBatch(cleo, backlog))).toEqual([201, 201, 201]);

@@ -153,7 +153,9 @@ test('photos of an open turnover are removed by their sender or a manager; after
   const site = await crew.site();
   const { id } = await site.current();
   const remove = async (client, photo) => (await client.send('DELETE /media/:id', { params: photo })).status;
-  const [first, second, third] = await Promise.all([1, 2, 3].map(() => upload(cleo, { ownerType: 'turnover', ownerId: id })));
+  const [first, second, third] = await Promise.all(
+    [1, 2, 3].map(() => upload(cleo, { ownerType: 'turnover', ownerId: id })),
+  );
   expect([await remove(ben, first), await remove(cleo, first), await remove(ana, second)]).toEqual([403, 204, 204]);
   await site.clean(cleo);
   expect([await remove(cleo, third), await remove(ana, third)]).toEqual([409, 409]);

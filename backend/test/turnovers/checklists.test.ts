@@ -81,7 +81,9 @@ test('editions and photos that nothing can need any more are dropped at the next
   await site.saveChecklist([{ id: 'bed', text: 'Make the bed', referencePhotoId: null }]);
 
   expect(await Promise.all([used, unused, current].map((photo) => fetchPhoto(ana, photo)))).toEqual([200, 404, 200]);
-  expect(await server.db.selectFrom('editions').select('id').where('propertyId', '=', site.id).execute()).toHaveLength(3);
+  expect(await server.db.selectFrom('editions').select('id').where('propertyId', '=', site.id).execute()).toHaveLength(
+    3,
+  );
 });
 
 test("saving checkout tasks shows their page and reaches guests' copies", async () => {
@@ -103,7 +105,12 @@ test('a bad checklist is refused with its cause, and the saved one stays', async
   const refusal = async (items) => (await put(ana, site, items)).body.error.fields;
 
   expect(await refusal([{ text: 'Mop' }, { text: ' ' }])).toEqual({ 'items.1.text': 'Say what needs doing.' });
-  expect(await refusal([{ id: 'a', text: 'Mop' }, { id: 'a', text: 'Dust' }])).toHaveProperty(['items.1.id']);
+  expect(
+    await refusal([
+      { id: 'a', text: 'Mop' },
+      { id: 'a', text: 'Dust' },
+    ]),
+  ).toHaveProperty(['items.1.id']);
   expect(await refusal([{ text: 'Mop', referencePhotoId: foreign.id }])).toHaveProperty(['items.0.referencePhotoId']);
   expect((await refusal(Array(limits.checklistItems + 1).fill({ text: 'Mop' }))).items).toMatch(/500 items/);
   expect([(await put(cleo, site, [])).status, (await put(ana, site, [], 'other')).status]).toEqual([403, 404]);

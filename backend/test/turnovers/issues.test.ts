@@ -6,7 +6,9 @@ import { heardBy, openSite, step, upload } from '../support/turnovers';
 
 const crew = cleanersForSuite();
 const report = (client, site, fields) =>
-  client.call('POST /issues', { body: { propertyId: site.id, kind: 'damage', description: 'Broken plate', ...fields } });
+  client.call('POST /issues', {
+    body: { propertyId: site.id, kind: 'damage', description: 'Broken plate', ...fields },
+  });
 const fetchPhoto = async (client, { id }) => (await client.send('GET /media/:id/file', { params: { id } })).status;
 const openPage = async (url) => {
   const response = await fetch(url);
@@ -26,7 +28,10 @@ test('an issue keeps its photos, notes, and who resolved and reopened it', async
 
   expect((await cleo.send('POST /issues/:id/resolve', { params })).status).toBe(403);
   const race = await Promise.all([1, 2].map(() => ana.send('POST /issues/:id/resolve', { params })));
-  expect(race.map(({ body }) => body.error?.message ?? body.resolvedByName).sort()).toEqual(['Ana', 'Ana already resolved this issue.']);
+  expect(race.map(({ body }) => body.error?.message ?? body.resolvedByName).sort()).toEqual([
+    'Ana',
+    'Ana already resolved this issue.',
+  ]);
   expect((await site.detail()).issues).toEqual([]);
   expect((await cleo.send('DELETE /media/:id', { params: photo })).status).toBe(409);
 
@@ -51,7 +56,14 @@ test('the list spans properties, filters and pages, newest first', async () => {
   const list = async (query, client = host) =>
     (await client.call('GET /issues', { query })).items.map(({ description }) => description).join('');
 
-  const filters = [{}, { status: 'open' }, { status: 'resolved' }, { kind: 'damage' }, { propertyId: loft.id }, { turnoverId }];
+  const filters = [
+    {},
+    { status: 'open' },
+    { status: 'resolved' },
+    { kind: 'damage' },
+    { propertyId: loft.id },
+    { turnoverId },
+  ];
   expect(await Promise.all(filters.map((query) => list(query)))).toEqual(['cba', 'cb', 'a', 'ca', 'cb', 'c']);
   expect(await list({ cursor: (await host.call('GET /issues', { query: { limit: 2 } })).next })).toBe('a');
   expect(await list({ propertyId: loft.id }, crew.ana)).toBe('');
@@ -74,7 +86,10 @@ test("a guest's photos show on their issue, to cleaners too, and outlive the sta
 
   for (const reporterId of [guest.stayId, null]) {
     const { issues } = await site.detail(cleo);
-    expect(issues).toMatchObject([{ source: 'guest', reporterId }, { source: 'guest', reporterId }]);
+    expect(issues).toMatchObject([
+      { source: 'guest', reporterId },
+      { source: 'guest', reporterId },
+    ]);
     expect(issues.map(({ media }) => media.length).sort()).toEqual([1, 3]);
     expect(await Promise.all(photos.map((photo) => fetchPhoto(cleo, photo)))).toEqual([200, 200, 200]);
     if (reporterId) await guest.call('DELETE /guest/stay');
@@ -93,7 +108,8 @@ test("an issue that borrows another host's id gets none of that record's notes o
 test('reports hold the evidence, with the previous photos of the room and times in the stated zone', async () => {
   const { ana, cleo } = crew;
   const site = await crew.site({ name: '<script>Cabin</script>' });
-  const turnoverPhoto = async (itemId) => upload(cleo, { ownerType: 'turnover', ownerId: (await site.current()).id, itemId });
+  const turnoverPhoto = async (itemId) =>
+    upload(cleo, { ownerType: 'turnover', ownerId: (await site.current()).id, itemId });
   const [kitchenBefore, bedBefore] = [await turnoverPhoto('fridge'), await turnoverPhoto('bed')];
   const { id } = (await step(ana, 'reset', (await site.clean(cleo)).id)).body;
   const kitchenNow = await turnoverPhoto('fridge');
@@ -105,7 +121,8 @@ test('reports hold the evidence, with the previous photos of the room and times 
 
   const ofIssue = (await openPage(`${issue.reportUrl}&tz=America/Denver`)).html;
   expect(shows(ofIssue)).toEqual([true, true, false, false]);
-  for (const words of [dent.sha256, 'America/Denver', 'Still uploading', '&lt;img onerror=x&gt;']) expect(ofIssue).toContain(words);
+  for (const words of [dent.sha256, 'America/Denver', 'Still uploading', '&lt;img onerror=x&gt;'])
+    expect(ofIssue).toContain(words);
   expect(ofIssue).toMatch(/Mar 3, 2020, 8:52\sAM MST/);
   const ofTurnover = (await openPage(turnover.reportUrl)).html;
   expect(shows(ofTurnover)).toEqual([true, true, true, true]);

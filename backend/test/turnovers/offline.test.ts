@@ -37,7 +37,13 @@ describe('two cleaners', () => {
 
     const backlog = wholeCleaning(saved, { note: 'Fridge smells' });
     for (let replay = 0; replay < 2; replay++) {
-      expect(outcomes(await sendBatch(ben, backlog))).toEqual(['already_submitted', 200, 200, 200, 'already_submitted']);
+      expect(outcomes(await sendBatch(ben, backlog))).toEqual([
+        'already_submitted',
+        200,
+        200,
+        200,
+        'already_submitted',
+      ]);
     }
     await tick(cleo, id, 'bed', { checked: false });
     await upload(ben, { ownerType: 'turnover', ownerId: id });
@@ -46,7 +52,10 @@ describe('two cleaners', () => {
     expect(after).toMatchObject({ checkedItemIds: ['bed'], incomplete: true, submittedAt: submitted.submittedAt });
     expect(after.ticks.filter(({ late }) => !late)).toEqual(submitted.ticks);
     expect(after.ticks.filter(({ late }) => late)).toHaveLength(4);
-    expect(after.noteEntries.map(({ text, late }) => [text, late])).toEqual([['Out of time', false], ['Fridge smells', true]]);
+    expect(after.noteEntries.map(({ text, late }) => [text, late])).toEqual([
+      ['Out of time', false],
+      ['Fridge smells', true],
+    ]);
     expect(after.media).toMatchObject([{ late: true }]);
   });
 
@@ -106,7 +115,11 @@ describe('a new cleaning started offline', () => {
 
     expect(outcomes(results)).toEqual([200, 200, 200, 200, 'already_submitted', 201, 201, 201]);
     expect(results.at(-1).body.turnoverId).toBe(second.id);
-    expect(await site.turnover(newId)).toMatchObject({ id: second.id, notes: 'Low on soap', media: [{ status: 'ready' }] });
+    expect(await site.turnover(newId)).toMatchObject({
+      id: second.id,
+      notes: 'Low on soap',
+      media: [{ status: 'ready' }],
+    });
     expect(await site.current()).toMatchObject({ status: 'needs_cleaning', ticks: [], media: [] });
   });
 
@@ -136,7 +149,11 @@ describe("a guest's checkout", () => {
 
     expect(outcomes(await sendBatch(cleo, backlog))).toEqual([200, 200, 200, 200, 200]);
     const kept = await site.current();
-    expect([await site.status(), phaseOf(kept), kept.checkedItemIds.length]).toEqual(['needs_cleaning', 'unconfirmed', 3]);
+    expect([await site.status(), phaseOf(kept), kept.checkedItemIds.length]).toEqual([
+      'needs_cleaning',
+      'unconfirmed',
+      3,
+    ]);
     expect((await heardBy(ana, site)).find(({ kind }) => kind === 'turnover_submitted').text).toMatch(/Confirm/);
     expect((await step(cleo, 'confirm', kept.id)).status).toBe(403);
     expect((await step(ana, 'confirm', kept.id)).body).toMatchObject({ status: 'ready', confirmedByName: 'Ana' });

@@ -20,7 +20,17 @@ const moves = {
 };
 
 test('any sequence of plain calls follows the table of statuses', async () => {
-  const call = fc.constantFrom('start', 'start', 'undo-start', 'submit', 'submit', 'reset', 'next', 'checkout', 'confirm');
+  const call = fc.constantFrom(
+    'start',
+    'start',
+    'undo-start',
+    'submit',
+    'submit',
+    'reset',
+    'next',
+    'checkout',
+    'confirm',
+  );
   const followsTable = fc.asyncProperty(fc.array(call, { minLength: 8, maxLength: 12 }), async (calls) => {
     const site = await crew.site({ items: [], members: [] });
     let current = await site.current();
@@ -38,7 +48,13 @@ test('any sequence of plain calls follows the table of statuses', async () => {
 });
 
 const event = fc.oneof(
-  { weight: 3, arbitrary: fc.record({ phone: fc.constantFrom(0, 1), does: fc.constantFrom('clean', 'clean', 'send', 'send', 'sendSome') }) },
+  {
+    weight: 3,
+    arbitrary: fc.record({
+      phone: fc.constantFrom(0, 1),
+      does: fc.constantFrom('clean', 'clean', 'send', 'send', 'sendSome'),
+    }),
+  },
   { weight: 1, arbitrary: fc.record({ does: fc.constantFrom('checkout', 'checkout', 'reset') }) },
 );
 
@@ -65,7 +81,11 @@ test('however two offline phones, checkouts and resets interleave, Ready is neve
       if (does === 'clean' && !phone.cleaned) {
         const note = `Cleaning ${written.length}`;
         const newId = allows(phone.saved.turnover, 'change') ? undefined : randomUUID();
-        const aside = operation('POST /turnovers/:id/notes', { id: newId ?? phone.saved.turnover.id }, { text: `${note}, aside` });
+        const aside = operation(
+          'POST /turnovers/:id/notes',
+          { id: newId ?? phone.saved.turnover.id },
+          { text: `${note}, aside` },
+        );
         phone.queue.push(...wholeCleaning(phone.saved, { newId, note }), aside);
         phone.cleaned = true;
         written.push(note, aside.body.text);
@@ -77,7 +97,9 @@ test('however two offline phones, checkouts and resets interleave, Ready is neve
       if (phaseOf(history[0]) === 'ready') {
         expect(fresh).toContain(history[0].noteEntries.findLast(({ kind, late }) => kind === 'submit' && !late).text);
       }
-      for (const { id, submittedAt, submittedByName, checkedItemIds } of history.filter((one) => !allows(one, 'change'))) {
+      for (const { id, submittedAt, submittedByName, checkedItemIds } of history.filter(
+        (one) => !allows(one, 'change'),
+      )) {
         const record = { submittedAt, submittedByName, checkedItemIds };
         expect(record).toEqual(sealed.get(id) ?? record);
         sealed.set(id, record);

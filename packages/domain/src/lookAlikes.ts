@@ -13,4 +13,6 @@ export function lookAlikeNote(code: string): string | undefined {
 
 /** Door instructions split into plain words and the codes among them: words of three or more characters with a digit. */
 export const splitAroundCodes = (text: string) =>
-  text.split(/([A-Za-z0-9#*]+(?:-[A-Za-z0-9#*]+)*)/).map((piece) => ({ piece, isCode: piece.length >= 3 && /\d/.test(piece) }));
+  text
+    .split(/([A-Za-z0-9#*]+(?:-[A-Za-z0-9#*]+)*)/)
+    .map((piece) => ({ piece, isCode: piece.length >= 3 && /\d/.test(piece) }));

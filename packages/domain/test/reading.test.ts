@@ -22,7 +22,9 @@ test('the join code gives back any network name and password exactly', () => {
   const text = fc.string({ minLength: 1, unit: fc.constantFrom(...'\\;,:" aSPé🛶') });
   fc.assert(
     fc.property(text, text, (wifiName, wifiPassword) => {
-      const fields = /^WIFI:T:WPA;S:((?:\\.|[^\\;])*);P:((?:\\.|[^\\;])*);;$/u.exec(wifiJoinCode({ wifiName, wifiPassword }));
+      const fields = /^WIFI:T:WPA;S:((?:\\.|[^\\;])*);P:((?:\\.|[^\\;])*);;$/u.exec(
+        wifiJoinCode({ wifiName, wifiPassword }),
+      );
       expect(fields.slice(1).map((field) => field.replace(/\\(.)/gu, '$1'))).toEqual([wifiName, wifiPassword]);
     }),
     { seed: 5 },
@@ -45,4 +47,3 @@ test("a place goes to the device's own maps app, by its pin if it has one", () =
   expect(mapsLink({ ...place, lat: 0, lng: -8.5 }, 'apple')).toBe('https://maps.apple.com/?ll=0,-8.5&q=A%20%26%20B');
   expect(mapsLink({ name: 'Cabin', address: '', lat: null, lng: null }, 'other')).toBeUndefined();
 });
-

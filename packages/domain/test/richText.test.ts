@@ -35,14 +35,21 @@ test.each([
   ['See <img src="https://example.com/a.png" onerror="x()"><iframe src="//example.com"></iframe>it', '<p>See it</p>'],
   ['<svg onload=x()>Quiet hours', '<p>Quiet hours</p>'],
   ['&lt;script&gt; and 1 < 2', '<p>&lt;script&gt; and 1 &lt; 2</p>'],
-  [`<a href='https://example.com/?a="b"&c'>Go</a>`, '<p><a href="https://example.com/?a=&quot;b&quot;&amp;c">Go</a></p>'],
-  ['<table><tr><td>Monday</td><td>Glass</td></tr><tr><td>Friday</td></tr></table>', '<p>Monday<br>Glass</p><p>Friday</p>'],
+  [
+    `<a href='https://example.com/?a="b"&c'>Go</a>`,
+    '<p><a href="https://example.com/?a=&quot;b&quot;&amp;c">Go</a></p>',
+  ],
+  [
+    '<table><tr><td>Monday</td><td>Glass</td></tr><tr><td>Friday</td></tr></table>',
+    '<p>Monday<br>Glass</p><p>Friday</p>',
+  ],
   ['<pre>one\ntwo</pre><p>&nbsp;</p><p><br></p>', '<p>one<br>two</p>'],
 ])('%s keeps only its words', (html, expected) => expect(cleaned(html)).toBe(expected));
 
 describe('pasted text', () => {
   test('from Google Docs is bold only where it was', () => {
-    const span = (weight, text) => `<span style="font-size:11pt;font-weight:${weight};font-style:normal">${text}</span>`;
+    const span = (weight, text) =>
+      `<span style="font-size:11pt;font-weight:${weight};font-style:normal">${text}</span>`;
     const item = (text) => `<li dir="ltr"><p dir="ltr" role="presentation">${span(400, text)}</p></li>`;
     const html = `<meta charset="utf-8"><b style="font-weight:normal;" id="docs-internal-guid-1"><p>${span(400, 'Quiet after ')}${span(700, '10 pm')}</p><br><ul>${item('No pets')}<ul>${item('Nor fish')}</ul>${item('No fires')}</ul></b>`;
     expect(cleaned(html)).toBe(
@@ -50,7 +57,7 @@ describe('pasted text', () => {
     );
   });
 
-  test("from Word turns its typed bullets and numbers into lists", () => {
+  test('from Word turns its typed bullets and numbers into lists', () => {
     const item = (level, marker, text) =>
       `<p class=MsoListParagraph style='text-indent:-.25in;mso-list:l0 level${level} lfo1'><![if !supportLists]><span style='font-family:Symbol'><span\r\nstyle='mso-list:Ignore'>${marker}<span style='font:7.0pt "Times"'>&nbsp;&nbsp;\r\n</span></span></span><![endif]>${text}<o:p></o:p></p>\r\n`;
     const head = '<head><title>Rules</title><!--[if gte mso 9]><xml><w:View>Normal</w:View></xml><![endif]--></head>';
@@ -91,11 +98,25 @@ describe('any soup of tags', () => {
   const attributes = ['', ' onerror="x()"', ' href="javascript:x()"', ` href='https://e.com/"<'`, ' start=7'];
   const styles = ['', ' style="font-weight:400"', ' style="mso-list:l0 level2"'];
   const tag = fc.oneof(
-    fc.tuple(...[names, attributes, styles].map((list) => fc.constantFrom(...list))).map((parts) => `<${parts.join('')}>`),
+    fc
+      .tuple(...[names, attributes, styles].map((list) => fc.constantFrom(...list)))
+      .map((parts) => `<${parts.join('')}>`),
     fc.constantFrom(...names).map((name) => `</${name}>`),
   );
   const word = fc.constantFrom('oar', 'é', '🛶', '湖', ' ', '\n', '"');
-  const junk = fc.constantFrom('<', '>', '&', '&lt;', '<!--', '-->', '<script>', '</script>', '\0', '<a href="', '&#13;');
+  const junk = fc.constantFrom(
+    '<',
+    '>',
+    '&',
+    '&lt;',
+    '<!--',
+    '-->',
+    '<script>',
+    '</script>',
+    '\0',
+    '<a href="',
+    '&#13;',
+  );
   const soup = (...kinds) => fc.array(fc.oneof(...kinds), { maxLength: 60, size: 'max' });
   const runs = { seed: 7, numRuns: 1500 };
 

@@ -23,7 +23,11 @@ export function Video({ uri, video: { width, height, durationSec }, label }: Pro
   const [failed, setFailed] = useState(false);
   const shape = playing && width && height ? Math.max(0.8, width / height) : 16 / 9;
   const name = durationSec ? `${label}, ${clock(durationSec)}` : label;
-  const words = !uri ? 'Videos need a connection.' : failed ? "Couldn't play it. Check your connection and try again." : name;
+  const words = !uri
+    ? 'Videos need a connection.'
+    : failed
+      ? "Couldn't play it. Check your connection and try again."
+      : name;
 
   function stop() {
     setPlaying(undefined);

@@ -27,7 +27,9 @@ export async function saveEdition(ctx: Context, propertyId: string, kind: Checkl
 export async function replaceChecklist(ctx: Context, propertyId: string, kind: ChecklistKind, inputs: ItemInput[]) {
   const before = await readChecklist(ctx.db, propertyId, kind);
   const photoBefore = new Map(before.map((item) => [item.id, item.referencePhotoId]));
-  const photoIds = new Set((await mediaByOwner(ctx.db, 'checklist', [propertyId])).get(propertyId)?.map(({ id }) => id));
+  const photoIds = new Set(
+    (await mediaByOwner(ctx.db, 'checklist', [propertyId])).get(propertyId)?.map(({ id }) => id),
+  );
   const ids = new Set<string>();
 
   const items = inputs.map(({ id = randomUUID(), ...input }, index): StoredItem => {

@@ -7,7 +7,11 @@ import { discardMedia } from '../media/removal';
 import { itemsOf, latestEditionId } from './editions';
 
 const keptByTurnovers = (db: Db, propertyId: string) =>
-  db.selectFrom('turnovers').select('editionId').where('propertyId', '=', propertyId).where('editionId', 'is not', null);
+  db
+    .selectFrom('turnovers')
+    .select('editionId')
+    .where('propertyId', '=', propertyId)
+    .where('editionId', 'is not', null);
 
 /** The reference photos that editions show: every edition, or only those that a turnover started with. */
 export async function referencedPhotoIds(db: Db, propertyId: string, by: 'any' | 'turnovers') {

@@ -12,7 +12,9 @@ const EXCERPT_CHARS = 120;
 
 function excerptOf(blocks: Block[]): string {
   const lines = blocks.slice(0, EXCERPT_CHARS).map(({ spans }) => spans.map(({ text }) => text).join(''));
-  const joined = lines.map((line, index) => (index < lines.length - 1 && !/[.!?:…。]$/.test(line) ? `${line} ·` : line));
+  const joined = lines.map((line, index) =>
+    index < lines.length - 1 && !/[.!?:…。]$/.test(line) ? `${line} ·` : line,
+  );
   const chars = Array.from(joined.join(' ').slice(0, EXCERPT_CHARS * 3));
   const start = chars.slice(0, EXCERPT_CHARS).join('').replaceAll('\n', ' ');
   return chars.length > EXCERPT_CHARS ? `${start.replace(/[ ·]+\S{0,20}$/, '')}…` : start;

@@ -3,7 +3,11 @@ import type { Context, Staff } from '../context';
 import { showTurnover } from '../turnovers/views';
 import type { CaptionedPhoto, Letterhead } from './parts';
 
-export async function letterhead({ db, caller, now }: Context<Staff>, propertyId: string, timeZone = 'UTC'): Promise<Letterhead> {
+export async function letterhead(
+  { db, caller, now }: Context<Staff>,
+  propertyId: string,
+  timeZone = 'UTC',
+): Promise<Letterhead> {
   const property = await db
     .selectFrom('properties')
     .select(['name', 'address'])

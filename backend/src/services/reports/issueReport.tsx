@@ -44,8 +44,8 @@ export async function issueReport(ctx: Context<Staff>, id: string, timeZone?: st
         <p className="quiet">
           {before.turnover ? (
             <>
-              The last turnover before this report: {deed(before.turnover.submittedByName, before.turnover.submittedAt)}.{' '}
-              {!before.ofRoom && (issue.room ? 'It has no photos filed under this room.' : 'It has no photos.')}
+              The last turnover before this report: {deed(before.turnover.submittedByName, before.turnover.submittedAt)}
+              . {!before.ofRoom && (issue.room ? 'It has no photos filed under this room.' : 'It has no photos.')}
             </>
           ) : (
             'No turnover was submitted before this report.'

@@ -7,7 +7,8 @@ import type { GuestPath } from './paths';
 
 const previewable = (path: GuestPath) => /^(|arrival|search|pages\/.+)$/.test(path);
 
-export const copyWithToast: OnCopy = (text, what) => void copyText(text).then(() => toast(`${what} copied`), toastError);
+export const copyWithToast: OnCopy = (text, what) =>
+  void copyText(text).then(() => toast(`${what} copied`), toastError);
 
 /** Moves around a guidebook, for a guest or in the host's preview. */
 export function useGuestNavigation() {

@@ -54,7 +54,13 @@ function ArrivalForm({ arrival, reload }: { arrival: HostArrival; reload(): Prom
   }
 
   return (
-    <EditorScreen title={TITLE} back={back} edits={edits} saving={saving.isPending || step === 'counting'} onSave={save}>
+    <EditorScreen
+      title={TITLE}
+      back={back}
+      edits={edits}
+      saving={saving.isPending || step === 'counting'}
+      onSave={save}
+    >
       <Field
         label="Door access"
         placeholder="The door code, or where the key is"
@@ -84,7 +90,9 @@ function ArrivalForm({ arrival, reload }: { arrival: HostArrival; reload(): Prom
       <PageSwitches
         page={{ id: pageId, visible, awaitingContent }}
         choices={values}
-        filled={doorAccess !== '' || `${parking}${thermostat}${walkthrough}`.trim() !== '' || emergencyContacts.length > 0}
+        filled={
+          doorAccess !== '' || `${parking}${thermostat}${walkthrough}`.trim() !== '' || emergencyContacts.length > 0
+        }
         onChange={edits.set}
       />
       {step === 'asking' && <DoorChange devices={devices} onChoose={send} onClose={() => setStep(undefined)} />}

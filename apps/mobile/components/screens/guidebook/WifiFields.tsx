@@ -2,9 +2,14 @@ import type { Wifi } from '@guestbook/domain/contract/pages';
 import { Field, type FieldProps } from '@/components/ui/Field';
 
 /** A space that came along with a paste cannot be seen, but is kept. */
-const edgeSpace = (text = '') => (text === text.trim() ? undefined : 'This starts or ends with a space, which is kept.');
+const edgeSpace = (text = '') =>
+  text === text.trim() ? undefined : 'This starts or ends with a space, which is kept.';
 
-export function WifiFields({ text }: { text(field: keyof Wifi): Pick<FieldProps, 'value' | 'error' | 'onChangeText'> }) {
+export function WifiFields({
+  text,
+}: {
+  text(field: keyof Wifi): Pick<FieldProps, 'value' | 'error' | 'onChangeText'>;
+}) {
   const [name, password] = [text('wifiName'), text('wifiPassword')];
   return (
     <>

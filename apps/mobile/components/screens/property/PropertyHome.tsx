@@ -40,7 +40,11 @@ export function PropertyHome() {
           <Card rows>
             <Row icon="eye-outline" title="Preview as a guest" onPress={open('preview')} />
             <Row icon="map-outline" title="Local guide" onPress={open('places')} />
-            <Row icon="bar-chart-outline" title="Analytics" onPress={() => router.push(`/analytics?propertyId=${id}`)} />
+            <Row
+              icon="bar-chart-outline"
+              title="Analytics"
+              onPress={() => router.push(`/analytics?propertyId=${id}`)}
+            />
           </Card>
         </Section>
       )}

@@ -45,4 +45,3 @@ export function keepFresh({ store, refresh }: Visit): () => void {
     stopListening();
   };
 }
-

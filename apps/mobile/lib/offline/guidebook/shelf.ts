@@ -61,6 +61,7 @@ export const putOnShelf = (fields: Omit<ShelfEntry, 'stayIds'>) =>
 export const noteOpened = (code: string) =>
   change((entries) => [...entries.filter((entry) => entry.code === code), ...without(entries, code)]);
 
-export const noteUpdated = (code: string, updatedAt: string) => change((entries) => amended(entries, code, { updatedAt }));
+export const noteUpdated = (code: string, updatedAt: string) =>
+  change((entries) => amended(entries, code, { updatedAt }));
 
 export const takeOffShelf = (code: string) => change((entries) => without(entries, code));

@@ -69,7 +69,11 @@ export function WifiDetail({ wifi, onCopy, children }: { wifi: Wifi; onCopy?: On
         </Inline>
       ) : null}
       {wifiPassword ? (
-        <Tap aria-label={`Copy password ${wifiPassword}`} onPress={() => onCopy?.(wifiPassword, 'Password')} style={styles.line}>
+        <Tap
+          aria-label={`Copy password ${wifiPassword}`}
+          onPress={() => onCopy?.(wifiPassword, 'Password')}
+          style={styles.line}
+        >
           <Inline grow wrap style={styles.password}>
             <Text tone="secondary" style={styles.term}>
               Password

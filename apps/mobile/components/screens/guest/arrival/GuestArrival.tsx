@@ -91,4 +91,7 @@ function Walkthrough({ listed, text }: { listed: ShownPage; text: string }) {
   );
 }
 
-const styles = StyleSheet.create({ link: { alignSelf: 'flex-start' }, underlined: { textDecorationLine: 'underline' } });
+const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-start' },
+  underlined: { textDecorationLine: 'underline' },
+});

@@ -72,7 +72,11 @@ export function PageScreen({ pageId }: { pageId: string }) {
       {next && (
         <View style={{ marginTop: 'auto' }}>
           <Card rows>
-            <Row icon={pageIcons[next.type]} title={`Next: ${next.title}`} onPress={() => open(pathOfPage(next), 'replace')} />
+            <Row
+              icon={pageIcons[next.type]}
+              title={`Next: ${next.title}`}
+              onPress={() => open(pathOfPage(next), 'replace')}
+            />
           </Card>
         </View>
       )}
