@@ -222,3 +222,24 @@ test('a host builds a checklist by pasting, editing, reordering and copying', as
     referencePhoto: { kind: 'image' },
   });
 });
+
+test('history names ticks that arrived after a reset, and does not call them skipped', async ({ device, server }) => {
+  const { host, cleaner, board } = await cabinWithCrew(server.url);
+  const phone = await opened(device, cleaner, board);
+  await tick(phone, 'Put away the dishes');
+  const desk = await opened(device, host, board);
+  await expect(task(desk, /Put away the dishes/)).toBeChecked();
+  await phone.context().setOffline(true);
+  await tick(phone, 'Wipe the counters');
+  await press(desk, 'More');
+  await press(desk, /^Reset/);
+  await press(desk, 'Reset');
+  await expect(task(desk, /Put away the dishes/)).not.toBeChecked();
+  await phone.context().setOffline(false);
+
+  await press(desk, 'More');
+  await press(desk, 'History');
+  await press(desk, /1 tick by Cleo Cleaner arrived late/);
+  await expect(shown(desk, /^Late: arrived/)).toHaveCount(1);
+  await expect(shown(desk, 'Skipped')).toHaveCount(1);
+});

@@ -16,6 +16,7 @@ import { useTurnoverHistory } from '@/lib/hooks/turnovers';
 import { useWorkspace } from '@/lib/hooks/workspace';
 import { MoreRows } from '../turnover/MoreRows';
 import { StatusPills } from '../turnover/Standing';
+import { lateWork } from './lateWork';
 
 const joined = (parts: unknown[]) => parts.filter(Boolean).join(' · ');
 
@@ -23,6 +24,7 @@ function HistoryRow({ turnover }: { turnover: Turnover }) {
   const { startedAt, submittedAt, items, checkedItemIds, media, noteEntries } = turnover;
   const when = momentLabel(submittedAt ?? startedAt ?? turnover.createdAt);
   const who = turnover.submittedByName ?? turnover.startedByName;
+  const late = lateWork(turnover);
   const counts = joined([
     startedAt && items.length && `${checkedItemIds.length} of ${plural(items.length, 'task')}`,
     media.length && plural(media.length, 'photo'),
@@ -39,6 +41,7 @@ function HistoryRow({ turnover }: { turnover: Turnover }) {
         </Inline>
         <Text>{who ? joined([who, durationLabel(startedAt, submittedAt)]) : openingLine(turnover)}</Text>
         {counts ? <Text tone="secondary">{counts}</Text> : null}
+        {late && <Text tone="secondary">{late}</Text>}
       </Column>
       <Icon name="chevron-forward" size={18} color={colors.secondary} />
     </Tap>

@@ -14,6 +14,7 @@ import { FieldPhotos } from '../turnover/FieldPhotos';
 import { MoreRows } from '../turnover/MoreRows';
 import { NoteThread } from '../turnover/Notes';
 import { StatusPills, TaskProgress } from '../turnover/Standing';
+import { lateWork } from './lateWork';
 
 const byWhom = (name: string | null, at: string | null) => at && `${name}, ${momentLabel(at)}`;
 
@@ -39,6 +40,7 @@ function IssuesFound({ turnoverId }: { turnoverId: string }) {
 /** All of a turnover's record but its tasks. `photos` are those that belong to no task. */
 export function RecordSummary({ turnover, photos }: { turnover: Turnover; photos: Turnover['media'] }) {
   const uploading = turnover.media.filter(({ status }) => status === 'uploading').length;
+  const late = lateWork(turnover);
   const facts = Object.entries({
     Opened: openingLine(turnover),
     Assigned: turnover.assigneeName,
@@ -65,6 +67,9 @@ export function RecordSummary({ turnover, photos }: { turnover: Turnover; photos
           </Inline>
         ))}
       </Card>
+      {late && (
+        <Notice icon="time-outline" title={late} detail="They are shown below, and are not in the count above." />
+      )}
       {uploading > 0 && <Notice icon="cloud-upload-outline" title={`${plural(uploading, 'photo')} still uploading`} />}
       {turnover.noteEntries.length > 0 && (
         <Section title="Notes">

@@ -11,7 +11,7 @@ import { FieldPhotos } from '../turnover/FieldPhotos';
 import { ReferencePhoto } from '../turnover/ReferencePhoto';
 
 export interface TaskRecord extends Pick<ChecklistItem, 'id' | 'text' | 'referencePhoto'> {
-  state: 'done' | 'skipped' | 'open';
+  state: 'done' | 'late' | 'skipped' | 'open';
   lacksPhoto: boolean;
   ticks: Tick[];
   photos: Turnover['media'];
@@ -19,6 +19,7 @@ export interface TaskRecord extends Pick<ChecklistItem, 'id' | 'text' | 'referen
 
 const marks = {
   done: { name: 'checkmark-circle', color: tones.good.text },
+  late: { name: 'time-outline', color: colors.secondary },
   skipped: { name: 'close-circle', color: tones.attention.text },
   open: { name: 'ellipse-outline', color: colors.control },
 } as const;

@@ -34,11 +34,17 @@ function linesOf(turnover: Turnover) {
     referencePhoto: null,
   }));
 
+  function stateOf(id: string): TaskRecord['state'] {
+    if (checked.has(id) || former.get(id)?.checked) return 'done';
+    if (ticks.get(id)?.some((tick) => tick.late && tick.checked)) return 'late';
+    return over ? 'skipped' : 'open';
+  }
+
   const lines = byRoom([...turnover.items, ...formerTasks]).flatMap(({ room, items }) => [
     roomTitle(room),
     ...items.map((item): TaskRecord => ({
       ...item,
-      state: checked.has(item.id) || former.get(item.id)?.checked ? 'done' : over ? 'skipped' : 'open',
+      state: stateOf(item.id),
       lacksPhoto: over && unpictured.has(item.id),
       ticks: ticks.get(item.id) ?? [],
       photos: photos.get(item.id) ?? [],

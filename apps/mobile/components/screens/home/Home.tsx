@@ -33,15 +33,14 @@ function NoProperties() {
   const onTeam = Boolean(memberships.data?.length);
   return (
     <>
+      {/* Someone taken off their last team may still hold work that was refused. */}
+      <SyncLine hideWhenSent={!onTeam} />
       {onTeam ? (
-        <>
-          <SyncLine />
-          <Empty
-            icon="people-outline"
-            title="No properties assigned yet"
-            detail="They appear here as soon as your host assigns them to you."
-          />
-        </>
+        <Empty
+          icon="people-outline"
+          title="No properties assigned yet"
+          detail="They appear here as soon as your host assigns them to you."
+        />
       ) : (
         <Empty
           icon="home-outline"

@@ -8,8 +8,9 @@ import { useSyncStatus } from '@/lib/hooks/unsent';
 import { statusLooks } from './statusLooks';
 
 /** One quiet line on where this person's work is. It keeps its height, so nothing moves under a thumb. */
-export function SyncLine() {
+export function SyncLine({ hideWhenSent = false }: { hideWhenSent?: boolean }) {
   const status = useSyncStatus();
+  if (hideWhenSent && (!status || status.kind === 'sent')) return null;
   if (!status) return <View style={styles.space} />;
   const { icon, tone } = statusLooks[status.kind];
   const { text } = tones[tone];

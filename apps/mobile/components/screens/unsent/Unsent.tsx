@@ -69,7 +69,7 @@ export function Unsent() {
                   key={id}
                   title={place ?? 'A property'}
                   detail={text}
-                  action={{ label: 'OK', onPress: dismiss }}
+                  action={{ label: 'Got it', onPress: dismiss }}
                 />
               ))}
             </Column>
