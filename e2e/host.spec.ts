@@ -39,6 +39,7 @@ test('check 2, check 3: a host creates a property and fills the WiFi page, and g
 
   await press(host, 'Share');
   await expect(shown(host, /^[A-Z2-9]{4} [A-Z2-9]{4}$/)).toHaveText(spacedCode(guestCode));
+  await expect(shown(host, "Guests' phones can't open this link yet")).toBeVisible();
   const scanned = await scanScreen(host);
   expect(scanned).toBe(guestUrl);
   await expectAccessible(host);
@@ -55,7 +56,7 @@ test('check 2, check 3: a host creates a property and fills the WiFi page, and g
   await expectAccessible(host);
   await press(host, 'Edit WiFi, empty');
   await expect(toggle(host, /^Show to guests/)).not.toBeChecked();
-  await field(host, 'Network name').fill('Pine:5G, "up"');
+  await field(host, 'WiFi network').fill('Pine:5G, "up"');
   await field(host, 'WiFi password').fill('lake;house\\1');
   await expect(toggle(host, /^Show to guests/)).toBeChecked();
   await press(host, 'Save');
@@ -189,4 +190,17 @@ test('a host reorders pages, pastes and formats text, and retries a failed uploa
       '<p><strong>Please:</strong></p><ul><li>No *loud* music</li>' +
       '<li>No fires<a href="https://example.com/fires">example.com/fires</a></li></ul>',
   });
+});
+
+test('a list pasted as plain text gets real bullets', async ({ server, device }) => {
+  const book = await openGuidebook(await signUp(server.url));
+  const host = await device(book.host);
+  await host.goto(`/properties/${book.id}/pages/${book.pageIds.rules}`);
+  await host.getByRole('textbox', { name: 'Text' }).click();
+  await host.evaluate(() => navigator.clipboard.writeText('Please:\r\n- No <fires>\r\n• Quiet by 10\r\n-5 at night'));
+  await host.keyboard.press('ControlOrMeta+V');
+  await press(host, 'Save');
+  await expect
+    .poll(async () => (await book.page('rules')).bodyHtml)
+    .toBe('<p>Please:</p><ul><li>No &lt;fires&gt;</li><li>Quiet by 10</li></ul><p>-5 at night</p>');
 });

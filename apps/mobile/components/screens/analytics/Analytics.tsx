@@ -116,5 +116,5 @@ export function Analytics() {
 const styles = StyleSheet.create({
   periods: { marginVertical: -space.xs },
   counts: { alignItems: 'stretch' },
-  count: { flexBasis: '30%', flexGrow: 1 },
+  count: { flexBasis: '30%', flexGrow: 1, minWidth: 'auto' },
 });

@@ -84,7 +84,7 @@ export function GuestCheckout() {
         <Empty
           icon="checkmark-circle-outline"
           title="You are checked out"
-          detail={`The host got it ${momentLabel(checkedOutAt)}. Thank you for staying.`}
+          detail={`Sent to your host ${momentLabel(checkedOutAt)}. Thank you for staying.`}
         />
       </Outcome>
     );

@@ -13,7 +13,7 @@ export function WifiFields({
   const [name, password] = [text('wifiName'), text('wifiPassword')];
   return (
     <>
-      <Field label="Network name" exact autoComplete="off" hint={edgeSpace(name.value)} {...name} />
+      <Field label="WiFi network" exact autoComplete="off" hint={edgeSpace(name.value)} {...name} />
       <Field
         label="WiFi password"
         exact

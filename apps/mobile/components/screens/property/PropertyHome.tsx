@@ -67,7 +67,7 @@ function ForGuests({ id }: { id: string }) {
   const step = data && nextStep(data);
   return (
     <>
-      <Inline style={styles.shortcuts}>
+      <Inline wrap style={styles.shortcuts}>
         {shortcuts.map(({ path, label, icon }) => (
           <Card key={path} onPress={() => router.push(`/properties/${id}/${path}`)} style={styles.shortcut}>
             <Icon name={icon} size={24} />
@@ -90,5 +90,5 @@ function ForGuests({ id }: { id: string }) {
 const styles = StyleSheet.create({
   cover: { width: '100%', aspectRatio: 2.8, borderRadius: corners.card },
   shortcuts: { alignItems: 'stretch' },
-  shortcut: { flex: 1, alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
+  shortcut: { flex: 1, minWidth: 'auto', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
 });

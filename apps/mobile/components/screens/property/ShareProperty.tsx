@@ -24,6 +24,8 @@ import { freshSignUrl, useProperty, useReplaceCode, useSharing } from '@/lib/hoo
 /** Without the mark that counts a visit as a scan. */
 const plainLink = (guestUrl: string) => guestUrl.replace(/\?.*/, '');
 
+const LOCAL_LINK = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])[:/]/;
+
 export const devicesLine = (devices: number) =>
   devices === 0
     ? 'No guest has opened this code yet'
@@ -95,6 +97,13 @@ function Ways({ id, name, code, url }: Record<'id' | 'name' | 'code' | 'url', st
           tone="attention"
           title="Guests would see no pages yet"
           action={{ label: 'Write some', onPress: () => router.push(`/properties/${id}/guidebook`) }}
+        />
+      )}
+      {LOCAL_LINK.test(url) && (
+        <Notice
+          tone="attention"
+          title="Guests' phones can't open this link yet"
+          detail="It works only on the computer that runs Guestbook. Give the server a public address before you print a sign."
         />
       )}
       <Card style={styles.ticket}>

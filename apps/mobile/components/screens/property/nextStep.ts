@@ -14,7 +14,7 @@ export function nextStep({ pages, hasDoorAccess, hasWifi, devices }: Outline): N
   const [arrival, wifi] = [page('arrival'), page('wifi')];
   if (devices > 0) return undefined;
   if (!hasDoorAccess) {
-    return { label: 'Add the door code', why: 'It is the first thing that guests look for.', path: 'arrival' };
+    return { label: 'Add the door code', why: 'Guests look for the door code first.', path: 'arrival' };
   }
   if (!arrival?.visible) {
     return { label: 'Show the arrival details', why: "Guests can't see the door code yet.", path: 'arrival' };

@@ -8,6 +8,7 @@ import { richTextHtml } from '@guestbook/domain/richText/html';
 import { safeLink } from '@guestbook/domain/richText/marks';
 import { parseRichText } from '@guestbook/domain/richText/parse';
 import { editorStyles } from './editorStyles';
+import { pastedBullets } from './pastedBullets';
 import { Toolbar } from './Toolbar';
 
 interface Props {
@@ -53,6 +54,11 @@ export default function RichTextEditor({ label, prompt, html, onChange }: Props)
     editorProps: {
       attributes: { role: 'textbox', 'aria-multiline': 'true', 'aria-label': label, dir: 'auto' },
       transformPastedHTML: cleanPaste,
+      handlePaste(view, { clipboardData }) {
+        if (!clipboardData || clipboardData.getData('text/html')) return false;
+        const list = pastedBullets(clipboardData.getData('text/plain'));
+        return list !== undefined && view.pasteHTML(list);
+      },
     },
     onUpdate({ editor: changed }) {
       typedIn.current = true;
