@@ -20,10 +20,13 @@ export async function startServer(
 ): Promise<RunningServer> {
   const env = await openEnv(settings, options);
   const app = await createApp(env, options.webDir);
+  // The command prints the address itself, in words.
+  env.log.level = 'silent';
   await app.listen({ host: settings.HOST, port: settings.PORT }).catch(async (error: unknown) => {
     await closeEnv(env);
     throw error;
   });
+  env.log.level = settings.LOG_LEVEL;
   const { port } = app.server.address() as AddressInfo;
   env.publicUrl = publicOrigin(settings, port);
   const stopChores = startChores(env);

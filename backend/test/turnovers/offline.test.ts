@@ -83,6 +83,20 @@ test('a late submit after a reset stays with its own turnover', async () => {
   expect([phaseOf(old), old.ticks.length, old.notes]).toEqual(['stopped', 3, 'Done']);
 });
 
+test('a late submit with no note is recorded once, as late, and the host is told', async () => {
+  const { ana, cleo } = crew;
+  const site = await crew.site();
+  const { id } = (await step(cleo, 'start', (await site.current()).id)).body;
+  const operations = wholeCleaning(await site.detail(cleo)).slice(1);
+  await step(ana, 'reset', id);
+
+  await sendBatch(cleo, operations);
+  await sendBatch(cleo, operations);
+  const [, old] = await site.history();
+  expect(old.noteEntries).toMatchObject([{ kind: 'submit', late: true, authorName: 'Cleo' }]);
+  expect((await heardBy(ana, site)).map(({ kind }) => kind)).toContain('turnover_note');
+});
+
 describe('a new cleaning started offline', () => {
   test('opens the next turnover under the id that the phone made, and tells the host', async () => {
     const site = await crew.site();

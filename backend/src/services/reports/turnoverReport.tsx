@@ -29,7 +29,7 @@ function Task({ text, ticks, photoMissing }: { text: string; ticks: Tick[]; phot
         {text}
       </th>
       <td>
-        {ticks.every(({ late }) => late) && <p className="bad">Not ticked</p>}
+        {ticks.length === 0 && <p className="bad">Not ticked</p>}
         {ticks.map(({ authorName, at, late, checked }, index) => (
           <p key={index}>
             {late && <span className="bad">{checked ? 'Late tick: ' : 'Late untick: '}</span>}

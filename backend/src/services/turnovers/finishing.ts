@@ -1,4 +1,4 @@
-import { allows, missingWork, orderInDoubt } from '@guestbook/domain/turnoverRules';
+import { allows, missingWork, orderInDoubt, phaseOf } from '@guestbook/domain/turnoverRules';
 import { plural } from '@guestbook/domain/words';
 import { conflict, type Refusal } from '../../core/errors';
 import { prepared } from '../../db/prepared';
@@ -15,6 +15,7 @@ import { changeTurnover, photosOf, type Job, type TurnoverRow } from './records'
 import { resumeIfUndone } from './starting';
 
 const NAMED_ITEMS = 3;
+const AFTER_RESET = 'Submitted on a phone that had not heard of the reset.';
 const IN_DOUBT = 'It may have been cleaned before the last guest checked out. Confirm it or reset it.';
 
 function listed(what: string, items: { text: string }[]): string {
@@ -70,8 +71,10 @@ export async function submitTurnover(
   const { turnover, board } = job;
   await resumeIfUndone(ctx, job, doing);
   const { checkedCount, photoIds, missing } = await progressOf(ctx, turnover);
+  // A submit from a phone that missed the reset changes no status, so a note is its only trace.
+  const words = note || (doing.seen !== undefined && phaseOf(turnover) === 'stopped' && AFTER_RESET);
   const newNote =
-    note && (await isNewNote(ctx, turnover, note)) && ({ kind: 'submit', text: note, at: doing.at } as const);
+    words && (await isNewNote(ctx, turnover, words)) && ({ kind: 'submit', text: words, at: doing.at } as const);
 
   const refusal = await whyNotSubmit(ctx, job, incomplete ? '' : missing, doing.seen);
   if (refusal) {
