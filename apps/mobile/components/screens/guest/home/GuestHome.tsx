@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useDeferredValue, useLayoutEffect } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from '@/components/ui/BottomBar';
@@ -17,6 +17,7 @@ import { HomeView } from './HomeView';
 
 /** The door code does not wait for the links to any more pages than these. */
 const FIRST_LINKS = 12;
+const AFTER_PAINT_MS = 50;
 
 export function GuestHome() {
   const { guidebook, stay, online, preview } = useGuidebook();
@@ -25,7 +26,12 @@ export function GuestHome() {
   const unread = useGuestUnread(stay);
   const { name } = guidebook.property;
   useFocusEffect(useCallback(() => setPageTitle(name), [name]));
-  const whole = useDeferredValue(true, guidebook.pages.length <= FIRST_LINKS);
+  const [whole, setWhole] = useState(guidebook.pages.length <= FIRST_LINKS);
+  // A timer, not a deferred render: each picture that is saved would start that over.
+  useEffect(() => {
+    const timer = setTimeout(() => setWhole(true), AFTER_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, []);
   useLayoutEffect(() => {
     if (whole) takeOverFirstPage();
   }, [whole]);
