@@ -37,7 +37,14 @@ export function BottomBar({ items }: { items: BarItem[] }) {
                 <Icon name={icon} size={24} color={color} />
                 <CountBadge count={count} style={styles.count} />
               </View>
-              <Text step="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
+              <Text
+                step="caption"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
+                style={styles.label}
+              >
                 {label}
               </Text>
             </Tap>
@@ -50,8 +57,9 @@ export function BottomBar({ items }: { items: BarItem[] }) {
 
 const styles = StyleSheet.create({
   bar: { alignItems: 'center', backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.line },
-  items: { flexDirection: 'row', width: '100%', maxWidth: sizes.column },
-  item: { flex: 1, minHeight: sizes.bar, alignItems: 'center', gap: space.hair },
-  count: { position: 'absolute', top: -space.xs, left: 15 },
-  label: { fontSize: 11 },
+  items: { flexDirection: 'row', flexWrap: 'wrap', width: '100%', maxWidth: sizes.column },
+  // Browsers enlarge text with no cap, so there a tab is never narrower than its label.
+  item: { flex: 1, minWidth: 'auto', minHeight: sizes.bar, alignItems: 'center', gap: space.hair, padding: space.hair },
+  count: { position: 'absolute', bottom: 10, left: 17 },
+  label: { fontSize: 11, lineHeight: 14 },
 });

@@ -105,8 +105,8 @@ const styles = StyleSheet.create({
   main: { minHeight: 48 },
   link: { paddingHorizontal: space.xs },
   disabled: { opacity: 0.45 },
-  icon: { alignItems: 'center', borderRadius: corners.control },
-  count: { position: 'absolute', top: space.hair, right: 0 },
+  icon: { flexDirection: 'row', alignItems: 'center', borderRadius: corners.control },
+  count: { marginLeft: -space.sm, marginBottom: space.xl },
   add: {
     position: 'absolute',
     right: space.lg,

@@ -1,5 +1,6 @@
-import { useEffect, useId } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useId } from 'react';
+import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { colors, corners, sizes, space, tones } from '@/constants/tokens';
@@ -18,6 +19,8 @@ interface Question {
 
 const useOverlays = create<{
   hosts: string[];
+  /** The `ScreenToast` of the screen that is showing. */
+  screen?: string;
   question?: Question & { answer(yes: boolean): void };
   toast?: { text: string; bad: boolean };
 }>(() => ({ hosts: [] }));
@@ -45,11 +48,38 @@ function showToast(text: string, bad: boolean) {
 export const toast = (text: string) => showToast(text, false);
 export const toastError = (error: unknown) => showToast(error instanceof Error ? error.message : String(error), true);
 
-/** Draws the question and the toast. iOS shows a modal only from the one on top, so the newest host draws them. */
+function Toast({ place }: { place: ViewStyle }) {
+  const shown = useOverlays((state) => state.toast);
+  if (!shown) return null;
+  return (
+    <View role="alert" style={[styles.lane, place]}>
+      <View style={[styles.toast, shown.bad && styles.bad]}>
+        <Text step="label" color={colors.onMain}>
+          {shown.text}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** Draws the toast just above its own place in a screen, which is over the footer and the keyboard. */
+export function ScreenToast({ lift }: { lift: number }) {
+  const id = useId();
+  const mine = useOverlays(({ screen, hosts }) => screen === id && hosts.length <= 1);
+  useFocusEffect(
+    useCallback(() => {
+      useOverlays.setState({ screen: id });
+      return () => useOverlays.setState(({ screen }) => ({ screen: screen === id ? undefined : screen }));
+    }, [id]),
+  );
+  return <View>{mine && <Toast place={{ bottom: lift }} />}</View>;
+}
+
+/** Draws the question, and the toast where no screen does. iOS shows a modal only from the one on top, so the newest host draws them. */
 export function Overlays() {
   const id = useId();
-  const { hosts, question, toast: shown } = useOverlays();
-  const { top } = useSafeAreaInsets();
+  const { hosts, question, screen } = useOverlays();
+  const { top, bottom } = useSafeAreaInsets();
   useEffect(() => {
     useOverlays.setState((state) => ({ hosts: [...state.hosts, id] }));
     return () => useOverlays.setState((state) => ({ hosts: state.hosts.filter((host) => host !== id) }));
@@ -76,14 +106,10 @@ export function Overlays() {
           <Text step="reading">{question.detail}</Text>
         </SheetFrame>
       )}
-      {shown && (
-        <View role="alert" style={[styles.lane, { top: top + sizes.bar + space.sm }]}>
-          <View style={[styles.toast, shown.bad && styles.bad]}>
-            <Text step="label" color={colors.onMain}>
-              {shown.text}
-            </Text>
-          </View>
-        </View>
+      {hosts.length > 1 ? (
+        <Toast place={{ top: top + space.sm }} />
+      ) : (
+        !screen && <Toast place={{ bottom: bottom + sizes.bar + space.md }} />
       )}
     </>
   );

@@ -21,7 +21,7 @@ export function CountBadge({ count, style }: { count: number; style?: StyleProp<
   if (count <= 0) return null;
   return (
     <View aria-hidden style={[styles.count, style]}>
-      <Text step="caption" bold color={colors.onMain} maxFontSizeMultiplier={1.3}>
+      <Text step="caption" bold color={colors.onMain} maxFontSizeMultiplier={1.3} style={styles.digits}>
         {count > 99 ? '99+' : count}
       </Text>
     </View>
@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     borderRadius: corners.round,
     borderWidth: 1,
   },
+  digits: { fontSize: 11, lineHeight: 12 },
   count: {
     minWidth: 18,
     minHeight: 18,

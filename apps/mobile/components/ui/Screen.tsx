@@ -6,7 +6,8 @@ import { colors, sizes, space } from '@/constants/tokens';
 import { onBackButton } from '@/lib/device/backButton';
 import { AboveKeyboard, FormScroll } from '@/lib/device/keyboard';
 import { setPageTitle } from '@/lib/device/pageTitle';
-import { IconButton } from './Button';
+import { ADD_BUTTON_CLEARANCE, IconButton } from './Button';
+import { ScreenToast } from './Overlays';
 import { Column, Inline } from './Stack';
 import { Text } from './Text';
 
@@ -75,6 +76,7 @@ export function Screen({ title, subtitle, back, actions, footer, floating, scrol
           </Column>
         )}
         {floating && <View style={styles.column}>{floating}</View>}
+        <ScreenToast lift={floating ? ADD_BUTTON_CLEARANCE : space.md} />
         {footer ? (
           <View style={[styles.bar, styles.footer]}>
             <Column gap="sm" style={[styles.column, styles.footerRow]}>
