@@ -101,6 +101,30 @@ test('a link counts one scan; a lost stay reopens silently; clearing erases only
   expect((await book.host.call('GET /properties/:id/share', { params: book.params })).devices).toBe(0);
 });
 
+test('clearing names unsent messages, even under a replaced code, and leaves nothing of any guidebook', async () => {
+  const first = await cabin();
+  const second = await furnishedGuidebook(first.host, { name: 'Beach House' });
+  openApp(`/g/${first.code}`);
+  await saved();
+  act(() => network.disconnect());
+  act(() => router.navigate(`/g/${first.code}/messages`));
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'We are locked out');
+  await press('Send');
+  await screen.findByText(/Waiting to send/);
+  await first.host.call('POST /properties/:id/code', { params: first.params });
+  act(() => network.connect());
+  await screen.findByText(/host has changed the code/);
+
+  restart(`/g/${second.code}/settings`);
+  await saved();
+  await press('Clear my stay data');
+  await screen.findByText('1 message has not been sent');
+  await press('Clear without sending');
+  await screen.findByText("I'm a guest");
+  expect([await AsyncStorage.getAllKeys(), await readCopy(second.code)]).toEqual([[], undefined]);
+  expect((await first.host.call('GET /properties/:id/share', { params: second.params })).devices).toBe(1);
+});
+
 test('a link to another guidebook opens that one, and the start reopens the last', async () => {
   const first = await cabin();
   const second = await furnishedGuidebook(first.host, { name: 'Beach House' });

@@ -1,15 +1,14 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { ApiError } from '@/lib/api/errors';
-import { deleteStay, type Via } from '@/lib/api/guest';
+import type { Via } from '@/lib/api/guest';
 import { files } from '@/lib/device/files';
 import { takeFirstGuidebook } from '@/lib/device/firstGuidebook';
 import { declineFirstPage } from '@/lib/device/firstPage';
 import { offerHomeScreenIcon } from '@/lib/device/offlineApp';
 import { drafts } from '@/lib/offline/drafts';
-import { forgetDeviceId } from '@/lib/offline/guidebook/deviceId';
 import { keepFresh } from '@/lib/offline/guidebook/keepFresh';
+import { parkStay } from '@/lib/offline/guidebook/parked';
 import { noteOpened, readShelf, type ShelfEntry } from '@/lib/offline/guidebook/shelf';
 import { createVisit, type Visit } from '@/lib/offline/guidebook/visit';
 import { useLive } from './live';
@@ -18,16 +17,16 @@ import { forgetOutbox, useStayDelivery } from './stayDelivery';
 
 export type { Visit };
 
-const visits = new Map<string, { visit: Visit; screens: number }>();
+export const visits = new Map<string, { visit: Visit; screens: number }>();
 
-async function forgetStay(stayId: string, forGood: boolean) {
+export async function forgetStay(stayId: string, forGood: boolean) {
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(stayId) });
-  if (forGood)
-    await Promise.all([forgetOutbox(stayId), drafts.removeAll(stayId), files.removeFolder(`drafts/${stayId}`)]);
+  if (!forGood) return parkStay(stayId);
+  await Promise.all([forgetOutbox(stayId), drafts.removeAll(stayId), files.removeFolder(`drafts/${stayId}`)]);
 }
 
 /** Code entry and the screens that follow it share one visit, and so one request. */
-function sharedVisit(code: string) {
+export function sharedVisit(code: string) {
   const shared = visits.get(code) ?? {
     visit: createVisit(code, { first: takeFirstGuidebook(code), onEnded: forgetStay }),
     screens: 0,
@@ -102,25 +101,4 @@ export function useSavedGuidebooks(): Omit<ShelfEntry, 'stay'>[] | undefined {
   const [entries, setEntries] = useState<ShelfEntry[]>();
   useEffect(() => void readShelf().then(setEntries, () => setEntries([])), []);
   return entries;
-}
-
-/** Erases a stay from this device. With `onServer`, nothing is erased unless the server has deleted its part. */
-export async function clearStay(code: string, onServer: boolean): Promise<void> {
-  const { visit } = sharedVisit(code);
-  await visit.loaded;
-  const { stay } = visit.store.getState();
-  const stayIds = await visit.stayIds();
-  await visit.erase(async () => {
-    if (!stay || !onServer) return;
-    await deleteStay(stay).catch((error: unknown) => {
-      // An earlier try got through, and its answer was lost.
-      if (!(error instanceof ApiError && error.status === 401)) throw error;
-    });
-  });
-  visits.delete(code);
-  declineFirstPage(code, false);
-  for (const stayId of stayIds) await forgetStay(stayId, true);
-  if ((await readShelf()).length === 0) await forgetDeviceId();
-  // The same guidebook may still be open further back in the history.
-  visit.end('You cleared your stay data.');
 }

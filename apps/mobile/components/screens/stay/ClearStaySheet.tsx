@@ -1,26 +1,44 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { plural } from '@guestbook/domain/words';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { toast } from '@/components/ui/Overlays';
+import { toast, toastError } from '@/components/ui/Overlays';
 import { CheckRow } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { Column, Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { clearStays, useUnsentByGuest } from '@/lib/hooks/clearStays';
 import { useGuidebook } from '@/lib/hooks/guidebook';
-import { clearStay } from '@/lib/hooks/visits';
+import { useSavedGuidebooks } from '@/lib/hooks/visits';
+
+function unsentWords({ messages, checkouts, photos }: NonNullable<ReturnType<typeof useUnsentByGuest>>) {
+  const parts = [
+    messages > 0 && plural(messages, 'message'),
+    checkouts > 0 && plural(checkouts, 'checkout'),
+    photos > 0 && plural(photos, 'photo'),
+  ].filter(Boolean);
+  if (parts.length === 0) return undefined;
+  return `${parts.join(' and ')} ${messages + checkouts + photos === 1 ? 'has' : 'have'} not been sent`;
+}
 
 export function ClearStaySheet({ onClose }: { onClose(): void }) {
   const { code, guidebook } = useGuidebook();
+  const others = useSavedGuidebooks()?.filter((saved) => saved.code !== code) ?? [];
+  const unsent = useUnsentByGuest(code);
   const [onServer, setOnServer] = useState(false);
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string>();
+  const warning = unsent && unsentWords(unsent);
 
   async function clear() {
     setBusy(true);
     try {
-      await clearStay(code, onServer);
+      const outOfReach = await clearStays(code, onServer);
       onClose();
-      toast('Your stay data is cleared');
+      if (outOfReach === 0) toast('Your stay data is cleared');
+      else toastError('This device is cleared. A host had changed their code, so they keep your earlier messages.');
       router.replace('/');
     } catch (error) {
       setProblem((error as Error).message);
@@ -31,16 +49,38 @@ export function ClearStaySheet({ onClose }: { onClose(): void }) {
   const footer = (
     <>
       {problem && <Notice tone="bad" title={problem} detail="Your stay data is still here." />}
-      <Button kind="destroy" label="Clear data" busy={busy} onPress={clear} />
+      <Button
+        kind="destroy"
+        label={warning ? 'Clear without sending' : 'Clear data'}
+        busy={busy}
+        disabled={!unsent}
+        onPress={clear}
+      />
       <Button label="Cancel" disabled={busy} onPress={onClose} />
     </>
   );
   return (
     <Sheet title="Clear my stay data" onClose={onClose} footer={footer}>
-      <Text step="reading">
-        This erases the guidebook for {guidebook.property.name} from this device, with your drafts and anything not yet
-        sent. You will need the code to open it again.
-      </Text>
+      {warning && (
+        <Notice
+          tone="attention"
+          icon="alert-circle-outline"
+          title={warning}
+          detail="To send first, cancel and open the guidebook with a connection."
+        />
+      )}
+      <Column gap="sm">
+        <Text step="reading">This erases your drafts and every guidebook saved on this device:</Text>
+        {[{ code, name: guidebook.property.name }, ...others].map((saved) => (
+          <Inline key={saved.code}>
+            <Icon name="book-outline" />
+            <Text step="row">{saved.name}</Text>
+          </Inline>
+        ))}
+        <Text tone="secondary">
+          A guest code opens a guidebook again, but without your plans, favorites and messages.
+        </Text>
+      </Column>
       <CheckRow
         title="Also delete my plans, favorites and messages"
         detail="This removes them from the server for good. Issues you reported and your checkout stay with the host, no longer linked to this device."
