@@ -14,6 +14,19 @@ import type { Store } from './store';
 import type { Db, Tables } from './tables';
 
 class WriteLockingDriver extends SqliteDriver {
+  /** How many have the one connection, or wait for it. */
+  borrowers = 0;
+
+  override acquireConnection() {
+    this.borrowers++;
+    return super.acquireConnection();
+  }
+
+  override releaseConnection() {
+    this.borrowers--;
+    return super.releaseConnection();
+  }
+
   // A plain BEGIN takes the write lock late, and fails instead of waiting when another process holds it.
   override async beginTransaction(connection: DatabaseConnection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
@@ -53,9 +66,11 @@ export function openSqlite(path: string): Store {
   }
 
   const dialect = new SqliteDialect({ database });
-  dialect.createDriver = () => new WriteLockingDriver({ database });
+  const driver = new WriteLockingDriver({ database });
+  dialect.createDriver = () => driver;
   dialect.createAdapter = () => new TransactionalDdlAdapter();
   const db = new Kysely<Tables>({ dialect });
+  directRunners.set(db, (text, parameters) => (driver.borrowers === 0 ? runDirectly(text, parameters) : undefined));
 
   const waiting: Waiting[] = [];
   let draining: Promise<void> | undefined;

@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { may, ownerAccess, permissionFlags, permissionsFrom } from '@guestbook/domain/permissions';
 import type { Access, Action, PermissionFlag } from '@guestbook/domain/permissions';
 import { notAllowed, notFound } from '../core/errors';
-import { prepared } from '../db/prepared';
+import { columnOf } from '../db/byId';
+import { prepared, preparedForIds } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
 import type { Context, Guest, Staff } from './context';
 
@@ -45,7 +46,7 @@ export async function lockAccount(ctx: Context, userId: string): Promise<void> {
   await ctx.db.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
 }
 
-const accessRows = (db: Db, userId: string, propertyIds: string[]) =>
+const selectAccess = preparedForIds((db, propertyIds, { userId }: { userId: string }) =>
   db
     .selectFrom('properties')
     .leftJoin('members', (on) =>
@@ -58,10 +59,7 @@ const accessRows = (db: Db, userId: string, propertyIds: string[]) =>
       on.onRef('assignments.memberId', '=', 'members.id').onRef('assignments.propertyId', '=', 'properties.id'),
     )
     .select(['properties.id', 'properties.ownerId', 'assignments.memberId', ...flagColumns])
-    .where('properties.id', 'in', propertyIds);
-
-const selectAccess = prepared((db, { userId, propertyId }: { userId: string; propertyId: string }) =>
-  accessRows(db, userId, [propertyId]),
+    .where('properties.id', 'in', propertyIds),
 );
 
 function accessIn(row: Awaited<ReturnType<typeof selectAccess>>[number] | undefined, userId: string) {
@@ -70,12 +68,12 @@ function accessIn(row: Awaited<ReturnType<typeof selectAccess>>[number] | undefi
 }
 
 export async function accessTo(db: Db, userId: string, propertyId: string): Promise<Access | undefined> {
-  return accessIn((await selectAccess(db, { userId, propertyId }))[0], userId);
+  return accessIn((await selectAccess(db, [propertyId], { userId }))[0], userId);
 }
 
 /** Those of the properties that a user can see, with their access to each. */
 export async function accessToEach(db: Db, userId: string, propertyIds: string[]): Promise<Map<string, Access>> {
-  const rows = propertyIds.length > 0 ? await accessRows(db, userId, propertyIds).execute() : [];
+  const rows = await selectAccess(db, propertyIds, { userId });
   return new Map(
     rows.flatMap((row) => {
       const access = accessIn(row, userId);
@@ -108,13 +106,9 @@ export async function requireRecord(
   record: { table: PropertyRecord; id: string; thing: string },
   action: Action,
 ): Promise<Grant> {
-  const row = await ctx.db
-    .selectFrom(record.table as 'stays')
-    .select('propertyId')
-    .where('id', '=', record.id)
-    .executeTakeFirst();
-  if (!row) throw notFound(record.thing);
-  return requireProperty(ctx, row.propertyId, action, record.thing);
+  const propertyId = await columnOf(ctx.db, record.table, record.id, 'propertyId');
+  if (!propertyId) throw notFound(record.thing);
+  return requireProperty(ctx, propertyId, action, record.thing);
 }
 
 /** A guest's token already proves access to its own stay. */
@@ -150,10 +144,6 @@ export async function propertyIdsWhere({ db, caller }: Context<Staff>, action: A
   return owned.unionAll(db.selectFrom('assignments').select('propertyId as id').where('memberId', 'in', memberIds));
 }
 
-const selectOwners = prepared((db, { propertyId }: { propertyId: string }) =>
-  db.selectFrom('properties').select('ownerId').where('id', '=', propertyId),
-);
-
 const selectMembers = prepared((db, { propertyId }: { propertyId: string }) =>
   activeAssignments(db)
     .select(['members.userId', ...flagColumns])
@@ -163,10 +153,10 @@ const selectMembers = prepared((db, { propertyId }: { propertyId: string }) =>
 
 /** Everyone who can see a property, by user id. */
 export async function staffOf(db: Db, propertyId: string): Promise<Map<string, Access>> {
-  const owners = await selectOwners(db, { propertyId });
+  const ownerId = await columnOf(db, 'properties', propertyId, 'ownerId');
   const members = await selectMembers(db, { propertyId });
   return new Map([
     ...members.map((row) => [row.userId, memberAccess(row)] as const),
-    ...owners.map(({ ownerId }) => [ownerId, ownerAccess] as const),
+    ...(ownerId ? [[ownerId, ownerAccess] as const] : []),
   ]);
 }

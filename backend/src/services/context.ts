@@ -6,6 +6,7 @@ import type { Signer } from '../core/secrets';
 import type { Settings } from '../core/settings';
 import type { Store } from '../db/store';
 import type { Db } from '../db/tables';
+import type { HeldRows } from './heldRows';
 
 /** What one running server is made of. */
 export interface Env {
@@ -55,6 +56,8 @@ export interface Context<Who extends Caller = Caller> {
   writing: boolean;
   /** The property that the work belongs to. Access checks set it; its idempotency key goes when the property does. */
   propertyId?: string;
+  /** Set in a batch. */
+  held?: HeldRows;
   afterCommit(effect: () => unknown): void;
   /** Tells open screens, once the write is durable. */
   publish(event: LiveEvent): void;

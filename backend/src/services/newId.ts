@@ -1,19 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { conflict } from '../core/errors';
-import type { Db, Tables } from '../db/tables';
-
-type WithId = { [Name in keyof Tables]: Tables[Name] extends { id: string } ? Name : never }[keyof Tables];
+import { hasRow, type TableWithId } from '../db/byId';
+import type { Db } from '../db/tables';
 
 export const idTaken = () => conflict('id_taken', 'This was already saved.');
 
 /** The id for a new record: the client's, so that offline work can refer to it, or a fresh one. */
-export async function newId(db: Db, table: WithId, wanted: string | undefined): Promise<string> {
+export async function newId(db: Db, table: TableWithId, wanted: string | undefined): Promise<string> {
   if (!wanted) return randomUUID();
-  const taken = await db
-    .selectFrom(table as 'users')
-    .select('id')
-    .where('id', '=', wanted)
-    .executeTakeFirst();
-  if (taken) throw idTaken();
+  if (await hasRow(db, table, wanted)) throw idTaken();
   return wanted;
 }

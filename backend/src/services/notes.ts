@@ -3,6 +3,7 @@ import { limits } from '@guestbook/domain/limits';
 import { plural } from '@guestbook/domain/words';
 import { overLimit } from '../core/errors';
 import { groupBy } from '../core/groupBy';
+import { rowInserter } from '../db/insertRows';
 import { prepared, preparedForIds } from '../db/prepared';
 import type { Db, Row } from '../db/tables';
 import { flag } from '../db/tables/columns';
@@ -26,12 +27,7 @@ const countNotes = prepared((db, { id, propertyId }: Subject) =>
     .where('propertyId', '=', propertyId),
 );
 
-const insertNote = prepared((db, row: Row<'notes'>) => {
-  const { id, propertyId, subjectId, position, kind, text, authorId, authorName, createdAt, receivedAt, late } = row;
-  return db
-    .insertInto('notes')
-    .values({ id, propertyId, subjectId, position, kind, text, authorId, authorName, createdAt, receivedAt, late });
-});
+const insertNotes = rowInserter('notes');
 
 function showNote({ id, kind, text, authorId, authorName, createdAt, receivedAt, late }: Row<'notes'>): Note {
   return { id, kind, text, authorId, authorName, createdAt, receivedAt, late: late === 1 };
@@ -70,6 +66,6 @@ export async function appendNote(
     receivedAt: now,
     late: flag(note.late ?? false),
   };
-  await insertNote(db, row);
+  await insertNotes(db, [row]);
   return showNote(row);
 }

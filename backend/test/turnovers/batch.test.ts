@@ -94,3 +94,19 @@ test('a batch past the limit is refused whole', async () => {
   const { status, body } = await crew.cleo.send('POST /batch', { body: { operations } });
   expect([status, body.error.message]).toEqual([400, 'A batch can hold 200 operations.']);
 });
+
+test('a run of ticks that repeats items and keys ends as the same calls would, one by one', async () => {
+  const { cleo } = crew;
+  const items = Array.from({ length: 60 }, (_, index) => ({ id: `item-${index}`, text: `Task ${index}` }));
+  const site = await crew.site({ items });
+  const saved = await site.detail(cleo);
+  const [start, ...ticks] = wholeCleaning(saved).slice(0, -1);
+  const again = (index, checked) => operation(ticks[index].route, ticks[index].params, { checked });
+  const reused = { ...again(4, false), key: ticks[5].key };
+
+  const run = [...ticks, again(0, true), again(1, false), again(2, false), again(2, true), ticks[1], reused];
+  const results = await sendBatch(cleo, [start, ...run]);
+  expect(statuses(results)).toEqual([...run.map(() => 200), 422]);
+  const ids = items.map(({ id }) => id);
+  expect((await site.current()).checkedItemIds).toEqual([ids[0], ...ids.slice(3), ids[2]]);
+});

@@ -1,7 +1,10 @@
 import { CompiledQuery } from 'kysely';
 import type { BatchOperation, BatchResult } from '@guestbook/domain/contract/batch';
 import { badInput, Refusal } from '../../core/errors';
+import { runCompiled } from '../../db/prepared';
 import type { Context } from '../../services/context';
+import { HeldRows } from '../../services/heldRows';
+import { readKeysAhead } from '../../services/idempotency';
 import { asRefusal } from './failures';
 import { admit, applyWrite, parseInput, successStatus } from './operation';
 import type { Origin, Route } from './route';
@@ -33,14 +36,28 @@ async function attempt(outer: Context, batch: Batch, operations: BatchOperation[
   const results: BatchResult[] = [];
   const effects: (() => void)[] = [];
   // A context of its own, so that what it remembers, locks and announces goes with its savepoint.
+  const held = new HeldRows();
   const ctx: Context = {
     ...outer,
+    held,
     afterCommit: (effect) => void effects.push(() => outer.afterCommit(effect)),
     publish: (event) => void effects.push(() => outer.publish(event)),
   };
-  await ctx.db.executeQuery(SAVE);
+  await runCompiled(ctx.db, SAVE);
   try {
-    for (const operation of operations) results.push(await apply(ctx, batch, operation));
+    await readKeysAhead(
+      ctx,
+      operations.map(({ key }) => key),
+    );
+    for (const [index, operation] of operations.entries()) {
+      results.push(await apply(ctx, batch, operation));
+      if (operations[index + 1]?.route === operation.route) continue;
+      // Held rows fail together, and so as the first operation's failure.
+      await held.insert(ctx.db).catch((error: unknown) => {
+        results.length = 0;
+        throw error;
+      });
+    }
   } catch (error) {
     // A full disk ends the whole transaction, savepoint and all.
     await ctx.db.executeQuery(UNDO).catch(() => Promise.reject(error as Error));
@@ -49,7 +66,7 @@ async function attempt(outer: Context, batch: Batch, operations: BatchOperation[
     if (refusal.status >= 500) ctx.env.log.error({ err: error }, 'an operation of a batch failed');
     return { failedAt: results.length, failure: refused(refusal) };
   }
-  await ctx.db.executeQuery(RELEASE);
+  await runCompiled(ctx.db, RELEASE);
   for (const effect of effects) effect();
   return { results };
 }

@@ -19,15 +19,15 @@ export const successStatus = ({ key, show }: Route, result: unknown) =>
 
 const badAddress = { error: 'This address is not valid.' };
 const pathPart = z.string(badAddress).regex(/^[^\0]*$/, badAddress);
-const paramSchemas = new Map<string, z.ZodType>();
 
 /** A batch names its parameters itself, so none is taken for granted. */
-function pathParams({ key }: Route): z.ZodType {
-  let schema = paramSchemas.get(key);
-  if (!schema)
-    paramSchemas.set(key, (schema = z.object(Object.fromEntries(paramNames(key).map((name) => [name, pathPart])))));
-  return schema;
+function compileInput(key: RouteKey) {
+  const { query, body } = endpointOf(key);
+  const params = z.object(Object.fromEntries(paramNames(key).map((name) => [name, pathPart])));
+  return { params: z.compile(params), query: query && z.compile(query), body: body && z.compile(body) };
 }
+
+const inputSchemas = new Map<RouteKey, ReturnType<typeof compileInput>>();
 
 export function parse<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {
   const parsed = schema.safeParse(value);
@@ -42,12 +42,14 @@ export function parseInput(
   { address, headers, batch }: Origin,
   raw: { params?: unknown; query?: unknown; body?: unknown },
 ): AnyInput {
-  const { query, body } = endpointOf(route.key);
+  let schemas = inputSchemas.get(route.key);
+  if (!schemas) inputSchemas.set(route.key, (schemas = compileInput(route.key)));
+  const { params, query, body } = schemas;
   return {
     address,
     headers,
     batch,
-    params: parse(pathParams(route), raw.params ?? {}),
+    params: parse(params, raw.params ?? {}),
     query: query && parse(query, raw.query ?? {}),
     body: body && parse(body, raw.body ?? {}),
   } as AnyInput;

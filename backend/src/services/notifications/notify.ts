@@ -1,21 +1,32 @@
 import dayjs from 'dayjs';
 import { mayHear, type PushEvent } from '@guestbook/domain/notifications';
+import { prepared, preparedForIds } from '../../db/prepared';
 import { staffOf } from '../access';
 import type { Context } from '../context';
 import { localPushGateway } from './pushGateway';
 
 const BURST_MINUTES = 10;
 
-/** Those who have turned this kind off, or were told of the same burst of edits already. */
-async function uninterested({ db, now }: Context, userIds: string[], { kind, propertyId }: PushEvent) {
-  const muted = db.selectFrom('mutes').select('userId').where('userId', 'in', userIds).where('what', '=', kind);
-  const told = db
+const selectMuted = preparedForIds((db, userIds, { kind }: Pick<PushEvent, 'kind'>) =>
+  db.selectFrom('mutes').select('userId').where('userId', 'in', userIds).where('what', '=', kind),
+);
+
+const selectTold = prepared((db, of: Pick<PushEvent, 'kind' | 'propertyId'> & { since: string }) =>
+  db
     .selectFrom('notifications')
     .select('userId')
-    .where('propertyId', '=', propertyId)
-    .where('kind', '=', kind)
-    .where('createdAt', '>', dayjs(now).subtract(BURST_MINUTES, 'minute').toISOString());
-  const rows = await (kind === 'property_updated' ? muted.union(told) : muted).execute();
+    .where('propertyId', '=', of.propertyId)
+    .where('kind', '=', of.kind)
+    .where('createdAt', '>', of.since),
+);
+
+/** Those who have turned this kind off, or were told of the same burst of edits already. */
+async function uninterested({ db, now }: Context, userIds: string[], { kind, propertyId }: PushEvent) {
+  const rows = await selectMuted(db, userIds, { kind });
+  if (kind === 'property_updated') {
+    const since = dayjs(now).subtract(BURST_MINUTES, 'minute').toISOString();
+    rows.push(...(await selectTold(db, { kind, propertyId, since })));
+  }
   return new Set(rows.map(({ userId }) => userId));
 }
 

@@ -1,6 +1,7 @@
 import { v7 as orderedId } from 'uuid';
 import dayjs from 'dayjs';
 import type { PushEvent } from '@guestbook/domain/notifications';
+import { rowInserter } from '../../db/insertRows';
 import { flag } from '../../db/tables/columns';
 import { accessByProperty } from '../access';
 import { callerOfToken } from '../callers';
@@ -15,6 +16,8 @@ export interface PushGateway {
 
 const MAIL_AFTER_SECONDS = 60;
 const EXCERPT_CHARS = 200;
+
+const insertNotifications = rowInserter('notifications');
 
 function excerpt(text: string): string {
   const chars = Array.from(text.replace(/\s+/g, ' ').trim());
@@ -41,10 +44,11 @@ export const localPushGateway = ({ env, db, caller, now, publish }: Context): Pu
       byGuest: flag(caller.kind === 'guest'),
       stayId: kind === 'message' ? subjectId : null,
       createdAt: now,
+      readAt: null,
       mailAfter: env.settings.SMTP_URL ? dayjs(now).add(MAIL_AFTER_SECONDS, 'second').toISOString() : null,
     };
     const rows = userIds.map((userId) => ({ ...shared, id: orderedId(), userId }));
-    await db.insertInto('notifications').values(rows).execute();
+    await insertNotifications(db, rows);
     for (const { id, userId } of rows) publish({ topic: 'notification', userId, id });
   },
 });

@@ -1,11 +1,12 @@
 import { allows } from '@guestbook/domain/turnoverRules';
 import { notFound } from '../../core/errors';
+import { rowInserter } from '../../db/insertRows';
 import { prepared } from '../../db/prepared';
-import type { Row } from '../../db/tables';
 import { flag } from '../../db/tables/columns';
 import { editionOf, findFormerItem } from '../checklists/editions';
 import type { Context, Staff } from '../context';
 import type { Doing } from '../doing';
+import { insertSoon } from '../heldRows';
 import { remembered } from '../remembered';
 import { workChanged } from './board';
 import { statusConflict } from './conflicts';
@@ -15,20 +16,20 @@ import { resumeIfUndone, versionSeen } from './starting';
 const ticksSoFar = remembered<number>();
 
 /** Ticking again changes nothing, so a tick keeps its first time. Among late ones, a person's last word stands. */
-const storeTick = prepared((db, row: Row<'ticks'>) => {
-  const { turnoverId, itemId, late, authorId, authorName, formerText, checked, version, position, at, receivedAt } =
-    row;
-  const latest = { checked, version, position, at, receivedAt };
-  return db
-    .insertInto('ticks')
-    .values({ turnoverId, itemId, late, authorId, authorName, formerText, ...latest })
-    .onConflict((same) =>
-      same
-        .columns(['turnoverId', 'late', 'itemId', 'authorId'])
-        .doUpdateSet(latest)
-        .whereRef('ticks.checked', '<>', 'excluded.checked'),
-    );
-});
+const storeTicks = rowInserter('ticks', (insert) =>
+  insert.onConflict((same) =>
+    same
+      .columns(['turnoverId', 'late', 'itemId', 'authorId'])
+      .doUpdateSet(({ ref }) => ({
+        checked: ref('excluded.checked'),
+        version: ref('excluded.version'),
+        position: ref('excluded.position'),
+        at: ref('excluded.at'),
+        receivedAt: ref('excluded.receivedAt'),
+      }))
+      .whereRef('ticks.checked', '<>', 'excluded.checked'),
+  ),
+);
 
 const removeTicks = prepared((db, by: { turnoverId: string; itemId: string; authorId: string; seen: number }) =>
   db
@@ -61,13 +62,14 @@ export async function setTick(ctx: Context<Staff>, job: Job, itemId: string, che
   const seen = versionSeen(board, doing);
   const version = await workChanged(ctx, turnover.propertyId);
   if (!checked && !late) {
+    await ctx.held?.insert(db);
     await removeTicks(db, { turnoverId: turnover.id, itemId, authorId: caller.userId, seen });
     return { late };
   }
 
   const position = ticksSoFar(ctx).get(turnover.id) ?? 0;
   ticksSoFar(ctx).set(turnover.id, position + 1);
-  await storeTick(db, {
+  await insertSoon(ctx, storeTicks, turnover.id + itemId, {
     turnoverId: turnover.id,
     itemId,
     late: flag(late),
