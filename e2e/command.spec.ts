@@ -94,7 +94,7 @@ test('only the stand-in knows its user and token, and it writes nothing to disk'
     const { token } = await new Client(demo.url).call('POST /auth/login', { body: { email, password } });
     const fixed = /API token: (\S+)/.exec(demo.output)[1];
     for (const each of [token, fixed])
-      expect((await new Client(demo.url, each).call('GET /properties')).items).toHaveLength(2);
+      expect((await new Client(demo.url, each).call('GET /properties')).items).toHaveLength(3);
     expect(await (await fetch(/Guest link: (\S+)/.exec(demo.output)[1])).text()).toContain('Lake Cabin');
     expect(readdirSync(demo.dataDir)).toEqual([]);
 

@@ -14,19 +14,19 @@ export function durationLabel(from: string | null, to: string | null): string | 
 /** Who has a turnover, or who did it, as `userId` should read it. */
 export function whoLine(turnover: TurnoverHead, userId: string): string {
   const { assigneeId, assigneeName, startedById, startedByName, submittedAt, submittedByName } = turnover;
-  if (submittedAt) return `${submittedByName}, ${momentLabel(submittedAt)}`;
+  if (submittedAt) return `Cleaned by ${submittedByName}`;
   if (phaseOf(turnover) === 'running')
     return startedById === userId ? 'You are cleaning' : `${startedByName} is cleaning`;
   if (assigneeId === userId) return 'Assigned to you';
   return assigneeName ? `Assigned to ${assigneeName}` : 'Not assigned';
 }
 
-export function openingLine({ openedBy, openedByName, createdAt }: TurnoverHead): string {
-  const cause = {
+export const openingCause = ({ openedBy, openedByName }: TurnoverHead) =>
+  ({
     first: 'Property added',
     checkout: 'Guest checked out',
     reset: `Reset by ${openedByName}`,
     new_cleaning: `New cleaning by ${openedByName}`,
-  }[openedBy];
-  return `${cause}, ${momentLabel(createdAt)}`;
-}
+  })[openedBy];
+
+export const openingLine = (turnover: TurnoverHead) => `${openingCause(turnover)}, ${momentLabel(turnover.createdAt)}`;

@@ -1,3 +1,5 @@
 /** `plural(1, 'photo')` is "1 photo"; `plural(3, 'property', 'properties')` is "3 properties". */
 export const plural = (count: number, one: string, many = `${one}s`) =>
   `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
+
+export const capitalized = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);

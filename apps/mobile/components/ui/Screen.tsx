@@ -23,6 +23,8 @@ interface Props {
   /** Shows a back button; this is where it leads when there is no history. */
   back?: Href;
   actions?: ReactNode;
+  /** Fixed in the header, under the title: a status. */
+  strip?: ReactNode;
   /** Fixed below the content and above the keyboard: the main action. */
   footer?: ReactNode;
   /** Floats over the content: an add button. */
@@ -32,7 +34,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Screen({ title, subtitle, back, actions, footer, floating, scroll = true, children }: Props) {
+export function Screen({ title, subtitle, back, actions, strip, footer, floating, scroll = true, children }: Props) {
   const insets = useSafeAreaInsets();
   const bottom = useContext(AboveBarContext) ? 0 : insets.bottom;
   useFocusEffect(useCallback(() => setPageTitle(title), [title]));
@@ -66,6 +68,7 @@ export function Screen({ title, subtitle, back, actions, footer, floating, scrol
           </View>
           {actions}
         </Inline>
+        {strip ? <View style={[styles.column, styles.strip]}>{strip}</View> : null}
       </View>
       <View role="main" style={styles.fill}>
         {scroll ? (
@@ -97,6 +100,7 @@ const styles = StyleSheet.create({
   bar: { backgroundColor: colors.card, borderColor: colors.line },
   header: { borderBottomWidth: 1 },
   titleRow: { minHeight: sizes.bar, paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.xs },
+  strip: { paddingHorizontal: space.lg },
   withBack: { paddingLeft: space.xs },
   content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingBottom: space.xxl },
   list: { paddingHorizontal: space.lg, paddingTop: space.md },

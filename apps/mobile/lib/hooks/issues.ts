@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { Issue } from '@guestbook/domain/contract/issues';
 import { ApiError } from '@/lib/api/errors';
 import { issuesApi, type IssueFilter } from '@/lib/api/issues';
-import { useIssueWork, useOpenIssues } from './workspace';
+import { useFromWorkspace, useIssueWork, useOpenIssues } from './workspace';
 
 export type ListedIssue = Issue & { unsent?: boolean };
 
@@ -24,18 +24,18 @@ export const urgentFirst = (a: Issue, b: Issue) =>
 export function useIssueList({ status, kind, propertyId }: IssueFilter) {
   const fetched = useServerIssues({ status, kind, propertyId });
   const saved = useOpenIssues().data;
+  const complete = useFromWorkspace(({ copy }) => !copy.isBehind());
   const local = status === 'open' ? saved : undefined;
   const data = useMemo<ListedIssue[] | undefined>(() => {
     if (!local) return fetched.data;
     const kept = local.filter(
       (issue) => (!kind || issue.kind === kind) && (!propertyId || issue.propertyId === propertyId),
     );
-    // An empty copy may simply not have arrived yet.
-    if (kept.length === 0 && fetched.isPending) return undefined;
+    if (kept.length === 0 && !complete && fetched.isPending) return undefined;
     return [...new Map([...(fetched.data ?? []), ...kept].map((issue) => [issue.id, issue])).values()].sort(
       urgentFirst,
     );
-  }, [local, fetched.data, fetched.isPending, kind, propertyId]);
+  }, [local, complete, fetched.data, fetched.isPending, kind, propertyId]);
   return { ...fetched, data, error: local ? null : fetched.error };
 }
 

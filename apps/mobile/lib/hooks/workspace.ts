@@ -46,6 +46,9 @@ function useSaved<Data>(select: (workspace: Workspace) => Data | undefined, prop
 /** Every property, from the saved copy, with unsent work laid over it. */
 export const useWorkspace = () => useSaved(({ views }) => views.rows());
 
+export const usePropertyRow = (propertyId: string | undefined) =>
+  useFromWorkspace(({ views }) => views.rows()?.find(({ id }) => id === propertyId));
+
 export const useIsChecked = (propertyId: string, itemId: string) =>
   useFromWorkspace(({ views }) => views.property(propertyId)?.turnover.checkedItemIds.includes(itemId) ?? false);
 

@@ -72,7 +72,11 @@ export async function turnoverViewer(
       ticks: ownTicks,
       noteEntries,
       notes: noteEntries.map(({ text }) => text).join('\n\n'),
-      media: photos.get(row.id)?.map((photo) => ({ ...showMedia(photo), late: timely?.has(photo.id) === false })) ?? [],
+      media:
+        photos
+          .get(row.id)
+          ?.map((photo) => ({ ...showMedia(photo), senderId: photo.userId, late: timely?.has(photo.id) === false })) ??
+        [],
       reportUrl: reportUrl(ctx, 'turnovers', row.id),
     };
   }

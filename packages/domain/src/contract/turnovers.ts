@@ -48,7 +48,7 @@ export const turnover = turnoverHead.extend({
   ticks: z.array(tick).describe('Oldest first. Two people who ticked one item each have an entry.'),
   noteEntries: z.array(note),
   notes: z.string().describe('The text of every note, with a blank line between them'),
-  media: z.array(media.extend({ late: z.boolean() })),
+  media: z.array(media.extend({ late: z.boolean(), senderId: z.string().nullable() })),
   reportUrl: z.string().describe('The printable report, signed for at least an hour. Add `&tz=` with a time zone.'),
 });
 export type Turnover = z.infer<typeof turnover>;

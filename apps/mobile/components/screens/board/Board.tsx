@@ -59,9 +59,9 @@ function BoardScreen() {
       back="/home"
       scroll={false}
       actions={<IconButton icon="ellipsis-horizontal" label="More" onPress={() => open('menu')} />}
+      strip={<BoardStatus />}
       footer={<BoardFooter />}
     >
-      <BoardStatus />
       <TaskList key={String(Boolean(turnover.submittedAt))} items={turnover.items} narrowed={narrowed} />
       <OpenSheet />
     </Screen>

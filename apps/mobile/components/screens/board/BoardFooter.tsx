@@ -1,17 +1,19 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { may } from '@guestbook/domain/permissions';
 import { allows } from '@guestbook/domain/turnoverRules';
 import { Button } from '@/components/ui/Button';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { confirm, toastError } from '@/components/ui/Overlays';
+import { goBack } from '@/components/ui/Screen';
 import { Inline } from '@/components/ui/Stack';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/tokens';
 import { useFieldActions } from '@/lib/hooks/fieldActions';
 import { useBoard, useTicks } from './boardState';
+import { useLateCheckoutToast } from './LateCheckout';
 
 function Tool({ icon, label, count, onPress }: { icon: IconName; label: string; count?: number; onPress(): void }) {
   return (
@@ -36,11 +38,16 @@ const SubmitButton = memo(function SubmitButton({ allTicked }: { allTicked: bool
   );
 });
 
+/** The only part of the footer that follows the ticks. */
+function Submit() {
+  return <SubmitButton allTicked={useTicks().checked.size >= useBoard().work.turnover.items.length} />;
+}
+
 function NextStep() {
   const { work, open } = useBoard();
-  const { checked } = useTicks();
   const { turnover, summary } = work;
   const actions = useFieldActions(summary.id);
+  const [openOnArrival] = useState(allows(turnover, 'change'));
 
   async function startNext() {
     const detail =
@@ -55,7 +62,9 @@ function NextStep() {
   if (allows(turnover, 'start')) {
     return <Button kind="main" label="Start turnover" onPress={() => actions.start().catch(toastError)} />;
   }
-  if (allows(turnover, 'submit')) return <SubmitButton allTicked={checked.size >= turnover.items.length} />;
+  if (allows(turnover, 'submit')) return <Submit />;
+  // Someone who has just finished wants to leave, and a second tap on the same spot must not start over.
+  if (openOnArrival) return <Button kind="main" label="Done" onPress={() => goBack('/home')} />;
   return <Button label="Start a new cleaning" onPress={() => startNext().catch(toastError)} style={styles.step} />;
 }
 
@@ -63,6 +72,7 @@ function NextStep() {
 export function BoardFooter() {
   const { work, open } = useBoard();
   const { turnover, summary } = work;
+  useLateCheckoutToast();
   const report = () => router.push(`/properties/${summary.id}/report`);
   return (
     <>

@@ -1,12 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { allows } from '@guestbook/domain/turnoverRules';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { toastError } from '@/components/ui/Overlays';
 import { Column, Inline } from '@/components/ui/Stack';
-import { colors, space } from '@/constants/tokens';
 import { useFieldActions } from '@/lib/hooks/fieldActions';
-import { useNotices } from '@/lib/hooks/workspace';
 import { StatusPills, TaskProgress } from '../turnover/Standing';
 import { SyncLine } from '../unsent/SyncLine';
 import { useBoard, useTicks } from './boardState';
@@ -29,17 +26,11 @@ function Shortcut() {
   return <Button kind="link" label="What's left" onPress={() => narrow()} />;
 }
 
-function Conflict({ propertyId }: { propertyId: string }) {
-  const [notice] = useNotices(propertyId);
-  if (!notice) return null;
-  return <Notice tone="attention" title={notice.text} action={{ label: 'Got it', onPress: notice.dismiss }} />;
-}
-
-/** Stays above the list: the status, the progress, and anything that the server decided otherwise. */
+/** Stays above the list: the status, the progress, and where the work is. */
 export function BoardStatus() {
-  const { turnover, summary, submitUnsent } = useBoard().work;
+  const { turnover, submitUnsent } = useBoard().work;
   return (
-    <Column gap="xs" style={styles.strip}>
+    <>
       <Inline wrap>
         <StatusPills turnover={turnover} unsent={submitUnsent} />
         <Column style={styles.progress}>
@@ -52,21 +43,10 @@ export function BoardStatus() {
         </Column>
         <Shortcut />
       </Inline>
-      <Conflict propertyId={summary.id} />
-    </Column>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: {
-    marginHorizontal: -space.lg,
-    marginVertical: -space.md,
-    paddingHorizontal: space.lg,
-    paddingTop: space.md,
-    paddingBottom: space.xs,
-    backgroundColor: colors.card,
-    borderBottomWidth: 1,
-    borderColor: colors.line,
-  },
   progress: { flexGrow: 1, flexBasis: 130 },
 });

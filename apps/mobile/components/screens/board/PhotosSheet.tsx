@@ -1,4 +1,3 @@
-import type { Media } from '@guestbook/domain/contract/media';
 import { limits } from '@guestbook/domain/limits';
 import { may } from '@guestbook/domain/permissions';
 import { byRoom, roomTitle } from '@guestbook/domain/rooms';
@@ -19,8 +18,8 @@ export function PhotosSheet({ itemId, onClose }: { itemId?: string; onClose(): v
   const { turnover, summary } = work;
   const { removePhoto } = useFieldActions(summary.id);
   const errand = useErrand({ kind: 'turnover', propertyId: summary.id, turnoverId: turnover.id, itemId });
-  const { displayName } = useUser();
-  const mayRemove = ({ senderName }: Media) => senderName === displayName || may(summary.access, 'manageTurnovers');
+  const userId = useUser().id;
+  const manages = may(summary.access, 'manageTurnovers');
   const item = turnover.items.find(({ id }) => id === itemId);
   const listed = new Set<string | null>(turnover.items.map(({ id }) => id));
 
@@ -52,7 +51,12 @@ export function PhotosSheet({ itemId, onClose }: { itemId?: string; onClose(): v
           <Text step="label" heading={3}>
             {title}
           </Text>
-          <FieldPhotos media={media} removal={editable ? { allowed: mayRemove, remove: removePhoto } : undefined} />
+          <FieldPhotos
+            media={media}
+            removal={
+              editable ? { allowed: ({ senderId }) => manages || senderId === userId, remove: removePhoto } : undefined
+            }
+          />
         </Column>
       ))}
       {groups.length === 0 && (

@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { useFieldActions } from '@/lib/hooks/fieldActions';
 import { NoteSheet } from '../turnover/NoteSheet';
 import { useBoard, useTicks } from './boardState';
+import { LateCheckout, useLateCheckout } from './LateCheckout';
 
 const NAMED = 6;
 
@@ -14,6 +15,9 @@ export function SubmitSheet({ onClose }: { onClose(): void }) {
   const { turnover, summary } = useBoard().work;
   const { submit } = useFieldActions(summary.id);
   const ticks = useTicks();
+  const outcome = useLateCheckout()
+    ? 'The host may be asked to confirm it.'
+    : 'Submitting marks the property Ready for Guests.';
   const { unchecked, withoutPhoto } = ticks.missing();
   const [undone, unpictured] = [new Set(unchecked), new Set(withoutPhoto)];
   const missing = byRoom(turnover.items)
@@ -37,6 +41,7 @@ export function SubmitSheet({ onClose }: { onClose(): void }) {
       run={(note) => submit({ incomplete, note: note || undefined })}
       onClose={onClose}
     >
+      <LateCheckout />
       {incomplete ? (
         <View>
           {missing.slice(0, NAMED).map((item) => (
@@ -57,7 +62,7 @@ export function SubmitSheet({ onClose }: { onClose(): void }) {
           tone="good"
           icon="checkmark-circle"
           title="Everything is done"
-          detail="Submitting marks the property Ready for Guests. It can't be changed afterwards."
+          detail={`${outcome} It can't be changed afterwards.`}
         />
       )}
     </NoteSheet>

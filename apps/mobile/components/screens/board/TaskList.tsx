@@ -73,7 +73,7 @@ export const TaskList = memo(function TaskList({ items, narrowed }: { items: Che
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  list: { marginHorizontal: -space.lg },
+  list: { marginHorizontal: -space.lg, marginTop: -space.md },
   content: { paddingBottom: space.xxl },
   room: {
     paddingHorizontal: space.lg,

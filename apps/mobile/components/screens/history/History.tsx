@@ -2,18 +2,18 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { FlatList, StyleSheet } from 'react-native';
 import type { Turnover } from '@guestbook/domain/contract/turnovers';
 import { momentLabel } from '@guestbook/domain/times';
-import { durationLabel, openingLine } from '@guestbook/domain/turnoverWords';
-import { plural } from '@guestbook/domain/words';
+import { durationLabel, openingCause } from '@guestbook/domain/turnoverWords';
+import { capitalized, plural } from '@guestbook/domain/words';
 import { Icon } from '@/components/ui/Icon';
+import { ListLine } from '@/components/ui/ListLine';
 import { Screen } from '@/components/ui/Screen';
 import { Column, Inline } from '@/components/ui/Stack';
 import { Empty, Loaded } from '@/components/ui/States';
-import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { UnderHeader } from '@/components/ui/UnderHeader';
 import { colors, space } from '@/constants/tokens';
 import { useTurnoverHistory } from '@/lib/hooks/turnovers';
-import { useWorkspace } from '@/lib/hooks/workspace';
+import { usePropertyRow } from '@/lib/hooks/workspace';
 import { MoreRows } from '../turnover/MoreRows';
 import { StatusPills } from '../turnover/Standing';
 import { lateWork } from './lateWork';
@@ -31,27 +31,27 @@ function HistoryRow({ turnover }: { turnover: Turnover }) {
     noteEntries.length && plural(noteEntries.length, 'note'),
   ]);
   return (
-    <Tap onPress={() => router.push(`/turnovers/${turnover.id}`)} style={styles.row}>
+    <ListLine centered onPress={() => router.push(`/turnovers/${turnover.id}`)}>
       <Column grow gap="xs">
         <Inline wrap gap="xs">
           <Text step="row" style={styles.when}>
-            {when.charAt(0).toUpperCase() + when.slice(1)}
+            {capitalized(when)}
           </Text>
           <StatusPills turnover={turnover} />
         </Inline>
-        <Text>{who ? joined([who, durationLabel(startedAt, submittedAt)]) : openingLine(turnover)}</Text>
+        <Text>{who ? joined([who, durationLabel(startedAt, submittedAt)]) : openingCause(turnover)}</Text>
         {counts ? <Text tone="secondary">{counts}</Text> : null}
         {late && <Text tone="secondary">{late}</Text>}
       </Column>
       <Icon name="chevron-forward" size={18} color={colors.secondary} />
-    </Tap>
+    </ListLine>
   );
 }
 
 export function History() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useTurnoverHistory(id);
-  const name = useWorkspace().data?.find((property) => property.id === id)?.name;
+  const name = usePropertyRow(id)?.name;
   return (
     <Screen title="History" subtitle={name} back={`/properties/${id}/turnover`} scroll={false}>
       <Loaded query={query}>
@@ -79,13 +79,5 @@ export function History() {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingVertical: space.md,
-    borderBottomWidth: 1,
-    borderColor: colors.line,
-  },
   when: { marginRight: space.xs },
 });

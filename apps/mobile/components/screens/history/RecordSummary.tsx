@@ -1,16 +1,19 @@
 import { StyleSheet } from 'react-native';
 import type { Turnover } from '@guestbook/domain/contract/turnovers';
+import { may } from '@guestbook/domain/permissions';
 import { momentLabel } from '@guestbook/domain/times';
 import { durationLabel, openingLine } from '@guestbook/domain/turnoverWords';
-import { plural } from '@guestbook/domain/words';
+import { capitalized } from '@guestbook/domain/words';
 import { Card, Section } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Column, Inline } from '@/components/ui/Stack';
 import { Loaded } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useServerIssues } from '@/lib/hooks/issues';
+import { usePropertyRow } from '@/lib/hooks/workspace';
 import { IssueRow } from '../issues/IssueRow';
-import { FieldPhotos } from '../turnover/FieldPhotos';
+import { ConfirmOrder } from '../turnover/ConfirmOrder';
+import { FieldPhotos, StillUploading } from '../turnover/FieldPhotos';
 import { MoreRows } from '../turnover/MoreRows';
 import { NoteThread } from '../turnover/Notes';
 import { StatusPills, TaskProgress } from '../turnover/Standing';
@@ -39,12 +42,12 @@ function IssuesFound({ turnoverId }: { turnoverId: string }) {
 
 /** All of a turnover's record but its tasks. `photos` are those that belong to no task. */
 export function RecordSummary({ turnover, photos }: { turnover: Turnover; photos: Turnover['media'] }) {
-  const uploading = turnover.media.filter(({ status }) => status === 'uploading').length;
+  const access = usePropertyRow(turnover.propertyId)?.access;
   const late = lateWork(turnover);
   const facts = Object.entries({
     Opened: openingLine(turnover),
     Assigned: turnover.assigneeName,
-    Due: turnover.dueAt && momentLabel(turnover.dueAt),
+    Due: turnover.dueAt && capitalized(momentLabel(turnover.dueAt)),
     Started: byWhom(turnover.startedByName, turnover.startedAt),
     Submitted: byWhom(turnover.submittedByName, turnover.submittedAt),
     Took: durationLabel(turnover.startedAt, turnover.submittedAt),
@@ -53,6 +56,7 @@ export function RecordSummary({ turnover, photos }: { turnover: Turnover; photos
 
   return (
     <Column gap="lg">
+      {access && <ConfirmOrder turnover={turnover} mayDecide={may(access, 'manageTurnovers')} />}
       <Card>
         <Inline wrap gap="xs">
           <StatusPills turnover={turnover} />
@@ -70,7 +74,7 @@ export function RecordSummary({ turnover, photos }: { turnover: Turnover; photos
       {late && (
         <Notice icon="time-outline" title={late} detail="They are shown below, and are not in the count above." />
       )}
-      {uploading > 0 && <Notice icon="cloud-upload-outline" title={`${plural(uploading, 'photo')} still uploading`} />}
+      <StillUploading media={turnover.media} />
       {turnover.noteEntries.length > 0 && (
         <Section title="Notes">
           <NoteThread notes={turnover.noteEntries} />

@@ -3,6 +3,7 @@ import type { ChecklistItem } from '@guestbook/domain/contract/checklists';
 import type { Tick, Turnover } from '@guestbook/domain/contract/turnovers';
 import { momentLabel } from '@guestbook/domain/times';
 import { Icon } from '@/components/ui/Icon';
+import { ListLine } from '@/components/ui/ListLine';
 import { Pill } from '@/components/ui/Pill';
 import { Column, Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -26,7 +27,7 @@ const marks = {
 
 export function RecordedTask({ text, referencePhoto, state, lacksPhoto, ticks, photos }: TaskRecord) {
   return (
-    <Inline gap="md" style={styles.row}>
+    <ListLine>
       <Icon {...marks[state]} size={22} />
       <Column grow gap="xs">
         <Text step="row">{text}</Text>
@@ -51,12 +52,11 @@ export function RecordedTask({ text, referencePhoto, state, lacksPhoto, ticks, p
           </Inline>
         )}
       </Column>
-    </Inline>
+    </ListLine>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.line },
   photos: { alignItems: 'flex-start', marginTop: space.xs },
   fill: { flex: 1 },
 });

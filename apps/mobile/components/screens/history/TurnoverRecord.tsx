@@ -14,7 +14,7 @@ import { UnderHeader } from '@/components/ui/UnderHeader';
 import { space } from '@/constants/tokens';
 import { printTurnover } from '@/lib/hooks/reports';
 import { useTurnover } from '@/lib/hooks/turnovers';
-import { useWorkspace } from '@/lib/hooks/workspace';
+import { usePropertyRow } from '@/lib/hooks/workspace';
 import { byItem } from '../turnover/byItem';
 import { RecordedTask, type TaskRecord } from './RecordedTask';
 import { RecordSummary } from './RecordSummary';
@@ -82,12 +82,12 @@ export function TurnoverRecord() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useTurnover(id);
   const turnover = query.data;
-  const name = useWorkspace().data?.find((property) => property.id === turnover?.propertyId)?.name;
+  const name = usePropertyRow(turnover?.propertyId)?.name;
   const footer = turnover && (
     <Inline wrap>
       {!turnover.replacedAt && (
         <Button
-          label="Open board"
+          label="Open turnover"
           onPress={() => router.dismissTo(`/properties/${turnover.propertyId}/turnover`)}
           style={styles.button}
         />

@@ -18,11 +18,15 @@ import { statusOf } from './StatusCounts';
 
 const addProperty = () => router.push('/properties/new');
 
-function OtherWaysIn({ withAdd }: { withAdd: boolean }) {
+function OtherWaysIn({ onTeam }: { onTeam: boolean }) {
   return (
     <Column gap="hair">
-      <Button kind="link" label="Enter an invitation code" onPress={() => router.push('/join')} />
-      {withAdd && <Button kind="link" label="Add a property of your own" onPress={addProperty} />}
+      <Button
+        kind="link"
+        label={onTeam ? 'Join another team' : 'Enter an invitation code'}
+        onPress={() => router.push('/join')}
+      />
+      {onTeam && <Button kind="link" label="Add a property of your own" onPress={addProperty} />}
     </Column>
   );
 }
@@ -49,7 +53,7 @@ function NoProperties() {
           action={{ label: 'Add property', onPress: addProperty }}
         />
       )}
-      <OtherWaysIn withAdd={onTeam} />
+      <OtherWaysIn onTeam={onTeam} />
     </>
   );
 }
@@ -57,7 +61,7 @@ function NoProperties() {
 function readiness(properties: PropertyRow[]) {
   if (properties.length < 2) return undefined;
   const ready = properties.filter((property) => statusOf(property) === 'ready').length;
-  return `${ready} of ${plural(properties.length, 'property', 'properties')} ready for guests`;
+  return `${ready.toLocaleString('en-US')} of ${plural(properties.length, 'property', 'properties')} ready for guests`;
 }
 
 const HomeScreen = memo(function HomeScreen(query: ReturnType<typeof useWorkspace>) {
@@ -83,7 +87,7 @@ const HomeScreen = memo(function HomeScreen(query: ReturnType<typeof useWorkspac
                 footer={
                   <Column style={end}>
                     <AlertsOffer />
-                    {!hosts && <OtherWaysIn withAdd />}
+                    {!hosts && <OtherWaysIn onTeam />}
                   </Column>
                 }
               />

@@ -55,7 +55,9 @@ export const PropertyCard = memo(function PropertyCard({ property, now }: { prop
               text={issueCount(openIssues, urgentIssues)}
             />
           )}
-          {unreadMessages > 0 && <Fact icon="chatbubble-outline" tone="active" text={`${unreadMessages} unread`} />}
+          {unreadMessages > 0 && (
+            <Fact icon="chatbubble-outline" tone="active" text={plural(unreadMessages, 'unread message')} />
+          )}
           {photosUploading > 0 && (
             <Fact icon="cloud-upload-outline" text={`${plural(photosUploading, 'photo')} still uploading`} />
           )}

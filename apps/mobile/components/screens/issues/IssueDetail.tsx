@@ -3,10 +3,8 @@ import { useState } from 'react';
 import { limits } from '@guestbook/domain/limits';
 import { may, type Access } from '@guestbook/domain/permissions';
 import { momentLabel } from '@guestbook/domain/times';
-import { plural } from '@guestbook/domain/words';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { toastError } from '@/components/ui/Overlays';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
@@ -18,9 +16,9 @@ import { useFieldActions } from '@/lib/hooks/fieldActions';
 import { useIssue, useSettleIssue } from '@/lib/hooks/issues';
 import { printIssue } from '@/lib/hooks/reports';
 import { useConnection } from '@/lib/hooks/session';
-import { useWorkspace } from '@/lib/hooks/workspace';
+import { usePropertyRow } from '@/lib/hooks/workspace';
 import { AddPhoto } from '../media/AddPhoto';
-import { FieldPhotos } from '../turnover/FieldPhotos';
+import { FieldPhotos, StillUploading } from '../turnover/FieldPhotos';
 import { NoteComposer, NoteThread } from '../turnover/Notes';
 import { NoteSheet } from '../turnover/NoteSheet';
 import { Fact } from '../turnover/Standing';
@@ -48,7 +46,6 @@ function Particulars({ issue, access }: { issue: ShownIssue; access: Access | un
   const online = useConnection((connection) => connection.online);
   const adds = access && may(access, 'reportIssues') && issue.status === 'open';
   const writes = access && may(access, 'writeIssueNotes');
-  const uploading = media.filter(({ status }) => status === 'uploading').length;
   return (
     <>
       {!online && <SyncLine />}
@@ -74,9 +71,7 @@ function Particulars({ issue, access }: { issue: ShownIssue; access: Access | un
       </Card>
       {(media.length > 0 || adds) && (
         <Section title="Photos">
-          {uploading > 0 && (
-            <Notice icon="cloud-upload-outline" title={`${plural(uploading, 'photo')} still uploading`} />
-          )}
+          <StillUploading media={media} />
           <FieldPhotos media={media} />
           <PhotoEvidence media={media} />
           {adds && <AddPhoto room={limits.photosPerIssue - media.length} {...errand} />}
@@ -106,7 +101,7 @@ export function IssueDetail() {
   const query = useIssue(id);
   const [step, setStep] = useState<keyof typeof steps>();
   const issue = query.data;
-  const access = useWorkspace().data?.find((property) => property.id === issue?.propertyId)?.access;
+  const access = usePropertyRow(issue?.propertyId)?.access;
   const delivered = issue && !issue.unsent;
   const settle =
     issue?.status === 'open' ? (

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { issueKindLabels } from '@guestbook/domain/issueWords';
 import { momentLabel } from '@guestbook/domain/times';
 import { Icon } from '@/components/ui/Icon';
+import { ListLine } from '@/components/ui/ListLine';
 import { Photo } from '@/components/ui/Photo';
 import { Pill } from '@/components/ui/Pill';
 import { Column, Inline } from '@/components/ui/Stack';
-import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
-import { colors, corners, space } from '@/constants/tokens';
+import { colors, corners } from '@/constants/tokens';
 import type { ListedIssue } from '@/lib/hooks/issues';
 import { useWorkPhotos } from '@/lib/hooks/workPhotos';
 
@@ -33,7 +33,7 @@ export function IssueRow({ issue, withProperty }: { issue: ListedIssue; withProp
   const [photo] = useWorkPhotos(issue.media);
   const place = [withProperty && issue.propertyName, issue.room].filter(Boolean).join(' · ');
   return (
-    <Tap onPress={() => router.push(`/issues/${issue.id}`)} style={styles.row}>
+    <ListLine onPress={() => router.push(`/issues/${issue.id}`)}>
       {photo ? (
         <Photo uri={photo.smallUri ?? photo.uri} label="" color={photo.color} style={styles.picture} />
       ) : (
@@ -51,19 +51,11 @@ export function IssueRow({ issue, withProperty }: { issue: ListedIssue; withProp
         </Inline>
         <Text step="caption" tone="secondary">{`${issue.reporterName}, ${momentLabel(issue.createdAt)}`}</Text>
       </Column>
-    </Tap>
+    </ListLine>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: space.md,
-    paddingVertical: space.md,
-    borderBottomWidth: 1,
-    borderColor: colors.line,
-  },
   picture: { width: 64, height: 64, borderRadius: corners.control },
   noPicture: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.quiet },
 });

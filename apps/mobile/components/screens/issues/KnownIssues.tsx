@@ -17,7 +17,7 @@ export function KnownIssues({ work: { issues, summary } }: { work: SteadyWork })
   if (issues.length === 0) return null;
   return (
     <Card style={styles.card}>
-      <Text step="label" tone="secondary">
+      <Text step="caption" tone="secondary">
         Already reported
       </Text>
       {[...issues]
@@ -44,7 +44,7 @@ export function KnownIssues({ work: { issues, summary } }: { work: SteadyWork })
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: space.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  card: { gap: 0, paddingTop: 10, paddingBottom: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
   fill: { flex: 1 },
 });

@@ -11,19 +11,18 @@ import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Choices';
 import { Field, Labelled } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
-import { confirm, toast, toastError } from '@/components/ui/Overlays';
+import { confirm, toast } from '@/components/ui/Overlays';
 import { SwitchRow } from '@/components/ui/Row';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { Empty, Loaded } from '@/components/ui/States';
 import { Thumbnails } from '@/components/ui/Thumbnails';
 import { useFieldActions } from '@/lib/hooks/fieldActions';
-import { draftPhotos, useDraftPhotos } from '@/lib/hooks/draftPhotos';
+import { usePhotoDraft } from '@/lib/hooks/photoDraft';
 import { useConnection, useUser } from '@/lib/hooks/session';
 import { useDraft } from '@/lib/hooks/useDraft';
 import { usePropertyWork, type PropertyWork } from '@/lib/hooks/workspace';
 import { AddPhoto } from '../media/AddPhoto';
-import { useErrand } from '../turnover/useErrand';
 import { KindChoice } from './KindChoice';
 import { KnownIssues } from './KnownIssues';
 
@@ -36,9 +35,7 @@ function ReportForm({ work }: { work: PropertyWork }) {
   const userId = useUser().id;
   const { reportIssue } = useFieldActions(propertyId);
   const { value: report, set, clear, loaded } = useDraft(userId, `report/${propertyId}`, BLANK);
-  const photos = useDraftPhotos(userId, propertyId).data;
-  const errand = useErrand({ kind: 'report', propertyId });
-  const [picking, setPicking] = useState(false);
+  const attached = usePhotoDraft(userId, propertyId, limits.photosPerIssue);
   const description = useRef<TextInput>(null);
   const [state, setState] = useState<{ tried?: boolean; busy?: boolean; failure?: string }>({});
 
@@ -46,17 +43,10 @@ function ReportForm({ work }: { work: PropertyWork }) {
   const errorIn = (field: keyof typeof BLANK) =>
     state.tried ? parsed.error?.issues.find(({ path }) => path[0] === field)?.message : undefined;
   const rooms = roomNames(work.turnover.items);
-  const kept = photos ?? [];
 
   async function leave() {
     clear();
-    await draftPhotos
-      .remove(
-        userId,
-        propertyId,
-        kept.map(({ path }) => path),
-      )
-      .catch(toastError);
+    await attached.clear();
     goBack(board);
   }
 
@@ -64,7 +54,7 @@ function ReportForm({ work }: { work: PropertyWork }) {
     setState({ tried: true, busy: parsed.success });
     if (!parsed.success) return report.kind && description.current?.focus();
     try {
-      await reportIssue({ ...parsed.data, turnoverId: work.turnover.id }, kept);
+      await reportIssue({ ...parsed.data, turnoverId: work.turnover.id }, attached.photos);
     } catch (error) {
       return setState({ failure: (error as Error).message });
     }
@@ -90,7 +80,7 @@ function ReportForm({ work }: { work: PropertyWork }) {
             kind="main"
             label="Send report"
             busy={state.busy}
-            disabled={!loaded || !photos || picking}
+            disabled={!loaded || !attached.settled}
             onPress={send}
           />
         </>
@@ -115,25 +105,8 @@ function ReportForm({ work }: { work: PropertyWork }) {
         error={errorIn('description')}
       />
       <Column gap="sm">
-        <Thumbnails
-          photos={kept.map(({ path, uri }) => ({
-            id: path,
-            uri,
-            onRemove: () => draftPhotos.remove(userId, propertyId, [path]).catch(toastError),
-          }))}
-        />
-        <AddPhoto
-          room={limits.photosPerIssue - kept.length}
-          onPicked={errand.onPicked}
-          onOpen={() => {
-            setPicking(true);
-            return errand.onOpen();
-          }}
-          onEnd={() => {
-            setPicking(false);
-            return errand.onEnd();
-          }}
-        />
+        <Thumbnails photos={attached.thumbnails} />
+        <AddPhoto {...attached.picker} />
       </Column>
       <Column gap="hair">
         <Field
@@ -160,7 +133,9 @@ function ReportForm({ work }: { work: PropertyWork }) {
           onChange={(urgent) => set({ ...report, urgent })}
         />
       </Card>
-      {(report !== BLANK || kept.length > 0) && <Button kind="link" label="Discard this report" onPress={discard} />}
+      {(report !== BLANK || attached.photos.length > 0) && (
+        <Button kind="link" label="Discard this report" onPress={discard} />
+      )}
     </Screen>
   );
 }

@@ -3,8 +3,8 @@ import type { Notification } from '@guestbook/domain/contract/notifications';
 import type { NotificationKind } from '@guestbook/domain/notifications';
 import { momentLabel } from '@guestbook/domain/times';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { ListLine } from '@/components/ui/ListLine';
 import { Column } from '@/components/ui/Stack';
-import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { colors, corners, space, tones, type Tone } from '@/constants/tokens';
 
@@ -26,11 +26,7 @@ export function NotificationRow({ item, onPress }: { item: Notification; onPress
   const unread = !item.readAt;
   const where = `${item.propertyName} · ${momentLabel(item.createdAt)}`;
   return (
-    <Tap
-      aria-label={[unread && 'Unread', item.title, item.text, where].filter(Boolean).join('. ')}
-      onPress={onPress}
-      style={styles.row}
-    >
+    <ListLine spoken={[unread && 'Unread', item.title, item.text, where].filter(Boolean).join('. ')} onPress={onPress}>
       <View style={[styles.disc, { backgroundColor: tones[tone].fill, borderColor: tones[tone].line }]}>
         <Icon name={icon} size={18} color={tones[tone].text} />
       </View>
@@ -48,19 +44,11 @@ export function NotificationRow({ item, onPress }: { item: Notification; onPress
         </Text>
       </Column>
       <View style={[styles.dot, unread && styles.unread]} />
-    </Tap>
+    </ListLine>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: space.md,
-    paddingVertical: space.md,
-    borderBottomWidth: 1,
-    borderColor: colors.line,
-  },
   disc: { padding: space.sm, borderRadius: corners.round, borderWidth: 1 },
   read: { fontWeight: '400' },
   dot: { width: 10, height: 10, marginTop: space.xs, borderRadius: corners.round },

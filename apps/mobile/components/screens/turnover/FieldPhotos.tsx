@@ -1,22 +1,30 @@
 import type { Media } from '@guestbook/domain/contract/media';
 import { momentLabel } from '@guestbook/domain/times';
+import { plural } from '@guestbook/domain/words';
 import { IconButton } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { confirm, toastError } from '@/components/ui/Overlays';
 import { Thumbnails } from '@/components/ui/Thumbnails';
 import { colors } from '@/constants/tokens';
 import { downloadPhoto } from '@/lib/hooks/reports';
 import { useWorkPhotos } from '@/lib/hooks/workPhotos';
 
-type Evidence = Media & { late?: boolean };
+type Evidence = Media & { late?: boolean; senderId?: string | null };
 
 function captionOf({ senderName, takenAt, receivedAt }: Evidence) {
   const times = [takenAt && `Taken ${momentLabel(takenAt)}`, receivedAt && `Received ${momentLabel(receivedAt)}`];
   return [senderName, ...times].filter(Boolean).join('\n');
 }
 
+export function StillUploading({ media, action }: { media: Media[]; action?: { label: string; onPress(): void } }) {
+  const count = media.filter(({ status }) => status === 'uploading').length;
+  if (count === 0) return null;
+  return <Notice icon="cloud-upload-outline" title={`${plural(count, 'photo')} still uploading`} action={action} />;
+}
+
 interface Props {
   media: Evidence[];
-  removal?: { allowed(photo: Media): boolean; remove(id: string): Promise<unknown> };
+  removal?: { allowed(photo: Evidence): boolean; remove(id: string): Promise<unknown> };
 }
 
 /** Thumbnails whose full-screen view says who sent each and when, with a download button. */

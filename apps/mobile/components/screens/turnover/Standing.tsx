@@ -4,6 +4,7 @@ import { allows, phaseOf, type TurnoverPhase } from '@guestbook/domain/turnoverR
 import { whoLine } from '@guestbook/domain/turnoverWords';
 import { isOverdue } from '@guestbook/domain/urgency';
 import { turnoverStatusLabels } from '@guestbook/domain/vocabulary';
+import { capitalized } from '@guestbook/domain/words';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Progress } from '@/components/ui/Progress';
@@ -61,6 +62,7 @@ export function WhoAndWhen({ turnover, now }: { turnover: TurnoverHead; now: num
   return (
     <Column gap="hair">
       <Fact icon="person-outline" text={whoLine(turnover, useUser().id)} />
+      {turnover.submittedAt && <Fact icon="time-outline" text={capitalized(momentLabel(turnover.submittedAt, now))} />}
       {turnover.dueAt && allows(turnover, 'change') && (
         <Fact
           icon={late ? 'alert-circle' : 'time-outline'}

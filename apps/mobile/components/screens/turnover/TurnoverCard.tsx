@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { may } from '@guestbook/domain/permissions';
-import { allows } from '@guestbook/domain/turnoverRules';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Column, Inline } from '@/components/ui/Stack';
@@ -34,19 +33,15 @@ export function TurnoverCard({ propertyId }: { propertyId: string }) {
                   <StatusPills turnover={turnover} unsent={work.submitUnsent} />
                 </Inline>
                 <Text step="label" color={colors.link}>
-                  Open board
+                  Open turnover
                 </Text>
                 <Icon name="chevron-forward" size={18} color={colors.link} />
               </Inline>
               <WhoAndWhen turnover={turnover} now={now} />
               {turnover.startedAt && <TaskProgress done={turnover.checkedItemIds.length} of={turnover.items.length} />}
             </Card>
-            {allows(turnover, 'confirm') && !work.submitUnsent && (
-              <ConfirmOrder
-                turnover={turnover}
-                mayDecide={may(summary.access, 'manageTurnovers')}
-                onReset={() => setSheet('reset')}
-              />
+            {!work.submitUnsent && (
+              <ConfirmOrder turnover={turnover} mayDecide={may(summary.access, 'manageTurnovers')} />
             )}
             <Card rows>
               <TurnoverMenu work={work} onSheet={setSheet} />

@@ -1,20 +1,16 @@
 import type { Picked } from '@/lib/device/picker';
-import { forgetErrand, noteErrand, type Errand } from '@/lib/hooks/cameraErrand';
+import { onErrand, type FieldErrand } from '@/lib/hooks/cameraErrand';
 import { useFieldActions } from '@/lib/hooks/fieldActions';
-import { draftPhotos } from '@/lib/hooks/draftPhotos';
 import { useUser } from '@/lib/hooks/session';
 
-/** A photo picker's callbacks, for photos that must not be lost. */
-export function useErrand(errand: Errand) {
-  const userId = useUser().id;
+/** A photo picker's callbacks, for the photos of a turnover or an issue. */
+export function useErrand(errand: FieldErrand) {
   const actions = useFieldActions(errand.propertyId);
   return {
-    onOpen: () => noteErrand(userId, errand),
-    async onPicked(photos: Picked[]) {
-      if (errand.kind === 'turnover') await actions.addPhotos(errand.turnoverId, photos, errand.itemId);
-      else if (errand.kind === 'issue') await actions.addIssuePhotos(errand.issueId, photos);
-      else await draftPhotos.add(userId, errand.propertyId, photos);
-    },
-    onEnd: () => forgetErrand(userId),
+    ...onErrand(useUser().id, errand),
+    onPicked: (photos: Picked[]) =>
+      errand.kind === 'turnover'
+        ? actions.addPhotos(errand.turnoverId, photos, errand.itemId)
+        : actions.addIssuePhotos(errand.issueId, photos),
   };
 }

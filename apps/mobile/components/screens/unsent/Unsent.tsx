@@ -11,7 +11,8 @@ import { Empty, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/tokens';
 import { useSyncStatus, useUnsent, type Entry, type UnsentGroup } from '@/lib/hooks/unsent';
-import { useNotices, useWorkspace } from '@/lib/hooks/workspace';
+import { useWorkspace } from '@/lib/hooks/workspace';
+import { Conflicts } from './Conflicts';
 import { copyWords, UnsentRow } from './UnsentRow';
 import { UnsentSummary } from './UnsentSummary';
 
@@ -30,7 +31,6 @@ const idsOf = (entries: Entry[]) => entries.map(({ id }) => id);
 export function Unsent() {
   const status = useSyncStatus();
   const { groups, retry, discard } = useUnsent();
-  const notices = useNotices();
   const { refetch } = useWorkspace();
   const sections = groups.map((group) => ({ ...group, reason: group.lostAccess ?? mainReason(group) }));
 
@@ -64,14 +64,7 @@ export function Unsent() {
           ListHeaderComponent={
             <Column gap="sm">
               <UnsentSummary status={status} onSaveAgain={refetch} />
-              {notices.map(({ id, place, text, dismiss }) => (
-                <Notice
-                  key={id}
-                  title={place ?? 'A property'}
-                  detail={text}
-                  action={{ label: 'Got it', onPress: dismiss }}
-                />
-              ))}
+              <Conflicts />
             </Column>
           }
           ListEmptyComponent={

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { momentLabel } from '@guestbook/domain/times';
 import { Button, IconButton } from '@/components/ui/Button';
+import { ListLine } from '@/components/ui/ListLine';
 import { toast, toastError } from '@/components/ui/Overlays';
 import { Photo } from '@/components/ui/Photo';
 import { PhotoViewer } from '@/components/ui/PhotoViewer';
@@ -32,7 +33,7 @@ export function UnsentRow({ entry, reason, onRetry, onDiscard }: Props) {
   const progress = state !== 'refused' && photo?.status !== 'Waiting' && photo?.status;
 
   return (
-    <Inline gap="md" style={styles.row}>
+    <ListLine style={styles.row}>
       {photo && (
         <Tap aria-label={`Open ${label}`} onPress={() => setViewing(true)}>
           <Photo uri={uri} label="" style={styles.photo} />
@@ -57,12 +58,12 @@ export function UnsentRow({ entry, reason, onRetry, onDiscard }: Props) {
       </Column>
       <IconButton icon="trash-outline" color={colors.secondary} label={`Discard ${label}`} onPress={onDiscard} />
       {viewing && <PhotoViewer photos={[{ uri, caption: label }]} start={0} onClose={() => setViewing(false)} />}
-    </Inline>
+    </ListLine>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.line },
+  row: { paddingVertical: space.sm },
   words: { paddingTop: space.xs },
   photo: { width: 56, height: 56, borderRadius: corners.control },
   links: { marginLeft: -space.xs, marginBottom: -space.xs },

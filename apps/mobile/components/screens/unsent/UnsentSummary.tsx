@@ -40,6 +40,18 @@ export function UnsentSummary({ status, onSaveAgain }: Props) {
           detail="Your work is kept either way, but this browser can't open the page again until you are back online."
         />
       )}
+      {copy === 'saving' && (
+        <Notice
+          tone={online ? 'active' : 'attention'}
+          icon="cloud-download-outline"
+          title={online ? 'Saving your properties for offline use' : 'Your properties are only partly saved'}
+          detail={
+            online
+              ? 'Keep the app open, with signal, until this notice goes.'
+              : 'The rest is saved as soon as there is signal.'
+          }
+        />
+      )}
       {copy === 'unsaved' && (
         <Notice
           tone="bad"

@@ -106,7 +106,7 @@ function apply(work: PropertyWork & { unsent: Set<string> }, entry: Entry, autho
       return { turnover: withNote(turnover, note, () => waiting && work.unsent.add(note.id)) };
     }
     case 'POST /media/expected':
-      return { turnover: withPhoto(turnover, { ...localPhoto(entry, author), late: !open }) };
+      return { turnover: withPhoto(turnover, { ...localPhoto(entry, author), senderId: author.id, late: !open }) };
     case 'POST /turnovers/:id/submit': {
       if (!allows(turnover, 'submit')) return {};
       const { incomplete = false, note: text } = entry.body;
