@@ -24,6 +24,7 @@ const zones = [
 ];
 
 const hexColor = '/#([0-9a-fA-F]{6}|[0-9a-fA-F]{3})\\b/';
+const noAlert = { object: 'Alert', message: 'It shows nothing on web. Use confirm or toast.' };
 const noHex = 'Colors come from the tokens.';
 
 export default defineConfig(
@@ -41,10 +42,7 @@ export default defineConfig(
       'import/default': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
-      'no-restricted-properties': [
-        'error',
-        { object: 'Alert', message: 'It shows nothing on web. Use confirm or toast.' },
-      ],
+      'no-restricted-properties': ['error', noAlert],
     },
   },
   {
@@ -61,7 +59,23 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: `Literal[value=${hexColor}]`, message: noHex },
+        {
+          selector:
+            "JSXExpressionContainer > LogicalExpression[operator='&&'] > .left[property.name=/^(length|size)$|[cC]ount$/]",
+          message: 'A phone cannot draw a bare 0. Compare the number.',
+        },
         { selector: `TemplateElement[value.raw=${hexColor}]`, message: noHex },
+      ],
+    },
+  },
+  {
+    // A browser forgives these, and a phone crashes.
+    files: ['apps/mobile/{components,lib}/**/*.{ts,tsx}', 'packages/domain/src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        noAlert,
+        { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
       ],
     },
   },

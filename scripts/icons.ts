@@ -12,6 +12,8 @@ const tile = (corner: number) => `<rect width="100" height="100" rx="${corner}" 
 const pictures: [path: string, pixels: number, drawing: string][] = [
   ['assets/icon.png', 1024, tile(0)],
   ['assets/icon-foreground.png', 1024, `<g transform="translate(17 17) scale(.66)">${emblem}</g>`],
+  // Android draws only its outline, in the status bar.
+  ['assets/notification.png', 96, `<g transform="translate(-20 -19) scale(1.4)">${emblem}</g>`],
   ['assets/splash.png', 512, tile(22)],
   ['assets/mark.png', 264, tile(22)],
   ['public/icon-192.png', 192, tile(0)],

@@ -1,12 +1,11 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidManifest, withEntitlementsPlist } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 
 const LINK_PATHS = ['/g/', '/join/', '/p/'];
 
-/** Android refuses plain HTTP in a release build unless the manifest allows it. */
-const withPlainHttp = (config: ExpoConfig) =>
+const withAndroidFlag = (config: ExpoConfig, name: string, on: boolean) =>
   withAndroidManifest(config, (mod) => {
-    AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$['android:usesCleartextTraffic'] = 'true';
+    AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$[`android:${name}`] = String(on);
     return mod;
   });
 
@@ -17,9 +16,19 @@ const withoutPush = (config: ExpoConfig) =>
     return mod;
   });
 
+/** Delivery runs as a processing task. The task manager's plugin also declares `fetch`, which nothing uses. */
+const withoutBackgroundFetch = (config: ExpoConfig) =>
+  withInfoPlist(config, (mod) => {
+    mod.modResults.UIBackgroundModes = ['processing'];
+    return mod;
+  });
+
+/** The app is in English, but a phone set to Arabic or Hebrew would mirror its screens. */
+const withoutMirroring = (config: ExpoConfig) => withAndroidFlag(config, 'supportsRtl', false);
+
 /** Adds to app.json what depends on the operator's settings: identity, links, the map key and local HTTP. */
 export default function appConfig({ config: base }: ConfigContext): ExpoConfig {
-  const config = withoutPush(structuredClone(base) as ExpoConfig);
+  const config = withoutMirroring(withoutBackgroundFetch(withoutPush(structuredClone(base) as ExpoConfig)));
   const ios = (config.ios ??= {});
   const android = (config.android ??= {});
   const server = process.env.EXPO_PUBLIC_API_URL ? new URL(process.env.EXPO_PUBLIC_API_URL) : undefined;
@@ -45,5 +54,6 @@ export default function appConfig({ config: base }: ConfigContext): ExpoConfig {
     NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
     NSLocalNetworkUsageDescription: 'Guestbook talks to its server on this network.',
   };
-  return withPlainHttp(config);
+  // Android refuses plain HTTP in a release build unless the manifest allows it.
+  return withAndroidFlag(config, 'usesCleartextTraffic', true);
 }

@@ -1,9 +1,12 @@
+import { execFileSync } from 'node:child_process';
 import { afterEach, expect, jest, test } from '@jest/globals';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, Platform, ScrollView, Text, TextInput, View } from 'react-native';
-import { FormScroll } from '@/lib/device/keyboard';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Appearance, Platform, ScrollView, Text, TextInput, View } from 'react-native';
+import { FormScroll, WebFieldFrame } from '@/lib/device/keyboard';
 import { Modal, modalGone } from '@/lib/device/modal';
-import { openApp } from './support/app';
+
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+jest.mock('expo-router/entry', () => ({}));
 
 afterEach(() => void jest.restoreAllMocks());
 
@@ -41,17 +44,43 @@ test('a form scrolls to the focused field only when the keyboard would cover it'
   expect(scrollTo).toHaveBeenCalledWith({ y: 480 });
 });
 
-test('after a link starts the app, the back button leads up before it closes the app', async () => {
-  const handlers = new Set();
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, handler) => {
-    handlers.add(handler);
-    return { remove: () => handlers.delete(handler) };
-  });
-  const taken = () => [...handlers].reverse().some((handler) => handler());
-  openApp('/code');
-  await screen.findByRole('button', { name: 'Back' });
+test("a web view's field is scrolled to and fits above the keyboard while it has the focus", () => {
+  const form = (focused) => (
+    <FormScroll testID="form">
+      <WebFieldFrame testID="editor" focused={focused} />
+    </FormScroll>
+  );
+  render(form(false));
+  const { scrollTo } = screen.UNSAFE_getByType(ScrollView).instance;
+  jest.spyOn(View.prototype, 'measureLayout').mockImplementation((_within, found) => found(0, 120, 300, 300));
+  const resize = (height) => fireEvent(screen.getByTestId('form'), 'layout', { nativeEvent: { layout: { height } } });
+  resize(650);
+  screen.rerender(form(true));
+  resize(220);
+  expect(scrollTo).toHaveBeenLastCalledWith({ y: 120 });
+  expect(screen.getByTestId('editor')).toHaveStyle({ maxHeight: 220 });
 
-  await act(async () => expect(taken()).toBe(true));
-  expect(await screen.findByText("I'm a guest")).toBeTruthy();
-  await waitFor(() => expect(taken()).toBe(false));
+  screen.rerender(form(false));
+  expect(screen.getByTestId('editor')).not.toHaveStyle({ maxHeight: 220 });
+});
+
+test('the app starts in its light look, whatever the phone is set to', () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  require('../index');
+  expect(setColorScheme).toHaveBeenCalledWith('light');
+});
+
+test('the native project declares only what the app uses', () => {
+  const command = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  const { ios, android } = JSON.parse(execFileSync(process.execPath, command, { env }))._internal.modResults;
+  expect(ios.infoPlist).toMatchObject({ UIBackgroundModes: ['processing'], UIUserInterfaceStyle: 'Light' });
+  expect(ios.infoPlist.NSMicrophoneUsageDescription).toBeUndefined();
+  expect(ios.entitlements).toEqual({});
+
+  const [application] = android.manifest.manifest.application;
+  expect(application.$).toMatchObject({ 'android:supportsRtl': 'false', 'android:usesCleartextTraffic': 'true' });
+  expect(application['meta-data'].map(({ $ }) => $['android:name'])).toContain(
+    'expo.modules.notifications.default_notification_icon',
+  );
 });

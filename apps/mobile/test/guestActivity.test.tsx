@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Linking, Platform, Share } from 'react-native';
 import { addGuest, addProperty, signUp } from '../../../backend/test/support/client';
+import { press, type } from './support/acts';
 import { openApp, serverUrl } from './support/app';
 import { network } from './support/network';
 
@@ -22,9 +23,6 @@ beforeAll(() => {
 });
 
 afterEach(() => void (Constants.expoConfig.extra = {}));
-
-const press = async (name, role = 'button') => void fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function cabin() {
   const host = await signUp(serverUrl);

@@ -1,14 +1,16 @@
 import { beforeAll, expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Share } from 'react-native';
 import Svg from 'react-native-svg';
+import { WebFieldFrame } from '@/lib/device/keyboard';
 import { addGuest, addMember, signUp } from '../../../backend/test/support/client';
 import { openGuidebook } from '../../../backend/test/support/guidebooks';
 import { jpeg } from '../../../backend/test/support/pictures';
 import { mov } from '../../../backend/test/support/videos';
+import { press, type } from './support/acts';
 import { openApp, serverUrl } from './support/app';
 import { network } from './support/network';
 
@@ -40,8 +42,6 @@ jest.dontMock('react-native-reanimated');
 // Compiling it on a cold cache takes longer than a query waits.
 beforeAll(() => void require('@/components/ui/SortableRows'));
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const start = async () => openGuidebook(await signUp(serverUrl));
 
 function cached(name, bytes) {
@@ -72,6 +72,8 @@ test('a page keeps its text through a failed save, and leaves a newer title alon
   const book = await start();
   openApp(`/properties/${book.id}/pages/${book.pageIds.rules}`, book.host);
   const editor = await screen.findByTestId('web view');
+  await act(() => editor.props.onFocusChange(true));
+  expect(screen.UNSAFE_getByType(WebFieldFrame).props.focused).toBe(true);
   await act(() => editor.props.onChange('<p>No parties</p>'));
   expect(screen.getByRole('switch', { name: /Show to guests/ })).toBeChecked();
 

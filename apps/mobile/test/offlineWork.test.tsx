@@ -1,39 +1,28 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackgroundTaskResult } from 'expo-background-task';
 import { Paths } from 'expo-file-system';
-import { tasks } from 'expo-task-manager';
 import { AppState } from 'react-native';
 import { useSession } from '@/lib/api/session';
 import { files } from '@/lib/device/files';
 import { drafts } from '@/lib/offline/drafts';
 import { cabinWithCrew } from '../../../backend/test/support/crew';
 import { jpeg } from '../../../backend/test/support/pictures';
+import { press, see } from './support/acts';
 import { openApp, serverUrl } from './support/app';
+import { runBackgroundTask } from './support/background';
 import { camera } from './support/camera';
 import { network } from './support/network';
 import { tray } from './support/notifications';
 
 jest.mock('expo-image-picker', () => require('./support/camera').imagePicker);
 jest.mock('expo-image-manipulator', () => require('./support/camera').imageManipulator);
-jest.mock('expo-background-task', () => ({
-  BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: require('@jest/globals').jest.fn(async () => undefined),
-  unregisterTaskAsync: async () => undefined,
-}));
-jest.mock('expo-task-manager', () => {
-  const defined = new Map();
-  return { tasks: defined, defineTask: (name, task) => defined.set(name, task) };
-});
 
 beforeEach(() => void camera.reset());
 
 const FORTY = Array.from({ length: 40 }, (_, index) => ({ id: `task-${index}`, text: `Task ${index + 1}.` }));
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-const see = async (text) => expect((await screen.findAllByText(text))[0]).toBeTruthy();
 const leaveApp = () =>
   act(() => AppState.addEventListener.mock.calls.forEach(([type, tell]) => type === 'change' && tell('background')));
 
@@ -82,10 +71,9 @@ test('a whole turnover done offline survives a restart and a cleared cache, and 
   await killApp();
 
   tray.requests.set('unsent-work', reminder);
-  const runTask = tasks.get(registerTaskAsync.mock.calls[0][0]);
-  expect(await runTask()).toBe(BackgroundTaskResult.Failed);
+  expect(await runBackgroundTask()).toBe(BackgroundTaskResult.Failed);
   network.restore();
-  expect(await runTask()).toBe(BackgroundTaskResult.Success);
+  expect(await runBackgroundTask()).toBe(BackgroundTaskResult.Success);
 
   const turnover = await current();
   expect([turnover.status, turnover.ticks.length]).toEqual(['ready', 40]);

@@ -5,6 +5,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { Linking, Platform } from 'react-native';
 import { cabinArrival, lakeCabin } from '../../../backend/test/support/lakeCabin';
 import { mov } from '../../../backend/test/support/videos';
+import { press } from './support/acts';
 import { openApp, serverUrl } from './support/app';
 import { network } from './support/network';
 
@@ -12,11 +13,15 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 jest.mock('expo-video', () => {
   const { useState } = require('react');
   const { View } = require('react-native');
-  const playerOf = (source) => ({ source, play: jest.fn(), pause() {}, addListener: () => ({ remove() {} }) });
+  // On Android, `play` returns a value, which an effect must not hand to React.
+  const playerOf = (source) => ({
+    source,
+    play: jest.fn(() => null),
+    pause() {},
+    addListener: () => ({ remove() {} }),
+  });
   return { useVideoPlayer: (source) => useState(() => playerOf(source))[0], VideoView: View };
 });
-
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 
 test("arrival details hand over to the phone's clipboard, dialler, maps app and video player", async () => {
   const book = await lakeCabin(serverUrl);
@@ -37,11 +42,13 @@ test("arrival details hand over to the phone's clipboard, dialler, maps app and 
   const { player } = (await screen.findByLabelText('Video')).props;
   expect(player.source).toEqual({ uri: expect.stringMatching(/\/file\?sig=/), useCaching: false });
   await waitFor(() => expect(player.play).toHaveBeenCalled());
+  expect(() => screen.unmount()).not.toThrow();
 });
 
 test('with no signal a search opens a saved page as native text, and its video says why it cannot play', async () => {
   const book = await lakeCabin(serverUrl, { layout: 'cards', themeFont: 'rounded' });
   await book.upload('rules', await mov(5));
+  await book.edit('rules', { bodyHtml: '<h2>Neighbors</h2><p>Quiet after <b><i>ten</i></b></p>' });
   openApp(`/g/${book.property.guestCode}`);
   await screen.findByText(/Saved for offline/);
   act(() => network.disconnect());
@@ -50,6 +57,7 @@ test('with no signal a search opens a saved page as native text, and its video s
   fireEvent.changeText(await screen.findByLabelText('Search the guidebook'), 'quiet');
   await press(/Quiet after/);
   expect(await screen.findByRole('heading', { name: 'Neighbors' })).toBeTruthy();
+  expect(screen.getByText('ten')).toHaveStyle({ fontFamily: 'Nunito_700Bold_Italic', fontStyle: 'normal' });
   expect(screen.getByText('Videos need a connection.')).toBeTruthy();
 });
 

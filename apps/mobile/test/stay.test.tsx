@@ -12,6 +12,7 @@ import { readShelf } from '@/lib/offline/guidebook/shelf';
 import { Client, signUp } from '../../../backend/test/support/client';
 import { furnishedGuidebook } from '../../../backend/test/support/guidebooks';
 import fixture from './fixtures/savedGuidebook.json';
+import { press } from './support/acts';
 import { openApp, serverUrl } from './support/app';
 import { items } from './support/keychain';
 import { network } from './support/network';
@@ -22,7 +23,6 @@ jest.mock('expo-camera', () => ({
 }));
 afterEach(() => void jest.restoreAllMocks());
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 const saved = () => screen.findByText(/^Saved for offline/);
 const offline = () => screen.findByText('Offline. Showing the saved copy.');
 const cabin = async () => furnishedGuidebook(await signUp(serverUrl));

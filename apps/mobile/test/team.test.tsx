@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform, Share } from 'react-native';
 import { rolePresets } from '@guestbook/domain/roles';
 import { addMember, addProperty, PASSWORD, signUp } from '../../../backend/test/support/client';
+import { press, type } from './support/acts';
 import { openApp, serverUrl } from './support/app';
 import { items } from './support/keychain';
 import { network } from './support/network';
@@ -11,9 +12,6 @@ jest.mock('expo-camera', () => ({
   Camera: { requestCameraPermissionsAsync: async () => ({ granted: true }) },
   CameraView: require('react-native').View,
 }));
-
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function hostAndCleaner() {
   const host = await signUp(serverUrl);

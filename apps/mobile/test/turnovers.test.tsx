@@ -1,9 +1,10 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { addGuest } from '../../../backend/test/support/client';
 import { cabinWithCrew } from '../../../backend/test/support/crew';
 import { jpeg } from '../../../backend/test/support/pictures';
+import { press, see, type } from './support/acts';
 import { openApp, serverUrl } from './support/app';
 import { camera } from './support/camera';
 import { network } from './support/network';
@@ -12,11 +13,6 @@ jest.mock('expo-image-picker', () => require('./support/camera').imagePicker);
 jest.mock('expo-image-manipulator', () => require('./support/camera').imageManipulator);
 
 beforeEach(() => void camera.reset());
-
-const press = async (name, role = 'button') =>
-  void fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const see = async (text) => expect((await screen.findAllByText(text))[0]).toBeTruthy();
 
 async function tick(name) {
   await press(name, 'checkbox');

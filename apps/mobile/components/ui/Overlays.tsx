@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useId } from 'react';
+import { useFocusEffect, usePathname } from 'expo-router';
+import { useCallback, useEffect, useId, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -75,6 +75,16 @@ export function ScreenToast({ lift }: { lift: number }) {
   return <View>{mine && <Toast place={{ bottom: lift }} />}</View>;
 }
 
+/** A question is about its screen, so a link or a notification that leads away answers no. */
+function useNoOnLeaving() {
+  const path = usePathname();
+  const before = useRef(path);
+  useEffect(() => {
+    if (before.current !== path) useOverlays.getState().question?.answer(false);
+    before.current = path;
+  }, [path]);
+}
+
 /** Draws the question, and the toast where no screen does. iOS shows a modal only from the one on top, so the newest host draws them. */
 export function Overlays() {
   const id = useId();
@@ -84,6 +94,7 @@ export function Overlays() {
     useOverlays.setState((state) => ({ hosts: [...state.hosts, id] }));
     return () => useOverlays.setState((state) => ({ hosts: state.hosts.filter((host) => host !== id) }));
   }, [id]);
+  useNoOnLeaving();
   if (hosts.at(-1) !== id) return null;
 
   return (

@@ -7,7 +7,7 @@ export default function VideoPlayer({ uri, label, onFailure }: { uri: string; la
   const player = useVideoPlayer({ uri, useCaching: false });
   const onScreen = useIsFocused();
   // In a browser the player can start only once its view is mounted.
-  useEffect(() => player.play(), [player]);
+  useEffect(() => void player.play(), [player]);
   useEffect(() => {
     if (!onScreen) player.pause();
   }, [player, onScreen]);

@@ -10,8 +10,8 @@ export interface Look {
   /** Links and selection: readable on the page and on `tint`. */
   accent: string;
   tint: string;
-  /** Styles that set the typeface at a weight. */
-  font(bold: boolean): TextStyle | undefined;
+  /** Styles that set the typeface at a weight and slant. */
+  font(bold: boolean, italic?: boolean): TextStyle | undefined;
 }
 
 export const LookContext = createContext<Look>({

@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import { ScrollView, TextInput, type ScrollViewProps, type View, type ViewProps } from 'react-native';
+import { createContext, useContext, useEffect, useRef, useState, type RefObject } from 'react';
+import { ScrollView, TextInput, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 export { KeyboardProvider as KeyboardRoot } from 'react-native-keyboard-controller';
@@ -12,22 +12,44 @@ export function AboveKeyboard({ inset, ...view }: ViewProps & { inset: number })
 /** Leaves room for the hint or error below a field. */
 const BELOW_FIELD = 32;
 
+interface Followed {
+  field: RefObject<View | null>;
+  /** Tells it the height that the form can show. */
+  fit(room: number): void;
+}
+
+/** Makes the form treat a view as its focused field. Returns the way to stop. */
+const FollowContext = createContext<((followed: Followed) => () => void) | undefined>(undefined);
+
 /** Keeps the focused field in view as the keyboard takes room, which iOS leaves to the app. */
-export function FormScroll(props: ScrollViewProps) {
+export function FormScroll({ children, ...props }: ScrollViewProps) {
   const view = useRef<ScrollView>(null);
   const content = useRef<View>(null!);
   const shown = useRef({ top: 0, height: 0 });
+  const followed = useRef<Followed>(undefined);
 
-  function resized(height: number) {
-    const shrank = height < shown.current.height;
-    shown.current.height = height;
-    if (!shrank) return;
+  function reveal() {
+    const field = followed.current?.field.current ?? TextInput.State.currentlyFocusedInput();
     // Measuring a field that is outside this scroll view calls nothing back.
-    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, top, _width, fieldHeight) => {
+    field?.measureLayout(content.current, (_x, top, _width, fieldHeight) => {
       const y = Math.min(top, top + fieldHeight + BELOW_FIELD - shown.current.height);
       if (y > shown.current.top) view.current?.scrollTo({ y });
     });
   }
+
+  function resized(height: number) {
+    const shrank = height < shown.current.height;
+    shown.current.height = height;
+    followed.current?.fit(height);
+    if (shrank) reveal();
+  }
+
+  const [follow] = useState(() => (next: Followed) => {
+    followed.current = next;
+    next.fit(shown.current.height);
+    reveal();
+    return () => void (followed.current = undefined);
+  });
 
   return (
     <ScrollView
@@ -37,6 +59,17 @@ export function FormScroll(props: ScrollViewProps) {
       onScroll={({ nativeEvent }) => void (shown.current.top = nativeEvent.contentOffset.y)}
       onLayout={({ nativeEvent }) => resized(nativeEvent.layout.height)}
       {...props}
-    />
+    >
+      <FollowContext value={follow}>{children}</FollowContext>
+    </ScrollView>
   );
+}
+
+/** Holds a field in a web view, whose focus React Native cannot see. While `focused`, it fits above the keyboard. */
+export function WebFieldFrame({ focused, style, ...view }: ViewProps & { focused: boolean }) {
+  const field = useRef<View>(null);
+  const follow = useContext(FollowContext);
+  const [room, fit] = useState<number>();
+  useEffect(() => (focused ? follow?.({ field, fit }) : undefined), [focused, follow]);
+  return <View ref={field} style={[style, focused && { maxHeight: room }]} {...view} />;
 }

@@ -11,3 +11,7 @@ export function AboveKeyboard({ inset: _inset, ...view }: ViewProps & { inset: n
 export function FormScroll(props: ScrollViewProps) {
   return <ScrollView tabIndex={0} {...props} />;
 }
+
+export function WebFieldFrame({ focused: _focused, ...view }: ViewProps & { focused: boolean }) {
+  return <View {...view} />;
+}

@@ -7,7 +7,7 @@ import { colors, space } from '@/constants/tokens';
 
 const BULLETS = ['•', '◦'];
 
-function Spans({ spans }: { spans: Span[] }) {
+function Spans({ spans, heading }: { spans: Span[]; heading: boolean }) {
   const { accent, font } = useLook();
   return spans.map(({ text, bold, italic, underline, strike, href }, index) => {
     if (!(bold || italic || underline || strike || href)) return text;
@@ -17,8 +17,9 @@ function Spans({ spans }: { spans: Span[] }) {
         key={index}
         {...(href && linkProps(href))}
         style={[
-          bold && [styles.bold, font(true)],
+          bold && styles.bold,
           italic && styles.italic,
+          font(Boolean(bold) || heading, italic),
           lined ? (strike ? styles.bothLines : styles.underline) : strike && styles.strike,
           href ? { color: accent } : null,
         ]}
@@ -31,7 +32,7 @@ function Spans({ spans }: { spans: Span[] }) {
 
 function BlockView({ block, first }: { block: Block; first: boolean }) {
   const { accent } = useLook();
-  const words = <Spans spans={block.spans} />;
+  const words = <Spans spans={block.spans} heading={block.type === 'heading'} />;
   switch (block.type) {
     case 'heading':
       return (

@@ -16,6 +16,7 @@ interface Props {
   prompt: string;
   html: string;
   onChange(html: string): Promise<void>;
+  onFocusChange(focused: boolean): Promise<void>;
   dom?: DOMProps;
 }
 
@@ -43,7 +44,7 @@ function cleanPaste(html: string): string {
 }
 
 /** Runs in a web view on phones, so its props are plain values and asynchronous functions. */
-export default function RichTextEditor({ label, prompt, html, onChange }: Props) {
+export default function RichTextEditor({ label, prompt, html, onChange, onFocusChange }: Props) {
   const typedIn = useRef(false);
   const editor = useEditor({
     extensions,
@@ -74,7 +75,11 @@ export default function RichTextEditor({ label, prompt, html, onChange }: Props)
   }, [editor, html]);
 
   return (
-    <div className="rich">
+    <div
+      className="rich"
+      onFocus={() => void onFocusChange(true)}
+      onBlur={({ currentTarget, relatedTarget }) => void onFocusChange(currentTarget.contains(relatedTarget))}
+    >
       <style>{editorStyles}</style>
       <Toolbar editor={editor} />
       <div className="rich-page">

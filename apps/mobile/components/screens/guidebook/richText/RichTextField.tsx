@@ -1,10 +1,19 @@
+import type { DOMProps } from 'expo/dom';
 import { lazy, Suspense, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Labelled } from '@/components/ui/Field';
 import { Loading } from '@/components/ui/States';
 import { colors, corners, tones } from '@/constants/tokens';
+import { WebFieldFrame } from '@/lib/device/keyboard';
 
 const RichTextEditor = lazy(() => import('./RichTextEditor'));
+
+/** It sits in a form, so iOS must not pad it for the screen's edges. The bar over its keyboard stays: only that closes it. */
+const webView: DOMProps = {
+  contentInsetAdjustmentBehavior: 'never',
+  automaticallyAdjustContentInsets: false,
+  bounces: false,
+};
 
 interface Props {
   label: string;
@@ -20,6 +29,8 @@ export function RichTextField({ label, prompt, html, error, onChange }: Props) {
   const [held, setHeld] = useState({ html, starts: 0 });
   if (held.html !== html) setHeld({ html, starts: held.starts + 1 });
 
+  const [focused, setFocused] = useState(false);
+
   async function changed(written: string) {
     setHeld(({ starts }) => ({ html: written, starts }));
     onChange(written);
@@ -27,7 +38,7 @@ export function RichTextField({ label, prompt, html, error, onChange }: Props) {
 
   return (
     <Labelled label={label} error={error}>
-      <View style={[styles.frame, error ? styles.wrong : null]}>
+      <WebFieldFrame focused={focused} style={[styles.frame, error ? styles.wrong : null]}>
         <Suspense fallback={<Loading />}>
           <RichTextEditor
             key={held.starts}
@@ -35,10 +46,11 @@ export function RichTextField({ label, prompt, html, error, onChange }: Props) {
             prompt={prompt}
             html={html}
             onChange={changed}
-            dom={{ nestedScrollEnabled: true, hideKeyboardAccessoryView: true, containerStyle: styles.fill }}
+            onFocusChange={async (now) => setFocused(now)}
+            dom={webView}
           />
         </Suspense>
-      </View>
+      </WebFieldFrame>
     </Labelled>
   );
 }
@@ -53,5 +65,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   wrong: { borderColor: tones.bad.text },
-  fill: { flex: 1 },
 });

@@ -1,0 +1,1 @@
+export { receiveLink as redirectSystemPath } from '@/lib/device/links';
