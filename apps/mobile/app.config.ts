@@ -23,12 +23,23 @@ const withoutBackgroundFetch = (config: ExpoConfig) =>
     return mod;
   });
 
+/** The QR reader, Google's ML Kit, reports its use to Google. Without this service the reports are dropped. */
+const withoutUsageReports = (config: ExpoConfig) =>
+  withAndroidManifest(config, (mod) => {
+    const name = 'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery';
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
+    const others = (application.service ?? []).filter(({ $ }) => $['android:name'] !== name);
+    application.service = [...others, { $: { 'android:name': name, 'tools:node': 'remove' } }];
+    return mod;
+  });
+
 /** The app is in English, but a phone set to Arabic or Hebrew would mirror its screens. */
 const withoutMirroring = (config: ExpoConfig) => withAndroidFlag(config, 'supportsRtl', false);
 
 /** Adds to app.json what depends on the operator's settings: identity, links, the map key and local HTTP. */
 export default function appConfig({ config: base }: ConfigContext): ExpoConfig {
-  const config = withoutMirroring(withoutBackgroundFetch(withoutPush(structuredClone(base) as ExpoConfig)));
+  const trims = [withoutPush, withoutBackgroundFetch, withoutUsageReports, withoutMirroring];
+  const config = trims.reduce((before, trim) => trim(before), structuredClone(base) as ExpoConfig);
   const ios = (config.ios ??= {});
   const android = (config.android ??= {});
   const server = process.env.EXPO_PUBLIC_API_URL ? new URL(process.env.EXPO_PUBLIC_API_URL) : undefined;

@@ -1,14 +1,19 @@
 import { execFileSync } from 'node:child_process';
 import { afterEach, expect, jest, test } from '@jest/globals';
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Appearance, Platform, ScrollView, Text, TextInput, View } from 'react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Appearance, Platform, ScrollView, Share, Text, TextInput, View } from 'react-native';
 import { FormScroll, WebFieldFrame } from '@/lib/device/keyboard';
 import { Modal, modalGone } from '@/lib/device/modal';
+import { shareText } from '@/lib/device/share';
 
-jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+let mockFocused = true;
+jest.mock('expo-router', () => ({ useIsFocused: () => mockFocused }));
 jest.mock('expo-router/entry', () => ({}));
 
-afterEach(() => void jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  mockFocused = true;
+});
 
 const sheet = (name) => (
   <View>
@@ -26,6 +31,21 @@ test('a modal that replaces another waits on iOS until that one has gone', async
   screen.rerender(sheet('Assign'));
   expect(screen.queryByText('Assign') === null).toBe(Platform.OS === 'ios');
   expect(await screen.findByText('Assign')).toBeTruthy();
+});
+
+test('on iOS a modal whose screen is left stays until the share sheet over it has gone', async () => {
+  const closing = jest.fn();
+  jest.spyOn(Share, 'share').mockReturnValue(new Promise((resolve) => closing.mockImplementation(resolve)));
+  render(sheet('Plan'));
+  await screen.findByText('Plan');
+  const sharing = shareText('A link');
+
+  mockFocused = false;
+  screen.rerender(sheet('Plan'));
+  expect(screen.queryByText('Plan') !== null).toBe(Platform.OS === 'ios');
+  closing();
+  await sharing;
+  await waitFor(() => expect(screen.queryByText('Plan')).toBeNull());
 });
 
 test('a form scrolls to the focused field only when the keyboard would cover it', () => {
@@ -80,6 +100,7 @@ test('the native project declares only what the app uses', () => {
 
   const [application] = android.manifest.manifest.application;
   expect(application.$).toMatchObject({ 'android:supportsRtl': 'false', 'android:usesCleartextTraffic': 'true' });
+  expect(application.service).toMatchObject([{ $: { 'tools:node': 'remove' } }]);
   expect(application['meta-data'].map(({ $ }) => $['android:name'])).toContain(
     'expo.modules.notifications.default_notification_icon',
   );

@@ -1,7 +1,7 @@
 import { addProperty, signUp } from './client';
 import { addCleaner } from './turnovers';
 
-export const TASKS = [
+const TASKS = [
   { id: 'dishes', section: 'Kitchen', text: 'Put away the dishes', instruction: 'Glasses go on the top shelf.' },
   { id: 'counters', section: 'Kitchen', text: 'Wipe the counters' },
   { id: 'bed', section: 'Bedroom', text: 'Make the bed', photoRequired: true },

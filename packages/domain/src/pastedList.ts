@@ -1,4 +1,4 @@
-export interface ListedTask {
+interface ListedTask {
   /** The room, or empty. */
   section: string;
   text: string;

@@ -8,7 +8,7 @@ export const rolePresets = {
   Maintenance: granting('canReportIssues', 'canViewAccess'),
   Manager: permissionsFrom(() => true),
 } satisfies Record<string, Permissions>;
-export type RolePreset = keyof typeof rolePresets;
+type RolePreset = keyof typeof rolePresets;
 
 export const isRolePreset = (role: string): role is RolePreset => Object.hasOwn(rolePresets, role);
 

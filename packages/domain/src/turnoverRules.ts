@@ -1,6 +1,6 @@
 import type { TurnoverStatus } from './vocabulary';
 
-export interface TurnoverState {
+interface TurnoverState {
   status: TurnoverStatus;
   submittedAt: string | null;
   /** When a newer turnover took its place. */

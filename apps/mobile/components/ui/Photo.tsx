@@ -17,6 +17,7 @@ export function Photo({ uri, label, color, fit = 'cover', style }: Props) {
   return (
     <Image
       source={uri ? { uri } : undefined}
+      accessible={label !== ''}
       accessibilityLabel={label}
       alt={label}
       contentFit={fit}

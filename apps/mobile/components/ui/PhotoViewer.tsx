@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -93,6 +94,7 @@ export function PhotoViewer({ photos, start, onClose }: { photos: ViewedPhoto[];
           />
         </Inline>
       </View>
+      <StatusBar style="light" />
       <Overlays />
     </Modal>
   );

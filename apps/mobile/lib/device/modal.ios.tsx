@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { createContext, useCallback, useContext, useEffect, useId, useLayoutEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { Keyboard, Modal as NativeModal, StyleSheet, View, type ModalProps } from 'react-native';
+import { useSystemScreens } from './systemScreen';
 
 // iOS refuses to present or dismiss a modal while another is leaving, and React Native does not try again.
 // An unmounted modal reports nothing, so modals leave with no animation and the next step waits a moment.
@@ -75,6 +76,11 @@ function Layer({ setLayer, children }: { setLayer: SetLayer; children: ReactNode
  */
 export function Modal(props: ModalProps) {
   const setLayer = useContext(LayerContext);
-  if (!useIsFocused()) return null;
+  const focused = useIsFocused();
+  // Closing under the camera would close the camera instead, and freeze the app as well.
+  const covered = useSystemScreens() > 0;
+  const [shown, setShown] = useState(focused);
+  if (shown !== focused && !covered) setShown(focused);
+  if (!shown) return null;
   return setLayer ? <Layer setLayer={setLayer}>{props.children}</Layer> : <Presented {...props} />;
 }

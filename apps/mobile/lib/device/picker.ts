@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { exifMoment } from '@guestbook/domain/exif';
 import { limits, megabytes } from '@guestbook/domain/limits';
 import { exifOf, sizeOf } from './localFile';
+import { inSystemScreen } from './systemScreen';
 
 /** A temporary file, ready to upload. Whoever must keep it copies it with `files.keep`. */
 export interface Picked {
@@ -46,11 +47,13 @@ async function preparePhotos(result: ImagePicker.ImagePickerResult, source: Phot
 export async function pickPhotos(source: PhotoSource, most: number): Promise<Picked[]> {
   const options = { mediaTypes: 'images', exif: true, quality: 1 } as const;
   if (source === 'library') {
-    const result = await ImagePicker.launchImageLibraryAsync({
-      ...options,
-      allowsMultipleSelection: most > 1,
-      selectionLimit: most,
-    });
+    const result = await inSystemScreen(
+      ImagePicker.launchImageLibraryAsync({
+        ...options,
+        allowsMultipleSelection: most > 1,
+        selectionLimit: most,
+      }),
+    );
     if ((result.assets?.length ?? 0) > most)
       throw new Error(`There is room for ${most} more here. Choose fewer photos.`);
     return preparePhotos(result, source);
@@ -58,7 +61,7 @@ export async function pickPhotos(source: PhotoSource, most: number): Promise<Pic
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) {
     throw new Error('The camera is off for this app. Allow it in Settings, or choose a photo instead.');
   }
-  return preparePhotos(await ImagePicker.launchCameraAsync(options), source);
+  return preparePhotos(await inSystemScreen(ImagePicker.launchCameraAsync(options)), source);
 }
 
 /** The photos that were being taken when Android closed the app behind the camera. */
@@ -69,12 +72,14 @@ export async function recoverPhotos(): Promise<Picked[]> {
 
 /** Refuses a video that the server would refuse, before any of it is sent. */
 export async function pickVideo(): Promise<Picked | undefined> {
-  const { assets } = await ImagePicker.launchImageLibraryAsync({
-    mediaTypes: 'videos',
-    // iPhones film in HEVC, which many guests' browsers cannot play, and keep older videos only in iCloud.
-    preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
-    shouldDownloadFromNetwork: true,
-  });
+  const { assets } = await inSystemScreen(
+    ImagePicker.launchImageLibraryAsync({
+      mediaTypes: 'videos',
+      // iPhones film in HEVC, which many guests' browsers cannot play, and keep older videos only in iCloud.
+      preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+      shouldDownloadFromNetwork: true,
+    }),
+  );
   const asset = assets?.[0];
   if (!asset) return undefined;
   // The picker reports milliseconds on phones and seconds in browsers.

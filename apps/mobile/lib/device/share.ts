@@ -1,5 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Platform, Share } from 'react-native';
+import { inSystemScreen } from './systemScreen';
 
 export const copyText = async (text: string): Promise<void> => {
   if (!(await setStringAsync(text))) throw new Error("Couldn't copy. Select the text and copy it by hand.");
@@ -11,7 +12,7 @@ export async function shareText(message: string): Promise<'shared' | 'copied'> {
     await copyText(message);
     return 'copied';
   }
-  await Share.share({ message }).catch((error: Error) => {
+  await inSystemScreen(Share.share({ message })).catch((error: Error) => {
     if (error.name !== 'AbortError') throw error;
   });
   return 'shared';

@@ -2,8 +2,6 @@ import { useMemo } from 'react';
 import type { FieldActions } from '@/lib/offline/workspace/actions';
 import { useOwnWorkspace } from './workspace';
 
-export type { FieldActions };
-
 /** What can be done at a property with no signal. Each resolves once on disk, or rejects with words fit to show. */
 export function useFieldActions(propertyId: string): FieldActions {
   const workspace = useOwnWorkspace();

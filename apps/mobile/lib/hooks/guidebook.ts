@@ -13,8 +13,6 @@ import { savedImageUri } from '@/lib/offline/guidebook/copy';
 import type { Visit } from '@/lib/offline/guidebook/visit';
 import { createVisitStore, type VisitState } from '@/lib/offline/guidebook/visitState';
 
-export type { Stay };
-
 interface Source extends Pick<Visit, 'code' | 'store'>, Partial<Pick<Visit, 'refresh' | 'hurry' | 'loadEveryPage'>> {
   preview?: true;
 }

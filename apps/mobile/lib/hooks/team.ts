@@ -4,7 +4,7 @@ import { ApiError } from '@/lib/api/errors';
 import { teamApi } from '@/lib/api/team';
 import { queryClient } from './queryClient';
 
-export type MemberFields = Parameters<typeof teamApi.change>[1];
+type MemberFields = Parameters<typeof teamApi.change>[1];
 
 const MEMBERS = ['team'];
 

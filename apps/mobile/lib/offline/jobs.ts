@@ -9,7 +9,7 @@ const LONGEST_HOLD_SECONDS = 3600;
 const restAfter = (failures: number, spread: number) =>
   Math.min(FIRST_REST_MS * 2 ** (failures - 1), LONGEST_REST_MS) * (0.5 + spread / 2);
 
-export interface Task {
+interface Task {
   /** It only reads the device, so it need not wait for other tabs. */
   shared?: boolean;
   /** Runs once the lock is held, before the first step. */

@@ -13,10 +13,7 @@ export const email = z
   .regex(/^[^\s\p{C}@<>,;"]+@[^\s\p{C}@<>,;"]+\.[^\s\p{C}@<>,;".]+$/u, { error: badEmail });
 
 /** Phones differ in how they encode accents, so passwords are compared in one Unicode form. */
-export const password = z
-  .string({ error: 'Enter your password.' })
-  .normalize('NFC')
-  .min(1, { error: 'Enter your password.' });
+const password = z.string({ error: 'Enter your password.' }).normalize('NFC').min(1, { error: 'Enter your password.' });
 
 export const fitsBcrypt = (value: string) => new TextEncoder().encode(value).length <= limits.passwordBytes;
 
@@ -26,7 +23,7 @@ const newPassword = password
   })
   .refine(fitsBcrypt, { error: `Use a shorter password: at most ${limits.passwordBytes} bytes.` });
 
-export const displayName = requiredText('Enter your name.', limits.nameChars);
+const displayName = requiredText('Enter your name.', limits.nameChars);
 
 export const user = z.object({ id: z.string(), email: z.string(), displayName: z.string(), createdAt: z.string() });
 export type User = z.infer<typeof user>;

@@ -22,7 +22,7 @@ import { PropertyPicker } from '../home/PropertyPicker';
 
 type Offered = Pick<ChecklistItem, 'section' | 'text'> & Partial<Pick<ChecklistItem, 'instruction' | 'photoRequired'>>;
 
-export interface ImportProps {
+interface ImportProps {
   propertyId: string;
   kind: ChecklistKind;
   /** The tasks that the list has now. */

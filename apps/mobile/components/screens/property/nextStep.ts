@@ -1,7 +1,7 @@
 import type { Outline } from '@guestbook/domain/contract/pages';
 import type { PageType } from '@guestbook/domain/pageTypes';
 
-export interface NextStep {
+interface NextStep {
   label: string;
   why: string;
   /** Below the property's own address. */

@@ -15,7 +15,7 @@ import {
 import { createEntryStore } from './entryStore';
 
 /** How the owner's screens learn what the server holds. */
-export interface Reader {
+interface Reader {
   /** Reads the server's state of at least these lanes. What was delivered before it began is then forgotten. */
   refresh(lanes: string[]): Promise<void>;
   /** Takes up what another tab has read and saved. */

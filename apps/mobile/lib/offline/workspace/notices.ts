@@ -2,7 +2,7 @@ import type { PropertyDetail } from '@guestbook/domain/contract/workspace';
 import type { Entry } from '../queue/entry';
 import { turnoverIdOf } from './overlay';
 
-export interface ConflictNotice {
+interface ConflictNotice {
   id: string;
   propertyId: string;
   place?: string;

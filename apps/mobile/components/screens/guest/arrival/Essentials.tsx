@@ -121,7 +121,8 @@ export function TextDetail({
   if (!text) return null;
   return (
     <Detail {...heading}>
-      <Text selectable step="reading" numberOfLines={lines}>
+      {/* Android does not shorten text that can be selected. */}
+      <Text selectable={!lines} step="reading" numberOfLines={lines}>
         {text}
       </Text>
     </Detail>
