@@ -82,7 +82,7 @@ test('a sign-in page, a proxy error or hanging requests show the saved copy and 
   hotspot.log.length = 0;
   await press(guest, 'Try again');
   await expect(saved(guest)).toBeVisible();
-  expect(hotspot.log.filter((line) => line.includes('/guest/'))).toEqual(['304 /api/v1/guest/sync']);
+  expect(hotspot.log.filter((line) => line.includes('/guest/'))).toEqual(['304 /api/v1/guest/sync?urls=unsigned']);
 });
 
 test('a refresh cut halfway keeps the last complete copy, then fetches only what is new', async ({

@@ -44,6 +44,22 @@ describe('opening a guidebook', () => {
     expect((await lookUp(server.url, 'ABCDEFG0')).body.error.message).toMatch(/never hold 0, O, 1 or I/);
   });
 
+  test('an unsigned sync is the signed one without its signatures, in every encoding, and follows an edit', async () => {
+    const book = await cabin();
+    await host.call('POST /media', { body: { ownerType: 'property', ownerId: book.property.id }, file: await jpeg() });
+    const guest = await addGuest(server.url, book.property);
+    for (const doorAccess of ['Küche 🔑 1', '2']) {
+      await book.editArrival({ doorAccess });
+      const { body, headers } = await sync(guest);
+      expect([body.arrival.doorAccess, (await fetch(body.property.cover.url)).status]).toEqual([doorAccess, 200]);
+      for (const encoding of ['br', 'gzip', 'identity', 'br;q=0, gzip;q=0.5']) {
+        const request = { query: { urls: 'unsigned' }, headers: { 'Accept-Encoding': encoding } };
+        const unsigned = JSON.stringify(await guest.call('GET /guest/sync', request));
+        expect(unsigned).toBe(JSON.stringify(body).replace(headers['x-url-signature'], ''));
+      }
+    }
+  });
+
   test('a device must name itself', async () => {
     expect((await lookUp(server.url, (await cabin()).property.guestCode, {})).status).toBe(400);
   });

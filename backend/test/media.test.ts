@@ -19,6 +19,9 @@ beforeAll(async () => {
 const upload = (file, more) => host.send('POST /media', { body: target, file, ...more });
 const stored = async ({ url }) => Buffer.from(await (await fetch(url)).arrayBuffer());
 
+/** Turns each quantization table into a comment, which leaves the header readable and the picture not. */
+const withoutTables = (file) => Buffer.from(file.toString('latin1').replaceAll('\xff\xdb', '\xff\xfe'), 'latin1');
+
 test('a sideways photo with a location is stored upright and without it', async () => {
   const file = await picture(400, 200)
     .withMetadata({ orientation: 6 })
@@ -39,6 +42,7 @@ test.each([
   ['text', async () => Buffer.from('hello'), /not a photo/],
   ['SVG', async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'), /not a photo/],
   ['a cut-off JPEG', async () => (await jpeg(2000, 2000)).subarray(0, 9000), /cut off/],
+  ['a JPEG with a broken table', async () => withoutTables(await jpeg()), /damaged/],
 ])('%s is refused with the cause', async (_name, make, cause) => {
   const { status, body } = await upload(await make());
   expect([status, body.error.message]).toEqual([415, expect.stringMatching(cause)]);

@@ -17,9 +17,10 @@ export async function buildServer(): Promise<void> {
     platform: 'node',
     target: 'node20',
     // Libraries made of many small modules are dev dependencies: bundled, they start sooner and hold less memory.
-    external: Object.keys(dependencies),
+    // Fastify's JSON Schema compilers are never loaded, since Zod checks the input.
+    external: [...Object.keys(dependencies), '@fastify/ajv-compiler', '@fastify/fast-json-stringify-compiler'],
     define: { 'process.env.NODE_ENV': '"production"' },
-    // React's server renderer is CommonJS, and requires Node's own modules.
+    // Fastify and React's server renderer are CommonJS, and require Node's own modules.
     banner: {
       js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
     },

@@ -1,6 +1,4 @@
 import compress from '@fastify/compress';
-import multipart from '@fastify/multipart';
-import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import { limits } from '@guestbook/domain/limits';
@@ -22,23 +20,33 @@ function trustedProxies(setting: string | undefined) {
   return /^(1|true|on|yes)$/i.test(setting) ? (_address: string, hop: number) => hop === 0 : setting;
 }
 
+/** In place of Fastify's compilers, which are slow to load. */
+function noJsonSchemas(): never {
+  throw new Error('Routes declare their input in the contract, with Zod');
+}
+
 export async function createApp(env: Env, webDir: string | undefined): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: env.log,
+    childLoggerFactory: (logger) => logger,
     // Addresses hold codes and signatures, so requests are logged below by their pattern.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: limits.jsonBytes,
     trustProxy: trustedProxies(env.settings.TRUST_PROXY),
     routerOptions: { maxParamLength: 2000 },
+    schemaController: { compilersFactory: { buildValidator: noJsonSchemas, buildSerializer: noJsonSchemas } },
     return503OnClosing: false,
     frameworkErrors: (error, request, reply) => void sendFailure(error, request, reply),
   });
 
   app.setErrorHandler(sendFailure);
   addSecurityHeaders(app, env.settings);
-  app.addHook('onResponse', ({ method, routeOptions }, reply, done) => {
-    const facts = { method, route: routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) };
-    env.log[reply.statusCode >= 400 ? 'info' : 'debug'](facts, 'request');
+  app.addHook('onResponse', (request, reply, done) => {
+    const { statusCode: status, elapsedTime } = reply;
+    if (status >= 400 || env.settings.LOG_LEVEL === 'debug') {
+      const facts = { method: request.method, route: request.routeOptions.url, status, ms: Math.round(elapsedTime) };
+      env.log[status >= 400 ? 'info' : 'debug'](facts, 'request');
+    }
     done();
   });
 
@@ -47,8 +55,6 @@ export async function createApp(env: Env, webDir: string | undefined): Promise<F
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body: string, done) =>
     body ? parseJson(request, body, done) : done(null, undefined),
   );
-  await app.register(multipart, { limits: { files: 1, fields: 10, fieldSize: 1000, fileSize: limits.videoBytes + 1 } });
-  await app.register(rateLimit, { global: false });
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false, customTypes: /^text\/|json$/ });
   await serveLive(app, env);
 
@@ -59,7 +65,7 @@ export async function createApp(env: Env, webDir: string | undefined): Promise<F
   });
   let document: object | undefined;
   app.get(`${API_PREFIX}/openapi.json`, () => (document ??= openApiDocument(routes, version)));
-  mountRoutes(app, env, routes);
+  await mountRoutes(app, env, routes);
   serveInstallFiles(app, env);
   await serveWebApp(app, env, webDir);
   return app;

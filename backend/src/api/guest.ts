@@ -4,7 +4,14 @@ import { badInput, notFound } from '../core/errors';
 import { requireStay } from '../services/access';
 import { guestToken, urlSignature } from '../services/callers';
 import { inWrite, type Env, type Guest } from '../services/context';
-import { editionOf, etagOf, guidebookJson, type Edition } from '../services/guest/edition';
+import {
+  compressedOnce,
+  editionOf,
+  etagOf,
+  guidebookJson,
+  type Edition,
+  type Encoding,
+} from '../services/guest/edition';
 import { buildGuidebook, visiblePages } from '../services/guest/guidebook';
 import { propertyOfCode } from '../services/guest/lookup';
 import { deleteStay, openStay } from '../services/guest/stays';
@@ -17,8 +24,13 @@ const headersFor = (env: Env, edition: Edition, guest: Guest) => ({
   [SIGNATURE_HEADER]: urlSignature(env, guest, MEDIA_SCOPE),
 });
 
-const json = (headers: RawReply['headers'], text: string) =>
-  new RawReply(200, { ...headers, 'content-type': 'application/json; charset=utf-8' }, text);
+const JSON_TYPE = 'application/json; charset=utf-8';
+
+/** A header with weights is left to the general compressor. */
+function plainlyAccepted(header: unknown): Encoding | undefined {
+  const names = typeof header === 'string' ? header.split(/, */) : [];
+  return (['br', 'gzip'] as const).find((name) => names.includes(name));
+}
 
 export const guestRoutes = [
   route('GET /guest/property/:code', {
@@ -32,18 +44,23 @@ export const guestRoutes = [
       const stay = JSON.stringify({ token: guestToken(env, guest), stayId: guest.stayId });
       const about = headersFor(env, edition, guest);
       const guidebook = await guidebookJson(env, edition, guest, about[SIGNATURE_HEADER]);
-      return json(about, `${stay.slice(0, -1)},${guidebook.slice(1)}`);
+      const body = Buffer.concat([Buffer.from(`${stay.slice(0, -1)},`), guidebook.subarray(1)]);
+      return new RawReply(200, { 'content-type': JSON_TYPE, ...about }, body);
     },
   }),
 
   route('GET /guest/sync', {
     caller: 'guest',
     authorize: requireStay,
-    async handle({ env }, { headers }, guest) {
+    async handle({ env }, { headers, query }, guest) {
       const edition = await editionOf(env, guest);
       const about = headersFor(env, edition, guest);
       if (headers['if-none-match']?.includes(about.etag.slice(2))) return new RawReply(304, about);
-      return json(about, await guidebookJson(env, edition, guest, about[SIGNATURE_HEADER]));
+      const json = await guidebookJson(env, edition, guest, query.urls === 'signed' ? about[SIGNATURE_HEADER] : '');
+      const encoding = json === edition.unsigned && plainlyAccepted(headers['accept-encoding']);
+      if (!encoding) return new RawReply(200, { 'content-type': JSON_TYPE, ...about }, json);
+      const packed = { 'content-type': JSON_TYPE, 'content-encoding': encoding, vary: 'accept-encoding', ...about };
+      return new RawReply(200, packed, await compressedOnce(edition, encoding));
     },
   }),
 

@@ -1,10 +1,10 @@
 import websocket, { type WebSocket } from '@fastify/websocket';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { BEAT_MS, closeCodes, LIVE_PATH, type LiveHello, type LiveMessage } from '@guestbook/domain/liveSocket';
-import { tooManyTries } from '../core/errors';
 import type { Env } from '../services/context';
 import { createHub, type Line } from '../services/live/hub';
+import { addressOf, createThrottle } from './throttle';
 
 const HELLO_MS = 10_000;
 const HELLO_BYTES = 1024;
@@ -61,12 +61,9 @@ export async function serveLive(app: FastifyInstance, env: Env): Promise<void> {
   }
   app.server.once('listening', () => (heartbeat = setInterval(beat, BEAT_MS)));
 
-  const rateLimit = {
-    max: env.settings.RATE_LIMIT_PER_MINUTE,
-    timeWindow: 60_000,
-    errorResponseBuilder: () => tooManyTries('Too many connections. Wait a moment.', 60),
-  };
-  app.get(LIVE_PATH, { websocket: true, config: { rateLimit } }, (socket) => {
+  const throttle = createThrottle(env.settings.RATE_LIMIT_PER_MINUTE, 'Too many connections. Wait a moment.');
+  const onRequest = async (request: FastifyRequest) => throttle(addressOf(request));
+  app.get(LIVE_PATH, { websocket: true, onRequest }, (socket) => {
     const opened = performance.now();
     const refuse = () => close(socket, closeCodes.badHello);
     const deadline = setTimeout(refuse, HELLO_MS);

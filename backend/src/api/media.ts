@@ -3,7 +3,7 @@ import { badInput, notFound } from '../core/errors';
 import type { Row } from '../db/tables';
 import type { Env } from '../services/context';
 import { receiveFile } from '../services/media/intake';
-import { requireMedia, requireMediaTarget } from '../services/media/owners';
+import { ownerOf, requireMedia, requireMediaTarget } from '../services/media/owners';
 import { expectPhoto, markFailed, recordFile, removeMedia } from '../services/media/records';
 import { resizedImage } from '../services/media/resized';
 import { MEDIA_SCOPE, mediaViewer } from '../services/media/views';
@@ -37,8 +37,10 @@ export const mediaRoutes = [
   route('POST /media', {
     caller: 'staffOrGuest',
     authorize: (ctx, { body }) => requireMediaTarget(ctx, body),
-    prepare: ({ env }, { file }) =>
-      file ? receiveFile(env.files, file) : Promise.reject(badInput('Attach a file.', 'file')),
+    prepare: ({ env }, { file, body }) =>
+      file
+        ? receiveFile(env.files, file, !!ownerOf(body.ownerType).tinted)
+        : Promise.reject(badInput('Attach a file.', 'file')),
     fingerprint: ({ sentSha256 }) => sentSha256,
     discard: ({ env }, { file }) => env.files.remove(file.storageKey),
     handle: async (ctx, _input, target, { file }) => mediaViewer(ctx)(await recordFile(ctx, target, file)),

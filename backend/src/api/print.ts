@@ -31,7 +31,7 @@ export const printRoutes = [
     authorize: requireStay,
     async handle({ env }, _input, guest) {
       const json = await guidebookJson(env, await editionOf(env, guest), guest, urlSignature(env, guest, MEDIA_SCOPE));
-      return printed(JSON.parse(json) as Guidebook);
+      return printed(JSON.parse(json.toString()) as Guidebook);
     },
   }),
 

@@ -1,6 +1,13 @@
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../core/settings';
 
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Set on routes that answer only a program, and so need none of the headers that govern a page. */
+    answersJson?: boolean;
+  }
+}
+
 const contentPolicy = [
   "default-src 'none'",
   // The QR decoder is WebAssembly.
@@ -19,17 +26,20 @@ const contentPolicy = [
 ].join('; ');
 
 export function addSecurityHeaders(app: FastifyInstance, { PUBLIC_URL }: Settings): void {
-  const headers = {
-    'content-security-policy': contentPolicy,
+  const forData = {
     'x-content-type-options': 'nosniff',
-    'x-frame-options': 'DENY',
-    'referrer-policy': 'no-referrer',
     'cross-origin-resource-policy': 'same-origin',
-    'x-robots-tag': 'noindex',
     ...(PUBLIC_URL?.startsWith('https:') && { 'strict-transport-security': 'max-age=31536000' }),
   };
-  app.addHook('onRequest', (_request, reply, done) => {
-    void reply.headers(headers);
+  const forDocuments = {
+    ...forData,
+    'content-security-policy': contentPolicy,
+    'x-frame-options': 'DENY',
+    'referrer-policy': 'no-referrer',
+    'x-robots-tag': 'noindex',
+  };
+  app.addHook('onRequest', (request, reply, done) => {
+    void reply.headers(request.routeOptions.config.answersJson ? forData : forDocuments);
     done();
   });
 }

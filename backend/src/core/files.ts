@@ -1,13 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { access, mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { closeSync, createReadStream, existsSync, fsync, openSync } from 'node:fs';
+import { access, mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import { promisify } from 'node:util';
 
-/** Where media bytes live. A key names a whole file or none: `put` is atomic and durable. */
+type Content = Buffer | AsyncIterable<Buffer>;
+
+/** Where media bytes live. Both ways of writing are durable. */
 export interface FileStore {
-  put(key: string, content: Buffer | AsyncIterable<Buffer>): Promise<void>;
+  /** For a new key, which nothing reads until this has resolved. */
+  add(key: string, content: Content): Promise<void>;
+  /** Atomic: the key names a whole file or none. */
+  put(key: string, content: Content): Promise<void>;
   has(key: string): Promise<boolean>;
   bytes(key: string): Promise<Buffer>;
   /** `end` is inclusive. */
@@ -17,30 +23,37 @@ export interface FileStore {
   keysBefore(time: Date): AsyncIterable<string>;
 }
 
+const flush = promisify(fsync);
+
 export async function syncFolder(path: string) {
   // Windows cannot open a folder, and journals the rename itself.
   if (process.platform === 'win32') return;
-  const folder = await open(path);
-  await folder.sync().finally(() => folder.close());
+  const folder = openSync(path, 'r');
+  await flush(folder).finally(() => closeSync(folder));
 }
 
 export const filePath = (root: string, key: string) => join(root, key.slice(0, 2), key);
 
 export function createDiskFiles(root: string): FileStore {
   const pathOf = (key: string) => filePath(root, key);
+
+  async function write(path: string, content: Content, finish: () => Promise<void>) {
+    if (!existsSync(dirname(path)) && (await mkdir(dirname(path), { recursive: true }))) await syncFolder(root);
+    try {
+      await writeFile(path, content, { flush: true });
+      await finish();
+    } catch (error) {
+      await rm(path, { force: true });
+      throw error;
+    }
+  }
+
   return {
-    async put(key, content) {
+    add: (key, content) => write(pathOf(key), content, () => syncFolder(dirname(pathOf(key)))),
+    put(key, content) {
       const path = pathOf(key);
       const draft = `${path}.${randomUUID()}.part`;
-      if (await mkdir(dirname(path), { recursive: true })) await syncFolder(root);
-      try {
-        await writeFile(draft, content, { flush: true });
-        await rename(draft, path);
-      } catch (error) {
-        await rm(draft, { force: true });
-        throw error;
-      }
-      await syncFolder(dirname(path));
+      return write(draft, content, () => rename(draft, path).then(() => syncFolder(dirname(path))));
     },
     has: (key) =>
       access(pathOf(key)).then(
@@ -69,10 +82,12 @@ export function createMemoryFiles(): FileStore {
     if (!file) throw new Error('No such file');
     return file.content;
   };
+  async function put(key: string, content: Content) {
+    files.set(key, { content: Buffer.isBuffer(content) ? content : await buffer(content), at: new Date() });
+  }
   return {
-    async put(key, content) {
-      files.set(key, { content: Buffer.isBuffer(content) ? content : await buffer(content), at: new Date() });
-    },
+    add: put,
+    put,
     has: async (key) => files.has(key),
     bytes: async (key) => contentOf(key),
     stream: (key, range) => Readable.from(contentOf(key).subarray(range?.start, range && range.end + 1)),

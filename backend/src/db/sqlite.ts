@@ -8,8 +8,8 @@ import {
   type DatabaseConnection,
   type SqliteDatabase,
 } from 'kysely';
-import { LRUCache } from 'lru-cache';
 import { directRunners } from './prepared';
+import { statementsOf } from './sqliteStatements';
 import type { Store } from './store';
 import type { Db, Tables } from './tables';
 
@@ -55,15 +55,10 @@ export function openSqlite(path: string): Store {
   }
   // A checkpoint writes each changed page once, so rarer ones write less. Commits are flushed all the same.
   native.pragma('wal_autocheckpoint = 8000');
-  const statements = new LRUCache<string, Database.Statement>({ max: 500, memoMethod: (text) => native.prepare(text) });
-  const database: SqliteDatabase = { prepare: (text) => statements.memo(text), close: () => native.close() };
-  const run = (text: string) => statements.memo(text).run();
-  function runDirectly(text: string, parameters: unknown[]) {
-    const statement = statements.memo(text);
-    if (statement.reader) return statement.all(parameters);
-    statement.run(parameters);
-    return [];
-  }
+  const prepare = statementsOf(native);
+  const database: SqliteDatabase = { prepare, close: () => native.close() };
+  const runDirectly = (text: string, parameters: unknown[]) => prepare(text).all(parameters);
+  const run = (text: string) => runDirectly(text, []);
 
   const dialect = new SqliteDialect({ database });
   const driver = new WriteLockingDriver({ database });

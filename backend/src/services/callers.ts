@@ -74,7 +74,7 @@ const readClaim = prepared((db, { propertyId, stayId }: Omit<StayClaim, 'codeVer
     .where('properties.id', '=', propertyId),
 );
 
-async function guestOfClaim(env: Env, [propertyId = '', stayId = '', version]: string[]): Promise<Guest> {
+async function guestOfClaim(env: Env, [propertyId = '', stayId = '', version]: readonly string[]): Promise<Guest> {
   const [row] = await readClaim(env.store.db, { propertyId, stayId });
   if (!row) throw new Refusal(410, 'property_deleted', 'The host has removed this guidebook.');
   if (row.codeVersion > Number(version)) {
@@ -88,5 +88,6 @@ async function guestOfClaim(env: Env, [propertyId = '', stayId = '', version]: s
   if (!row.stayId || row.codeVersion !== Number(version)) {
     throw new Refusal(401, 'session_ended', 'Open the guidebook again with its code.');
   }
-  return { ...row, kind: 'guest', stayId, propertyId };
+  const { guestCode, codeVersion, revision, checkedOutAt } = row;
+  return { kind: 'guest', stayId, propertyId, guestCode, codeVersion, revision, checkedOutAt };
 }

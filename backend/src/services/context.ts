@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { LiveEvent } from '@guestbook/domain/live';
 import type { Bus } from '../core/bus';
+import { isoOf } from '../core/clock';
 import type { FileStore } from '../core/files';
 import type { Signer } from '../core/secrets';
 import type { Settings } from '../core/settings';
@@ -68,7 +69,7 @@ const readOnly = () => {
 };
 
 export function readContext<Who extends Caller>(env: Env, caller: Who): Context<Who> {
-  const now = new Date().toISOString();
+  const now = isoOf(Date.now());
   return { env, db: env.store.db, caller, now, writing: false, afterCommit: readOnly, publish: readOnly };
 }
 

@@ -47,7 +47,8 @@ export async function lookUpCode(code: string, via: Via, deviceId: string, signa
 
 export async function syncGuidebook({ token }: Stay, etag?: string, signal?: AbortSignal): Promise<Synced> {
   const headers = etag ? { 'If-None-Match': etag } : undefined;
-  const { changed, data, about } = await read<Guidebook>({ url: '/guest/sync' }, { token, headers, signal });
+  const request = { url: '/guest/sync', params: { urls: 'unsigned' } };
+  const { changed, data, about } = await read<Guidebook>(request, { token, headers, signal });
   return { ...about, guidebook: changed ? data : undefined };
 }
 

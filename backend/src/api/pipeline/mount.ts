@@ -1,11 +1,12 @@
-import { normalizeIP } from '@fastify/rate-limit';
+import multipart from '@fastify/multipart';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { idempotencyKey } from '@guestbook/domain/contract/batch';
 import { limits, megabytes } from '@guestbook/domain/limits';
 import { API_PREFIX, resolveRoute } from '@guestbook/domain/routeKey';
-import { badInput, tooLarge, tooManyTries } from '../../core/errors';
+import { badInput, tooLarge } from '../../core/errors';
 import { callerOfSignature, callerOfToken } from '../../services/callers';
 import { nobody, type Caller, type Env } from '../../services/context';
+import { addressOf, createThrottle } from '../throttle';
 import { admit, endpointOf, isWrite, parse, parseInput, runOperation, successStatus } from './operation';
 import { RawReply, type Origin, type Route } from './route';
 
@@ -18,7 +19,7 @@ declare module 'fastify' {
 }
 
 export const originOf = (request: FastifyRequest): Origin => ({
-  address: normalizeIP(request.ip, 64),
+  address: addressOf(request),
   headers: request.headers,
 });
 
@@ -34,9 +35,10 @@ function identify(env: Env, route: Route, request: FastifyRequest): Promise<Call
   return scope && typeof sig === 'string' ? callerOfSignature(env, sig, scope) : nobody;
 }
 
-function rateKey({ caller, ip }: FastifyRequest) {
+function rateKey(request: FastifyRequest) {
+  const { caller } = request;
   if (caller?.kind === 'staff') return caller.userId;
-  return caller?.kind === 'guest' ? caller.stayId : normalizeIP(ip, 64);
+  return caller?.kind === 'guest' ? caller.stayId : addressOf(request);
 }
 
 /** The form's fields come before its file, so access is checked before any of the file is read. */
@@ -63,25 +65,17 @@ async function discardUnread({ raw }: FastifyRequest) {
   raw.unpipe().resume();
 }
 
-export function mountRoutes(app: FastifyInstance, env: Env, routes: Route[]): void {
+export async function mountRoutes(app: FastifyInstance, env: Env, routes: Route[]): Promise<void> {
   app.decorateRequest('caller', null);
-  const countRequest = app.createRateLimit({
-    max: env.settings.RATE_LIMIT_PER_MINUTE,
-    timeWindow: 60_000,
-    keyGenerator: rateKey,
-  });
+  const throttle = createThrottle(env.settings.RATE_LIMIT_PER_MINUTE, 'Too many requests. Wait a moment.');
 
-  async function throttle(request: FastifyRequest) {
-    const use = await countRequest(request);
-    if (!use.isAllowed && use.isExceeded) throw tooManyTries('Too many requests. Wait a moment.', use.ttlInSeconds);
-  }
-
-  for (const route of routes) {
+  function mount(scope: FastifyInstance, route: Route) {
     const { method, path } = resolveRoute(route.key);
     const endpoint = endpointOf(route.key);
-    app.route({
+    scope.route({
       method,
       url: API_PREFIX + path,
+      config: { answersJson: route.caller !== 'anyone' && !endpoint.produces },
       exposeHeadRoute: !isWrite(route),
       ...(endpoint.multipart && { onResponse: discardUnread }),
       async onRequest(request, reply) {
@@ -90,7 +84,7 @@ export function mountRoutes(app: FastifyInstance, env: Env, routes: Route[]): vo
           request.caller = await identify(env, route, request);
           admit(route, request.caller);
         } finally {
-          await throttle(request);
+          throttle(rateKey(request));
         }
       },
       async handler(request, reply) {
@@ -98,10 +92,22 @@ export function mountRoutes(app: FastifyInstance, env: Env, routes: Route[]): vo
         const input = parseInput(route, originOf(request), { params: request.params, query: request.query, body });
         const header = request.headers['idempotency-key'];
         const key = header === undefined ? undefined : parse(idempotencyKey, header);
-        const result = await runOperation(env, request.caller ?? nobody, route, { ...input, file }, key);
+        input.file = file;
+        const result = await runOperation(env, request.caller ?? nobody, route, input, key);
         if (result instanceof RawReply) return sendRaw(reply, result);
         return reply.code(successStatus(route, result)).send(result);
       },
     });
   }
+
+  const isForm = ({ key }: Route) => endpointOf(key).multipart;
+  for (const route of routes) if (!isForm(route)) mount(app, route);
+  // In a scope of their own, so that no other route pays for the form reader's hooks.
+  await app.register(async (scope) => {
+    await scope.register(multipart, {
+      fileHwm: 1024 * 1024,
+      limits: { files: 1, fields: 10, fieldSize: 1000, fileSize: limits.videoBytes + 1 },
+    });
+    for (const route of routes) if (isForm(route)) mount(scope, route);
+  });
 }

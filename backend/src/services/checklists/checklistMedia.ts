@@ -11,6 +11,7 @@ import { referencedPhotoIds } from './pruning';
 /** Reference photos. A replaced one stays for the turnovers that were started with it. */
 export const checklistMedia: MediaOwner = {
   thing: 'checklist',
+  tinted: true,
   holds: { image: limits.referencePhotos },
   async authorize(ctx, { ownerId, media }, intent) {
     if (!isStaff(ctx)) throw notFound('checklist');

@@ -11,7 +11,6 @@ const WHITE = { r: 255, g: 255, b: 255 };
 
 const open = (content: Buffer) => sharp(content, { failOn: 'truncated', limitInputPixels: false, autoOrient: true });
 
-/** Decodes every row, so it also proves that the file is whole. */
 async function averageColor(jpeg: Buffer): Promise<string> {
   const pixels = await open(jpeg).resize(1, 1, { fit: 'fill', kernel: 'linear' }).toColorspace('srgb').raw().toBuffer();
   return `#${pixels.toString('hex', 0, 3)}`;
@@ -39,13 +38,16 @@ async function toStoredJpeg(original: Buffer, mime: string) {
   // What the app sends is already right; storing it untouched keeps its quality.
   const bare = !exif && !xmp && !iptc && channels <= 3 && original.readUInt16BE(original.length - 2) === 0xffd9;
   const small = original.length <= limits.storedImageBytes && Math.max(width, height) <= limits.storedImageEdge;
-  return mime === 'image/jpeg' && bare && small ? { content: original, width, height } : reencode(open(original));
+  if (mime !== 'image/jpeg' || !bare || !small) return reencode(open(original));
+  // Its end marker shows that it is not cut off, and its first pixel that its tables are sound.
+  await open(original).extract({ left: 0, top: 0, width: 1, height: 1 }).raw().toBuffer();
+  return { content: original, width, height };
 }
 
-export async function prepareImage(original: Buffer, mime: string) {
+export async function prepareImage(original: Buffer, mime: string, tinted: boolean) {
   try {
     const stored = await toStoredJpeg(original, mime);
-    return { ...stored, color: await averageColor(stored.content) };
+    return { ...stored, color: tinted ? await averageColor(stored.content) : null };
   } catch (error) {
     throw error instanceof Refusal ? error : unsupportedFile('This photo is damaged or cut off. Choose it again.');
   }

@@ -1,8 +1,9 @@
-import { createHash, hash, randomUUID } from 'node:crypto';
+import { createHash, randomUUID, subtle, type Hash } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import { limits, megabytes } from '@guestbook/domain/limits';
 import { badInput, tooLarge, unsupportedFile } from '../../core/errors';
 import type { FileStore } from '../../core/files';
+import { lazily } from '../../core/lazily';
 import type { Row } from '../../db/tables';
 
 export type StoredFile = Pick<Row<'media'>, 'kind' | 'bytes' | 'width' | 'height'> &
@@ -22,6 +23,12 @@ const IMAGES = /^image\/(jpeg|png|webp|gif|avif|hei[cf](-sequence)?)$/;
 const VIDEOS = /^video\/(mp4|quicktime|webm|x-m4v|3gpp)$/;
 const SNIFF_BYTES = 4100;
 
+const loadFileTypes = lazily(() => import('file-type'));
+const loadImages = lazily(() => import('./images'));
+
+/** Off the main thread. */
+const hashed = async (content: Buffer) => Buffer.from(await subtle.digest('SHA-256', content)).toString('hex');
+
 async function* chunksOf(upload: Readable): AsyncGenerator<Buffer, void> {
   try {
     // Left open on a refusal: destroying it would close the socket before the answer is sent.
@@ -31,8 +38,8 @@ async function* chunksOf(upload: Readable): AsyncGenerator<Buffer, void> {
   }
 }
 
-/** Tells from an upload's bytes what it is, checks it and stores it. */
-export async function receiveFile(files: FileStore, upload: Readable): Promise<Received> {
+/** Tells from an upload's bytes what it is, checks it and stores it. `tinted` asks for a photo's average color. */
+export async function receiveFile(files: FileStore, upload: Readable, tinted: boolean): Promise<Received> {
   const chunks = chunksOf(upload);
   let head = Buffer.alloc(0);
   while (head.length < SNIFF_BYTES) {
@@ -40,17 +47,16 @@ export async function receiveFile(files: FileStore, upload: Readable): Promise<R
     if (next.done) break;
     head = Buffer.concat([head, next.value]);
   }
-  const { fileTypeFromBuffer } = await import('file-type');
+  const { fileTypeFromBuffer } = await loadFileTypes();
   const mime = (await fileTypeFromBuffer(head).catch(() => undefined))?.mime ?? '';
 
-  const sent = createHash('sha256');
   let bytes = 0;
-  async function* whole(most: number, thing: string) {
+  async function* whole(most: number, thing: string, seen?: Hash) {
     for (const source of [[head], chunks]) {
       for await (const chunk of source) {
         bytes += chunk.length;
         if (bytes > most) throw tooLarge(`This ${thing} is over the ${megabytes(most)} limit.`);
-        sent.update(chunk);
+        seen?.update(chunk);
         yield chunk;
       }
     }
@@ -61,11 +67,13 @@ export async function receiveFile(files: FileStore, upload: Readable): Promise<R
     const parts: Buffer[] = [];
     for await (const chunk of whole(limits.imageBytes, 'photo')) parts.push(chunk);
     const original = Buffer.concat(parts);
-    const { prepareImage } = await import('./images');
-    const { content, ...facts } = await prepareImage(original, mime);
-    await files.put(storageKey, content);
-    const sentSha256 = sent.digest('hex');
-    const sha256 = content === original ? sentSha256 : hash('sha256', content);
+    const { prepareImage } = await loadImages();
+    const [{ content, ...facts }, sentSha256] = await Promise.all([
+      prepareImage(original, mime, tinted),
+      hashed(original),
+    ]);
+    const sha256 = content === original ? sentSha256 : await hashed(content);
+    await files.add(storageKey, content);
     return {
       sentSha256,
       file: { ...facts, kind: 'image', mime: 'image/jpeg', storageKey, sha256, bytes: content.length },
@@ -73,7 +81,8 @@ export async function receiveFile(files: FileStore, upload: Readable): Promise<R
   }
 
   if (VIDEOS.test(mime)) {
-    await files.put(storageKey, whole(limits.videoBytes, 'video'));
+    const sent = createHash('sha256');
+    await files.add(storageKey, whole(limits.videoBytes, 'video', sent));
     const { inspectVideo } = await import('./videos');
     const facts = await inspectVideo(files, storageKey, bytes).catch(async (error: unknown) => {
       await files.remove(storageKey);

@@ -12,6 +12,8 @@ export interface MediaSubject {
 export interface MediaOwner {
   /** The record in plain words, for messages. */
   thing: string;
+  /** Its photos are shown large, so each gets a color to stand in while it loads. That doubles an upload's cost. */
+  tinted?: true;
   /** How many it holds. With `latest`, a new image replaces the one that has the same `itemId`. */
   holds: 'latest' | { image: number; video?: number };
   /**

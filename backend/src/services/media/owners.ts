@@ -9,12 +9,13 @@ import { issueMedia } from '../issues/issueMedia';
 import { turnoverMedia } from '../turnovers/turnoverMedia';
 import { coverMedia } from '../properties/coverMedia';
 import type { MediaOwner } from './owner';
+import { findMedia } from './views';
 import { placeMedia } from '../places/placeMedia';
 import { pageMedia } from '../pages/pageMedia';
 import { messageMedia } from '../messages/messageMedia';
 import { checkoutMedia } from '../checkouts/checkoutMedia';
 
-const owners: Partial<Record<MediaOwnerType, MediaOwner>> = {
+const owners: Record<MediaOwnerType, MediaOwner> = {
   checklist: checklistMedia,
   issue: issueMedia,
   turnover: turnoverMedia,
@@ -25,11 +26,7 @@ const owners: Partial<Record<MediaOwnerType, MediaOwner>> = {
   place: placeMedia,
 };
 
-export function ownerOf(type: MediaOwnerType): MediaOwner {
-  const owner = owners[type];
-  if (!owner) throw notFound('record');
-  return owner;
-}
+export const ownerOf = (type: MediaOwnerType) => owners[type];
 
 export async function requireMediaTarget(
   ctx: Context<Staff | Guest>,
@@ -46,7 +43,7 @@ export async function requireMedia(
   id: string,
   intent: 'view' | 'add' | 'remove',
 ): Promise<Row<'media'>> {
-  const media = await ctx.db.selectFrom('media').selectAll().where('id', '=', id).executeTakeFirst();
+  const media = await findMedia(ctx.db, id);
   if (!media) throw notFound('file');
   await lockProperty(ctx, media.propertyId);
   await ownerOf(media.ownerType).authorize(ctx, { ownerId: media.ownerId, itemId: media.itemId, media }, intent);

@@ -3,12 +3,15 @@ import { limits } from '@guestbook/domain/limits';
 import { plural } from '@guestbook/domain/words';
 import { badInput, notAllowed, overLimit, tooLarge, unsupportedFile } from '../../core/errors';
 import { countRows } from '../../db/countRows';
+import { rowInserter } from '../../db/insertRows';
+import { prepared } from '../../db/prepared';
 import type { Row } from '../../db/tables';
 import type { Context, Guest, Staff } from '../context';
 import { idTaken, newId } from '../newId';
 import type { StoredFile } from './intake';
 import { ownerOf } from './owners';
 import { countMediaBytes, discardMedia } from './removal';
+import { findMedia } from './views';
 
 type Sending = Context<Staff | Guest>;
 type Target = MediaTarget & { propertyId: string };
@@ -16,9 +19,18 @@ type Target = MediaTarget & { propertyId: string };
 const sentBy = ({ caller }: Sending, row: Row<'media'>) =>
   caller.kind === 'staff' ? row.userId === caller.userId : row.stayId === caller.stayId;
 
-function countMedia({ db }: Sending, match: Partial<Row<'media'>>): Promise<number> {
-  return countRows(db.selectFrom('media').where((eb) => eb.and(match)));
-}
+const countOwned = prepared((db, of: Pick<Row<'media'>, 'ownerId' | 'ownerType' | 'kind'>) =>
+  db
+    .selectFrom('media')
+    .select(db.fn.countAll<number>().as('count'))
+    .where('ownerId', '=', of.ownerId)
+    .where('ownerType', '=', of.ownerType)
+    .where('kind', '=', of.kind),
+);
+
+const countSent = ({ db }: Sending, stayId: string) => countRows(db.selectFrom('media').where('stayId', '=', stayId));
+
+const insertRows = rowInserter('media');
 
 async function makeRoom(ctx: Sending, target: Target, kind: Row<'media'>['kind']) {
   const { propertyId, ownerType, ownerId, itemId } = target;
@@ -28,32 +40,49 @@ async function makeRoom(ctx: Sending, target: Target, kind: Row<'media'>['kind']
 
   if (holds === 'latest') {
     await discardMedia(ctx, { propertyId, ownerType, ownerId, ...(itemId && { itemId }) });
-  } else if ((await countMedia(ctx, { ownerId, ownerType, kind })) >= most) {
+  } else if ((await countOwned(ctx.db, { ownerId, ownerType, kind })).some(({ count }) => count >= most)) {
     throw overLimit(`One ${thing} can hold ${plural(most, kind === 'image' ? 'photo' : 'video')}.`);
   }
-  if (ctx.caller.kind === 'guest' && (await countMedia(ctx, { stayId: ctx.caller.stayId })) >= limits.photosPerStay) {
+  if (ctx.caller.kind === 'guest' && (await countSent(ctx, ctx.caller.stayId)) >= limits.photosPerStay) {
     throw overLimit(`One stay can send ${plural(limits.photosPerStay, 'photo')}.`);
   }
 }
+
+const NO_FILE = {
+  kind: 'image',
+  storageKey: null,
+  mime: null,
+  bytes: 0,
+  width: null,
+  height: null,
+  durationSec: null,
+  color: null,
+  sha256: null,
+} as const;
 
 async function insertMedia(ctx: Sending, target: Target, file?: StoredFile) {
   const { caller } = ctx;
   const id = await newId(ctx.db, 'media', target.id);
   await makeRoom(ctx, target, file?.kind ?? 'image');
-  return ctx.db
-    .insertInto('media')
-    .values({
-      ...target,
-      id,
-      ...(file ? { ...file, status: 'ready', receivedAt: ctx.now } : { kind: 'image', status: 'uploading', bytes: 0 }),
-      takenAt: target.takenAt ?? file?.takenAt,
-      ...(caller.kind === 'staff'
-        ? { userId: caller.userId, senderName: caller.displayName }
-        : { stayId: caller.stayId }),
-      createdAt: ctx.now,
-    })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+  const staff = caller.kind === 'staff' ? caller : undefined;
+  const row: Row<'media'> = {
+    id,
+    propertyId: target.propertyId,
+    ownerType: target.ownerType,
+    ownerId: target.ownerId,
+    itemId: target.itemId ?? null,
+    ...NO_FILE,
+    ...file,
+    status: file ? 'ready' : 'uploading',
+    userId: staff?.userId ?? null,
+    stayId: caller.kind === 'guest' ? caller.stayId : null,
+    senderName: staff?.displayName ?? null,
+    takenAt: target.takenAt ?? file?.takenAt ?? null,
+    receivedAt: file ? ctx.now : null,
+    createdAt: ctx.now,
+  };
+  await insertRows(ctx.db, [row]);
+  return row;
 }
 
 async function announce(ctx: Sending, row: Row<'media'>) {
@@ -67,20 +96,22 @@ export async function expectPhoto(ctx: Sending, target: Target): Promise<Row<'me
   return announce(ctx, await insertMedia(ctx, target));
 }
 
-async function refuseOverQuota({ db, env }: Sending, propertyId: string) {
-  const { used } = await db
+const selectUsed = prepared((db, { propertyId }: { propertyId: string }) =>
+  db
     .selectFrom('properties')
     .select(db.fn.sum<number>('mediaBytes').as('used'))
-    .where('ownerId', '=', db.selectFrom('properties').select('ownerId').where('id', '=', propertyId))
-    .executeTakeFirstOrThrow();
+    .where('ownerId', '=', db.selectFrom('properties').select('ownerId').where('id', '=', propertyId)),
+);
+
+async function refuseOverQuota({ db, env }: Sending, propertyId: string) {
+  const used = (await selectUsed(db, { propertyId }))[0]?.used ?? 0;
   const quota = env.settings.MEDIA_QUOTA_GB;
   if (used > quota * 1024 ** 3) throw tooLarge(`The host's ${quota} GB of photo and video storage is full.`);
 }
 
 export async function recordFile(ctx: Sending, target: Target, file: StoredFile) {
   const { db } = ctx;
-  const expected =
-    target.id && (await db.selectFrom('media').selectAll().where('id', '=', target.id).executeTakeFirst());
+  const expected = target.id && (await findMedia(db, target.id));
   let row: Row<'media'>;
   if (expected) {
     const same = expected.ownerType === target.ownerType && expected.ownerId === target.ownerId;
@@ -100,7 +131,7 @@ export async function recordFile(ctx: Sending, target: Target, file: StoredFile)
   } else {
     row = await insertMedia(ctx, target, file);
   }
-  await countMediaBytes(ctx, target.propertyId, file.bytes);
+  await countMediaBytes(db, { propertyId: target.propertyId, change: file.bytes });
   await refuseOverQuota(ctx, target.propertyId);
   return announce(ctx, row);
 }

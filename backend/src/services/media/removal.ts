@@ -1,4 +1,5 @@
 import { imageWidths } from '@guestbook/domain/vocabulary';
+import { prepared } from '../../db/prepared';
 import type { Row } from '../../db/tables';
 import type { Context, Env } from '../context';
 
@@ -7,13 +8,12 @@ export const resizedKey = (storageKey: string, width: number) => `${storageKey}.
 type Match = Pick<Row<'media'>, 'propertyId'> &
   Partial<Pick<Row<'media'>, 'id' | 'ownerType' | 'ownerId' | 'itemId' | 'stayId'>>;
 
-export async function countMediaBytes(ctx: Context, propertyId: string, change: number): Promise<void> {
-  await ctx.db
+export const countMediaBytes = prepared((db, { propertyId, change }: { propertyId: string; change: number }) =>
+  db
     .updateTable('properties')
     .set((eb) => ({ mediaBytes: eb('mediaBytes', '+', change) }))
-    .where('id', '=', propertyId)
-    .execute();
-}
+    .where('id', '=', propertyId),
+);
 
 /** Deletes the media rows that match, and their files once that is durable. Call it when deleting their record. */
 export async function discardMedia(ctx: Context, match: Match): Promise<void> {
@@ -30,7 +30,7 @@ export async function discardMedia(ctx: Context, match: Match): Promise<void> {
     .deleteFrom('media')
     .where((eb) => eb.and(match))
     .execute();
-  await countMediaBytes(ctx, match.propertyId, -bytes);
+  await countMediaBytes(db, { propertyId: match.propertyId, change: -bytes });
   ctx.afterCommit(() => removeDiscardedFiles(ctx.env, 1));
 }
 

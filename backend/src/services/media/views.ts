@@ -2,6 +2,7 @@ import type { Media, Picture } from '@guestbook/domain/contract/media';
 import { API_PREFIX } from '@guestbook/domain/routeKey';
 import type { MediaOwnerType } from '@guestbook/domain/vocabulary';
 import { groupBy } from '../../core/groupBy';
+import { prepared, preparedForIds } from '../../db/prepared';
 import type { Db, Row } from '../../db/tables';
 import { urlSignature } from '../callers';
 import type { Context, Guest, Staff } from '../context';
@@ -10,18 +11,24 @@ export const MEDIA_SCOPE = 'media';
 
 type Viewer = Pick<Context<Staff | Guest>, 'env' | 'caller'>;
 
-/** The files of many records in one query, each record's oldest first. */
-export async function mediaByOwner(db: Db, ownerType: MediaOwnerType, ownerIds: string[]) {
-  if (ownerIds.length === 0) return new Map<string, Row<'media'>[]>();
-  const rows = await db
+const selectMedia = prepared((db, { id }: { id: string }) => db.selectFrom('media').selectAll().where('id', '=', id));
+
+export const findMedia = async (db: Db, id: string): Promise<Row<'media'> | undefined> =>
+  (await selectMedia(db, { id }))[0];
+
+const selectOwned = preparedForIds((db, ownerIds, { ownerType }: { ownerType: MediaOwnerType }) =>
+  db
     .selectFrom('media')
     .selectAll()
     .where('ownerId', 'in', ownerIds)
     .where('ownerType', '=', ownerType)
     .orderBy('createdAt')
-    .orderBy('id')
-    .execute();
-  return groupBy(rows, (row) => row.ownerId);
+    .orderBy('id'),
+);
+
+/** The files of many records in one query, each record's oldest first. */
+export async function mediaByOwner(db: Db, ownerType: MediaOwnerType, ownerIds: string[]) {
+  return groupBy(await selectOwned(db, ownerIds, { ownerType }), (row) => row.ownerId);
 }
 
 export function showPicture(row: Row<'media'>, publicUrl: string, signature: string): Picture {

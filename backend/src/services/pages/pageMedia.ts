@@ -7,6 +7,7 @@ import { guidebookChanged } from '../properties/revision';
 
 export const pageMedia: MediaOwner = {
   thing: 'page',
+  tinted: true,
   holds: { image: limits.imagesPerPage, video: limits.videosPerPage },
 
   async authorize(ctx, { ownerId }, intent) {

@@ -5,6 +5,7 @@ import { placesChanged, requireGuidePlace, requireOwnPlace } from './places';
 
 export const placeMedia: MediaOwner = {
   thing: 'place',
+  tinted: true,
   holds: 'latest',
   async authorize(ctx, { ownerId }, intent) {
     if (isStaff(ctx)) return requireOwnPlace(ctx, ownerId);

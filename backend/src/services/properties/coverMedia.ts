@@ -6,6 +6,7 @@ import { guidebookChanged } from './revision';
 
 export const coverMedia: MediaOwner = {
   thing: 'property',
+  tinted: true,
   holds: 'latest',
   async authorize(ctx, { ownerId }, intent) {
     if (isStaff(ctx)) return requireProperty(ctx, ownerId, intent === 'view' ? 'view' : 'own');

@@ -44,6 +44,12 @@ export const guestEndpoints = {
   },
   'GET /guest/sync': {
     summary: 'The guidebook, or 304 when `If-None-Match` has its ETag. `X-Url-Signature` is a fresh `sig` for media.',
+    query: z.object({
+      urls: z
+        .enum(['signed', 'unsigned'])
+        .default('signed')
+        .describe('`unsigned` is quicker, and leaves each `sig` empty for a client that adds its own'),
+    }),
     response: guidebook,
   },
   'GET /guest/pages/:id': { summary: 'One visible page, with freshly signed media', response: guidePage },

@@ -15,7 +15,10 @@ export const media = z.object({
   width: z.number().nullable(),
   height: z.number().nullable(),
   durationSec: z.number().nullable(),
-  color: z.string().nullable().describe('The average color, to show while the image loads'),
+  color: z
+    .string()
+    .nullable()
+    .describe('For a guidebook or checklist photo, the average color, to show while it loads'),
   url: z.string().describe('Signed for the caller for at least an hour. Add `&w=` for a smaller image.'),
   sha256: z.string().nullable().describe('Of the file as stored'),
   senderName: z.string().nullable(),
