@@ -1,3 +1,6 @@
+// Few phones are set to UTC, where mistakes with time zones do not show.
+process.env.TZ = 'America/Los_Angeles';
+
 const project = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {

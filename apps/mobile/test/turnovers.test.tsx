@@ -137,7 +137,7 @@ test('a host writes a checklist and assigns its turnover', async () => {
   await press('Assign');
   await press('Cleo Cleaner', 'radio');
   await press(/^Due day/);
-  await press('15');
+  await press(/ 15$/, 'radio');
   await press('Save');
   await see('Assigned to Cleo Cleaner');
   const { items, assigneeId, dueAt } = await current();
