@@ -79,6 +79,33 @@ test('the app takes over with no blank frame and no jump, where the guest had sc
   expect(await page.evaluate(() => [...window.places])).toEqual([expect.stringMatching(/^[\d.]+ [\d.]+$/)]);
 });
 
+test('a tap made before the script comes is not lost, and the saved copy shows its door code with no script', async ({
+  server,
+  device,
+}) => {
+  const { property } = await cabin(server, { name: HOSTILE });
+  const page = await device();
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route('**/_expo/**', (route) => held.then(() => route.continue()));
+  await page.goto(property.guestUrl, { waitUntil: 'commit' });
+  await press(page, 'House Rules');
+  release();
+  await expect(shown(page, 'About rules')).toBeVisible();
+  await press(page, 'Back');
+  await expect(shown(page, /Saved for offline/)).toBeVisible();
+
+  await page.context().setOffline(true);
+  const response = await page.goto('/');
+  expect(response.url()).toBe(`${server.url}/g/${property.guestCode}`);
+  expect(response.headers()['content-security-policy']).toContain("script-src 'self'");
+  const html = await response.text();
+  expect(html).toContain('Pine:5G');
+  expect(html).not.toContain('<img src=x');
+  await expect(page.locator('#first')).toHaveCount(0);
+  await expect(shown(page, '0042#')).toBeVisible();
+});
+
 test('a wrong link gets the code field, with or without scripts, and counts toward the limit', async ({
   server,
   device,

@@ -1,3 +1,4 @@
-import 'expo-router/entry';
-// After the router, which installs the loader that this wraps.
-import './web/sharedChunk';
+import { afterFirstPage } from './web/afterFirstPage';
+
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- `import()` would make it another download
+afterFirstPage(() => require('./web/start'));

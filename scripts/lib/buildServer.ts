@@ -1,11 +1,9 @@
 import { rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 import { dependencies } from '../../package.json';
-import { buildFirstPage } from './buildFirstPage';
 
 export async function buildServer(): Promise<void> {
   console.log('Building the server…');
-  await buildFirstPage();
   await rm('dist/server', { recursive: true, force: true });
   await build({
     entryPoints: { guestbook: 'backend/src/cli/main.ts' },

@@ -1,11 +1,13 @@
 import { readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
+import { basename, join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { buildFirstPage } from './buildFirstPage';
 import { buildWorker } from './buildWorker';
+import { addIconShapes, compileEagerly } from './finishScript';
 import { filesUnder } from './stale';
 import { expoEnv, MOBILE, runNode, toolPath } from './tools';
-import { finishShell, writeFonts, writeIconSprite } from './webAssets';
+import { finishShell, writeFonts } from './webAssets';
 
 const WEB_DIR = resolve('dist/web');
 
@@ -28,12 +30,17 @@ export async function buildWeb(): Promise<void> {
   });
   await rm(WEB_DIR, { recursive: true, force: true });
   await rename(`${MOBILE}/dist`, WEB_DIR);
-  await writeIconSprite(WEB_DIR);
+  const shell = await readFile(join(WEB_DIR, 'index.html'), 'utf8');
+  for (const script of filesUnder(WEB_DIR).filter((file) => file.endsWith('.js'))) {
+    addIconShapes(script);
+    if (/^index-/.test(basename(script)) && shell.includes(basename(script))) compileEagerly(script);
+  }
   await finishShell(WEB_DIR, await writeFonts(WEB_DIR));
   await buildWorker(WEB_DIR);
+  await buildFirstPage();
   await Promise.all(
     filesUnder(WEB_DIR)
-      .filter((file) => /\.(js|css|svg|wasm)$/.test(file))
+      .filter((file) => /\.(js|css|wasm)$/.test(file))
       .map(precompress),
   );
 }

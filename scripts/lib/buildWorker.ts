@@ -4,6 +4,8 @@ import { basename, join } from 'node:path';
 import { build } from 'esbuild';
 import { getManifest } from 'workbox-build';
 import { SHELL_URL, type Release } from '../../apps/mobile/worker/release';
+import { drawingOptions } from './buildFirstPage';
+import { addIconShapes } from './finishScript';
 import { MOBILE } from './tools';
 
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}\b/;
@@ -50,12 +52,12 @@ export async function buildWorker(webDir: string): Promise<void> {
     })),
   };
   await build({
+    ...drawingOptions,
     entryPoints: [`${MOBILE}/worker/index.ts`],
     outfile: join(webDir, 'sw.js'),
-    bundle: true,
-    minify: true,
     target: 'safari16',
-    define: { RELEASE: JSON.stringify(release) },
+    define: { ...drawingOptions.define, RELEASE: JSON.stringify(release) },
   });
+  addIconShapes(join(webDir, 'sw.js'));
   await copyFile(createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm'), join(webDir, DECODER));
 }

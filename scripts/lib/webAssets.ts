@@ -1,24 +1,5 @@
-import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
+import { cp, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { filesUnder } from './stale';
-import { MOBILE } from './tools';
-
-const ICONS = 'node_modules/ionicons/dist/svg';
-
-/** One sprite of the Ionicons whose names the source holds as strings. */
-export async function writeIconSprite(webDir: string): Promise<void> {
-  const sources = [`${MOBILE}/components`, `${MOBILE}/lib`, 'packages/domain/src'].flatMap(filesUnder);
-  const code = (await Promise.all(sources.map((file) => readFile(file, 'utf8')))).join('');
-  const strings = new Set(Array.from(code.matchAll(/['"]([a-z][a-z-]+)(?=['"])/g), ([, word]) => `${word}.svg`));
-  const used = (await readdir(ICONS)).filter((file) => strings.has(file));
-  const symbols = await Promise.all(
-    used.map(async (file) => {
-      const drawing = (await readFile(join(ICONS, file), 'utf8')).replace(/<\/?svg[^>]*>/g, '');
-      return `<symbol id="${file.slice(0, -4)}" viewBox="0 0 512 512">${drawing}</symbol>`;
-    }),
-  );
-  await writeFile(join(webDir, 'icons.svg'), `<svg xmlns="http://www.w3.org/2000/svg">${symbols.join('')}</svg>`);
-}
 
 const FACES = [
   { family: 'Lora', weight: 400, range: '400 500' },

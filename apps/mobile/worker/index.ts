@@ -1,9 +1,8 @@
 import { normalizeCode } from '@guestbook/domain/codes';
-import { guidebookFolder } from '@guestbook/domain/savedGuidebook';
-import { files } from '../lib/device/files.web';
 import type { AppKept } from '../lib/device/offlineApp';
 import { keepsStaffFiles, release, removeEarlierReleases, savedFile, saveFiles } from './appFiles';
 import { SHELL_URL, type Audience } from './release';
+import { savedCodes, withSavedHome } from './savedHome';
 
 declare const self: ServiceWorkerGlobalScope;
 
@@ -17,17 +16,15 @@ async function install() {
   await self.skipWaiting();
 }
 
-/** Whether the device holds what this address shows. If not, the server's own page is the quicker one. */
-async function opensFromDevice(path: string): Promise<boolean> {
-  if (!path.startsWith('/g/')) return path === '/' || path === '/code' || keepsStaffFiles();
-  const saved = await files.list(guidebookFolder(normalizeCode(path))).catch(() => []);
-  return saved.length > 0;
-}
-
 async function page(request: Request, path: string): Promise<Response> {
-  const [shell, local] = await Promise.all([savedFile(SHELL_URL), opensFromDevice(path)]);
+  const [shell, codes, staff] = await Promise.all([savedFile(SHELL_URL), savedCodes(), keepsStaffFiles()]);
   if (!shell) return fetch(request);
-  if (local) return shell;
+  if (path === '/' && codes.length === 1 && !staff) return Response.redirect(`/g/${codes[0]}`);
+  const [, section, typed, screen] = path.split('/');
+  const code = normalizeCode(typed ?? '');
+  if (section === 'g' && codes.includes(code)) return screen ? shell : withSavedHome(shell, code).catch(() => shell);
+  if (section !== 'g' && (staff || path === '/' || path === '/code')) return shell;
+  // The device lacks what this address shows, so the server's own page is the quicker one.
   const fromServer = fetch(request).then(
     (response) => (response.status < 500 ? response : shell),
     () => shell,

@@ -14,10 +14,10 @@ export const pageOutline = (page: GuidePage): ShownPage => ({
   videos: [],
 });
 
-/** The app's drawing of a guest's first screen, which the server puts into its first HTML response. */
+/** Lays the app's own drawing of a guest's first screen over its shell, and answers with the whole page. */
 export interface FirstPageRenderer {
-  home(guidebook: ShownGuidebook): { html: string; css: string };
-  refusal(message: string): { html: string; css: string };
+  home(shell: string, code: string, guidebook: ShownGuidebook): string;
+  refusal(shell: string, message: string): string;
 }
 
 /** The cookie of a browser whose stay at this guidebook has checked out. It names no one. */

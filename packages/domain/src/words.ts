@@ -1,5 +1,7 @@
 /** `plural(1, 'photo')` is "1 photo"; `plural(3, 'property', 'properties')` is "3 properties". */
-export const plural = (count: number, one: string, many = `${one}s`) =>
-  `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
+export function plural(count: number, one: string, many = `${one}s`): string {
+  // A slow phone takes a tenth of a second to format its first number.
+  return `${count < 1000 ? count : count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
+}
 
 export const capitalized = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);

@@ -10,7 +10,7 @@ function forget(path: string) {
   openUris.delete(path);
 }
 
-const pathsUnder = (folder: string) =>
+export const pathsUnder = (folder: string) =>
   store('readonly', (table) =>
     promisifyRequest(table.getAllKeys(IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`))),
   ) as Promise<string[]>;

@@ -3,13 +3,24 @@ import { checkedOutCookie } from '@guestbook/domain/guidebook';
 const YEAR_SECONDS = 365 * 24 * 3600;
 const SCROLLER = '[data-testid=scroller]';
 
+/** The drawing's buttons do nothing, so the one last tapped is pressed now, and one reached by keyboard keeps the focus. */
+function passOnTouch(first: HTMLElement) {
+  const touched = first.querySelector('button[aria-label]:focus');
+  if (!touched) return;
+  const label = CSS.escape(touched.getAttribute('aria-label') ?? '');
+  const twin = document.querySelector<HTMLElement>(`#root button[aria-label="${label}"]`);
+  const action = touched.matches(':focus-visible') ? 'focus' : 'click';
+  setTimeout(() => twin?.[action]());
+}
+
 /** Swaps the server's drawing of the screen for the app's, at the same scroll position. Call it before paint. */
 export function takeOverFirstPage(): void {
   const first = document.getElementById('first');
   // Someone is typing a code into the server's form, which works by itself.
   if (!first || (first.contains(document.activeElement) && document.activeElement instanceof HTMLInputElement)) return;
   const [drawn, live] = [first.querySelector(SCROLLER), document.querySelector(`#root ${SCROLLER}`)];
-  if (drawn && live) live.scrollTop = drawn.scrollTop;
+  if (drawn?.scrollTop && live) live.scrollTop = drawn.scrollTop;
+  passOnTouch(first);
   first.remove();
 }
 

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Via } from '@/lib/api/guest';
 import { files } from '@/lib/device/files';
@@ -57,10 +57,11 @@ export function useVisit(code: string, scanned: boolean) {
   useLive(stay?.token);
   useStayDelivery(stay);
 
-  useEffect(() => {
+  // Before the first paint, so that the answer travels while the screen is drawn.
+  useLayoutEffect(() => {
     if (scanned) void visit.enter('qr');
   }, [visit, scanned]);
-  useEffect(() => holdOpen(shared), [shared]);
+  useLayoutEffect(() => holdOpen(shared), [shared]);
   useFocusEffect(
     useCallback(() => {
       if (!shown) return;

@@ -1,12 +1,16 @@
 /** Letters that Unicode does not split into a plain letter and an accent. */
 const PLAIN: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' };
 
-/** Text without case or accents. Each character folds alone, so a place in the result can be traced back. */
+/**
+ * Text without case or accents, and with a hyphen for every punctuation mark.
+ * Each character folds alone, so a place in the result can be traced back.
+ */
 export const fold = (text: string) =>
   text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{M}\p{Cf}]/gu, '')
+    .replace(/[\p{P}$+<=>^`|~]/gu, '-')
     .replace(/[ßæœøłđıς]/g, (letter) => PLAIN[letter] ?? letter);
 
 /** The place in `text` that became `place` in its folded form. */

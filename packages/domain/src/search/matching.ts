@@ -1,6 +1,6 @@
 import { fold } from './fold';
 
-const plain = (words: string) => fold(words).replace(/['’]/g, '');
+const plain = (words: string) => fold(words).replaceAll('-', '');
 
 /** Those whose texts hold every word searched for, whatever the case or accents. */
 export function matching<Each>(all: Each[], search: string, textsOf: (each: Each) => (string | null)[]): Each[] {

@@ -5,7 +5,6 @@ export type Range = [start: number, end: number];
 /** Yields the places of one word of a search in folded text. */
 export type Term = (folded: string) => Generator<Range>;
 
-const PUNCTUATION = '\\p{P}$+<=>^`|~';
 const WORD_CHAR = /[\p{L}\p{N}]/u;
 /** From Thai onwards, Unicode's scripts mostly write no spaces between words. */
 const FIRST_UNSPACED = '\u0E00';
@@ -14,8 +13,8 @@ const INNER_CHARS = 4;
 const FRAGMENT_CHARS = 2;
 
 /** Finds the letters of `word` with any spaces or punctuation between them, so "wifi" finds "Wi-Fi" and "wi fi". */
-function termOf(word: string, spaces = '\\p{Zs}'): Term {
-  const pattern = new RegExp([...word].join(`[${spaces}${PUNCTUATION}]{0,3}`), 'gu');
+function termOf(word: string, between = ' -'): Term {
+  const pattern = new RegExp([...word].join(`[${between}]{0,3}`), 'gu');
   const unspaced = word >= FIRST_UNSPACED;
   return function* (folded) {
     for (const { 0: found, index } of folded.matchAll(pattern)) {
@@ -37,12 +36,10 @@ export const firstPlace = (term: Term, folded: string): Range | undefined => ter
  */
 export function termsOf(query: string, occurs: (term: Term) => boolean): Term[] {
   const words: string[] = [];
-  for (const word of fold(query)
-    .replace(new RegExp(`[${PUNCTUATION}]`, 'gu'), '')
-    .match(/\S+/g) ?? []) {
+  for (const word of fold(query).replaceAll('-', '').match(/\S+/g) ?? []) {
     const last = words.at(-1);
     const fragments = last && last < FIRST_UNSPACED && Math.max(last.length, word.length) <= FRAGMENT_CHARS;
-    if (last && (fragments || occurs(termOf(last + word, '')))) words[words.length - 1] = last + word;
+    if (last && (fragments || occurs(termOf(last + word, '-')))) words[words.length - 1] = last + word;
     else words.push(word);
   }
   return [...new Set(words)].map((word) => termOf(word));

@@ -27,7 +27,7 @@ export interface Topic {
 const lines = (texts: (string | undefined)[]) => texts.filter((text) => text?.trim()).join('\n');
 
 function topic({ also = '', ...shown }: Omit<Topic, 'folded'> & { also?: string }): Topic {
-  return { ...shown, folded: { title: fold(shown.title), also, text: fold(shown.text) } };
+  return { ...shown, folded: { title: fold(shown.title), also: fold(also), text: fold(shown.text) } };
 }
 
 /** Everything that can be searched, in reading order. Make it once for a guidebook, not for each letter typed. */

@@ -1,4 +1,5 @@
 import { router, type Href } from 'expo-router';
+import { useCallback } from 'react';
 import { toast, toastError } from '@/components/ui/Overlays';
 import { copyText } from '@/lib/device/share';
 import { useGuidebook } from '@/lib/hooks/guidebook';
@@ -14,11 +15,12 @@ export const copyWithToast: OnCopy = (text, what) =>
 export function useGuestNavigation() {
   const { code, preview, guidebook } = useGuidebook();
   const home = preview ? `/properties/${guidebook.property.id}/preview` : `/g/${code}`;
-  return {
-    home: home as Href,
-    open(path: GuestPath, how: 'push' | 'replace' = 'push') {
+  const open = useCallback(
+    (path: GuestPath, how: 'push' | 'replace' = 'push') => {
       if (preview && !previewable(path)) toast('Guests use this. It is not part of the preview.');
       else router[how]((preview ? `${home}?at=${encodeURIComponent(path)}` : `${home}/${path}`) as Href);
     },
-  };
+    [home, preview],
+  );
+  return { home: home as Href, open };
 }

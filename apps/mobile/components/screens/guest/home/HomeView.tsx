@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import type { Guidebook } from '@guestbook/domain/contract/guest';
+import type { ShownGuidebook } from '@guestbook/domain/guidebook';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useLook } from '@/components/ui/look';
 import { Column, Inline } from '@/components/ui/Stack';
@@ -8,12 +8,14 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { colors, corners, sizes, space } from '@/constants/tokens';
 import { Details, Essentials, hasNetwork, type OnCopy } from '../arrival/Essentials';
-import { pathOfPage, type GuestPath } from '../paths';
+import type { GuestPath } from '../paths';
 import { PageLinks, type PictureFill } from './PageLinks';
 import { Scenery } from './Scenery';
 
 interface Props {
-  guidebook: Guidebook;
+  guidebook: ShownGuidebook;
+  linkCount?: number;
+  offline?: boolean;
   /** Without it, pictures keep their places in plain color. */
   Fill?: PictureFill;
   /** Over the cover. */
@@ -24,15 +26,18 @@ interface Props {
   onCopy?: OnCopy;
 }
 
+/** The door code does not wait for the links to any more pages than these. */
+export const FIRST_LINKS = 12;
 const LONG_NAME = 24;
 const OVERLAP = space.xxl;
 
 /** The guests' first screen. It needs no router, storage or network, so the server draws it too. */
-export function HomeView({ guidebook, Fill, badge, status, onOpen, onCopy }: Props) {
+export const HomeView = memo(function HomeView(props: Props) {
+  const { guidebook, linkCount = FIRST_LINKS, offline, Fill, badge, status, onOpen, onCopy } = props;
   const { property, arrival, wifi } = guidebook;
   const { main, onMain } = useLook();
   const arrivalPage = guidebook.pages.find(({ type }) => type === 'arrival');
-  const pages = guidebook.pages.filter((page) => page !== arrivalPage);
+  const pages = guidebook.pages.filter((page) => page !== arrivalPage).slice(0, linkCount);
   const hasCard = arrivalPage !== undefined || hasNetwork(wifi);
 
   return (
@@ -77,12 +82,7 @@ export function HomeView({ guidebook, Fill, badge, status, onOpen, onCopy }: Pro
             <Text step="title" heading={2}>
               Your guidebook
             </Text>
-            <PageLinks
-              pages={pages}
-              layout={property.layout}
-              Fill={Fill}
-              onOpen={(page) => onOpen?.(pathOfPage(page))}
-            />
+            <PageLinks pages={pages} layout={property.layout} Fill={Fill} offline={offline} onOpen={onOpen} />
           </Column>
         )}
         {guidebook.pages.length === 0 && (
@@ -93,7 +93,7 @@ export function HomeView({ guidebook, Fill, badge, status, onOpen, onCopy }: Pro
       </Column>
     </ScrollView>
   );
-}
+});
 
 function Tool({ icon, label, onPress }: { icon: IconName; label: string; onPress(): void }) {
   return (

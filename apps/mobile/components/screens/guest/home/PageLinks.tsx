@@ -1,7 +1,8 @@
-import type { ComponentType, ReactNode } from 'react';
+import { memo, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { GuidePage } from '@guestbook/domain/contract/guest';
 import type { Picture } from '@guestbook/domain/contract/media';
+import type { ShownPage } from '@guestbook/domain/guidebook';
 import { pageIcons } from '@guestbook/domain/pageTypes';
 import type { ImageWidth, Layout } from '@guestbook/domain/vocabulary';
 import { Icon } from '@/components/ui/Icon';
@@ -10,6 +11,7 @@ import { Column } from '@/components/ui/Stack';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { colors, corners, space } from '@/constants/tokens';
+import { pathOfPage, type GuestPath } from '../paths';
 
 /** Draws a picture over its parent, or nothing while there is none to be had. */
 export type PictureFill = ComponentType<{ picture: Picture; width: ImageWidth }>;
@@ -93,18 +95,23 @@ const links = { list: ListRow, grid: GridTile, cards: StoryCard } satisfies Reco
 >;
 
 interface Props {
-  pages: GuidePage[];
   layout: Layout;
+  offline?: boolean;
   Fill?: PictureFill;
-  onOpen(page: GuidePage): void;
+  onOpen?(path: GuestPath): void;
 }
 
-export function PageLinks({ pages, layout, Fill, onOpen }: Props) {
+const PageLink = memo(function PageLink({ page, layout, offline, Fill, onOpen }: Props & { page: ShownPage }) {
   const Link = links[layout];
+  const shown = page.partial && offline ? { ...page, excerpt: 'Needs a connection' } : page;
+  return <Link page={shown} Fill={Fill} onPress={() => onOpen?.(pathOfPage(page))} />;
+});
+
+export function PageLinks({ pages, ...props }: Props & { pages: ShownPage[] }) {
   return (
-    <View style={styles[layout]}>
+    <View style={styles[props.layout]}>
       {pages.map((page) => (
-        <Link key={page.id} page={page} Fill={Fill} onPress={() => onOpen(page)} />
+        <PageLink key={page.id} page={page} {...props} />
       ))}
     </View>
   );
