@@ -28,6 +28,8 @@ function groupOf({ turnover, urgentIssues, submitUnsent }: Job, userId: string, 
 
 const names = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
 
+export const byName = (a: { name: string }, b: { name: string }) => names.compare(a.name, b.name);
+
 /** Within a group: the job in hand, then the earliest due time, then work not yet started, then by name. */
 function rank({ turnover }: Job, userId: string): number[] {
   const open = allows(turnover, 'change');
@@ -45,8 +47,7 @@ function rank({ turnover }: Job, userId: string): number[] {
 export function byUrgency<Each extends Job>(jobs: readonly Each[], userId: string, now: number) {
   const ranked = jobs.map((job) => ({ job, group: groupOf(job, userId, now), rank: rank(job, userId) }));
   ranked.sort(
-    (a, b) =>
-      a.rank.map((value, index) => value - (b.rank[index] ?? 0)).find(Boolean) ?? names.compare(a.job.name, b.job.name),
+    (a, b) => a.rank.map((value, index) => value - (b.rank[index] ?? 0)).find(Boolean) ?? byName(a.job, b.job),
   );
   return urgencyGroups
     .map((group) => ({ group, jobs: ranked.filter((each) => each.group === group).map(({ job }) => job) }))

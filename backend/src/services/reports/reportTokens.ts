@@ -29,5 +29,6 @@ figcaption > * { display: block }
 figcaption b { color: #0F172A }
 code { font: 9.5px/1.4 ui-monospace, Menlo, Consolas, monospace; word-break: break-all }
 footer { margin-top: 28px; padding-top: 8px; border-top: 1px solid #CBD5E1; font-size: 11px; break-inside: avoid }
+@media screen and (max-width: 420px) { dl { display: block } dd { margin-bottom: 6px } }
 @media print { body, main { max-width: none; padding: 0; background: none } aside, figcaption a { display: none } }
 `;

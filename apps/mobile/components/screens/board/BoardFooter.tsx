@@ -93,7 +93,14 @@ export function BoardFooter() {
 }
 
 const styles = StyleSheet.create({
-  tools: { marginTop: -space.sm, marginBottom: -space.xs },
-  tool: { flex: 1, alignItems: 'center', gap: space.hair, minHeight: 48 },
+  tools: { alignItems: 'stretch', marginTop: -space.sm, marginBottom: -space.xs },
+  tool: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    paddingTop: space.xs,
+    gap: space.hair,
+    minHeight: 48,
+  },
   step: { minHeight: 48 },
 });

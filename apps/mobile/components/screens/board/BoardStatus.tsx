@@ -39,7 +39,7 @@ export function BoardStatus() {
       </Inline>
       <Inline>
         <Column grow>
-          <SyncLine />
+          <SyncLine small />
         </Column>
         <Shortcut />
       </Inline>

@@ -8,9 +8,9 @@ import { useFieldActions } from '@/lib/hooks/fieldActions';
 import type { SteadyWork } from '../turnover/steadyWork';
 import { NoteComposer, NoteThread } from '../turnover/Notes';
 
-/** Few enough that the newest is in view above the field. */
-const LATEST = 4;
+const LATEST = 20;
 
+/** The newest comes first, so that it is in view however long the notes are and however little room the keyboard leaves. */
 export function NotesSheet({ work: { turnover, summary, unsent }, onClose }: { work: SteadyWork; onClose(): void }) {
   const { addNote } = useFieldActions(summary.id);
   const [all, setAll] = useState(false);
@@ -22,13 +22,13 @@ export function NotesSheet({ work: { turnover, summary, unsent }, onClose }: { w
       onClose={onClose}
       footer={may(summary.access, 'writeTurnoverNotes') && <NoteComposer draft={`note/${summary.id}`} send={addNote} />}
     >
-      {earlier > 0 && (
-        <Button kind="link" label={`Show ${plural(earlier, 'earlier note')}`} onPress={() => setAll(true)} />
-      )}
       {notes.length > 0 ? (
-        <NoteThread notes={notes.slice(earlier)} unsent={unsent} />
+        <NoteThread notes={notes.slice(earlier).reverse()} unsent={unsent} />
       ) : (
         <Text tone="secondary">No notes yet. The host and the team see what is written here; guests never do.</Text>
+      )}
+      {earlier > 0 && (
+        <Button kind="link" label={`Show ${plural(earlier, 'earlier note')}`} onPress={() => setAll(true)} />
       )}
     </Sheet>
   );

@@ -61,7 +61,7 @@ function NoProperties() {
 function readiness(properties: PropertyRow[]) {
   if (properties.length < 2) return undefined;
   const ready = properties.filter((property) => statusOf(property) === 'ready').length;
-  return `${ready.toLocaleString('en-US')} of ${plural(properties.length, 'property', 'properties')} ready for guests`;
+  return `${ready.toLocaleString('en-US')} of ${plural(properties.length, 'property', 'properties')} ready`;
 }
 
 const HomeScreen = memo(function HomeScreen(query: ReturnType<typeof useWorkspace>) {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { matching } from '@guestbook/domain/search/matching';
+import { byName } from '@guestbook/domain/urgency';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -11,7 +12,7 @@ const SHOWN = 12;
 /** Rows to choose a property from, for a sheet. A long list is narrowed by typing. */
 export function PropertyPicker({ properties, onPick }: { properties: PropertyRow[]; onPick(id: string): void }) {
   const [search, setSearch] = useState('');
-  const found = matching(properties, search, ({ name, address }) => [name, address]);
+  const found = [...matching(properties, search, ({ name, address }) => [name, address])].sort(byName);
   return (
     <>
       {properties.length > SHOWN && (
@@ -29,7 +30,9 @@ export function PropertyPicker({ properties, onPick }: { properties: PropertyRow
         ))}
       </View>
       {found.length === 0 && <Text tone="secondary">No properties match.</Text>}
-      {found.length > SHOWN && <Text tone="secondary">{`Search to find the other ${found.length - SHOWN}.`}</Text>}
+      {found.length > SHOWN && (
+        <Text tone="secondary">{`Search to find the other ${(found.length - SHOWN).toLocaleString('en-US')}.`}</Text>
+      )}
     </>
   );
 }

@@ -34,7 +34,7 @@ export function StatusCounts({ statuses, only, onChange }: Props) {
             style={[styles.tile, on && { backgroundColor: fill, borderColor: text }]}
           >
             <Text step="title" color={count ? text : colors.secondaryOnFill}>
-              {count}
+              {count.toLocaleString('en-US')}
             </Text>
             <Text step="caption" color={colors.secondaryOnFill}>
               {turnoverStatusLabels[status]}

@@ -34,9 +34,15 @@ const steps = {
   reopen: { title: 'Reopen this issue', label: 'What is still wrong (optional)', action: 'Reopen issue' },
 };
 
-function SettleSheet({ id, step, onClose }: { id: string; step: keyof typeof steps; onClose(): void }) {
-  const { mutateAsync } = useSettleIssue(id, step);
-  return <NoteSheet {...steps[step]} draft={`${step}/${id}`} run={mutateAsync} onClose={onClose} />;
+function SettleSheet({ issue, step, onClose }: { issue: ShownIssue; step: keyof typeof steps; onClose(): void }) {
+  const { mutateAsync } = useSettleIssue(issue.id, step);
+  return (
+    <NoteSheet {...steps[step]} draft={`${step}/${issue.id}`} run={mutateAsync} onClose={onClose}>
+      <Text step="reading" numberOfLines={3}>
+        {issue.description}
+      </Text>
+    </NoteSheet>
+  );
 }
 
 function Particulars({ issue, access }: { issue: ShownIssue; access: Access | undefined }) {
@@ -122,7 +128,7 @@ export function IssueDetail() {
       footer={delivered && access && may(access, 'manageTurnovers') && settle}
     >
       <Loaded query={query}>{(loaded) => <Particulars issue={loaded} access={access} />}</Loaded>
-      {step && <SettleSheet id={id} step={step} onClose={() => setStep(undefined)} />}
+      {step && issue && <SettleSheet issue={issue} step={step} onClose={() => setStep(undefined)} />}
     </Screen>
   );
 }

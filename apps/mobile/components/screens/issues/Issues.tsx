@@ -5,11 +5,14 @@ import { issueKindLabels, issueKinds, type IssueKind, type IssueStatus } from '@
 import { may } from '@guestbook/domain/permissions';
 import { ADD_BUTTON_CLEARANCE, AddButton, Button } from '@/components/ui/Button';
 import { Chips, SubTabs } from '@/components/ui/Choices';
+import { Icon } from '@/components/ui/Icon';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Column } from '@/components/ui/Stack';
 import { Empty, Loaded } from '@/components/ui/States';
-import { space } from '@/constants/tokens';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import { colors, space } from '@/constants/tokens';
 import { useIssueList } from '@/lib/hooks/issues';
 import { useConnection } from '@/lib/hooks/session';
 import { useWorkspace } from '@/lib/hooks/workspace';
@@ -59,20 +62,19 @@ export function Issues() {
       actions={
         !params.id &&
         (properties.length > 1 || propertyId) && (
-          <Button
-            kind="link"
-            icon="funnel-outline"
-            label={property?.name ?? 'All properties'}
-            onPress={() => setPicking('filter')}
-            style={styles.filter}
-          />
+          <Tap onPress={() => setPicking('filter')} style={styles.filter}>
+            <Icon name="funnel-outline" color={colors.link} />
+            <Text step="row" color={colors.link} numberOfLines={1}>
+              {property?.name ?? 'All properties'}
+            </Text>
+          </Tap>
         )
       }
       floating={reportable.length > 0 && <AddButton label="Report an issue" onPress={startReport} />}
     >
       <Column gap="xs" style={styles.filters}>
         <SubTabs label="Status" options={statuses} value={status} onChange={setStatus} />
-        <Chips label="Kind" options={kinds} value={kind} onChange={setKind} />
+        <Chips scroll label="Kind" options={kinds} value={kind} onChange={setKind} />
         {!online && <SyncLine />}
       </Column>
       <Loaded query={query}>
@@ -113,7 +115,7 @@ export function Issues() {
 }
 
 const styles = StyleSheet.create({
-  filter: { maxWidth: '60%', marginRight: space.xs },
+  filter: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '60%', marginRight: space.sm },
   filters: { marginTop: -space.sm, marginBottom: -space.sm },
   content: { paddingBottom: ADD_BUTTON_CLEARANCE },
 });

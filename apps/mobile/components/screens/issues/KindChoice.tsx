@@ -7,11 +7,11 @@ import { Text } from '@/components/ui/Text';
 import { colors, corners, space } from '@/constants/tokens';
 import { kindIcons } from './IssueRow';
 
-const examples = { damage: 'Broken, stained or missing', maintenance: 'Not working or worn out' };
+const examples = { damage: 'Broken or missing', maintenance: 'Stopped working' };
 
 export function KindChoice({ value, onChange }: { value: IssueKind | undefined; onChange(kind: IssueKind): void }) {
   return (
-    <Inline role="radiogroup" aria-label="Kind of issue" style={styles.kinds}>
+    <Inline wrap role="radiogroup" aria-label="Kind of issue" style={styles.kinds}>
       {issueKinds.map((kind) => (
         <Tap
           key={kind}
@@ -34,7 +34,8 @@ export function KindChoice({ value, onChange }: { value: IssueKind | undefined; 
 const styles = StyleSheet.create({
   kinds: { alignItems: 'stretch' },
   kind: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '48%',
     justifyContent: 'flex-start',
     gap: space.hair,
     padding: space.md,

@@ -1,10 +1,12 @@
 import { router, type Href } from 'expo-router';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import type { Notification } from '@guestbook/domain/contract/notifications';
 import { Button, IconButton } from '@/components/ui/Button';
 import { toastError } from '@/components/ui/Overlays';
 import { Screen } from '@/components/ui/Screen';
+import { Inline } from '@/components/ui/Stack';
 import { Empty, Loaded, Loading } from '@/components/ui/States';
+import { Text } from '@/components/ui/Text';
 import { markRead, useNotifications } from '@/lib/hooks/notifications';
 import { AlertsOffer } from './AlertsOffer';
 import { NotificationRow } from './NotificationRow';
@@ -27,18 +29,14 @@ export function Notifications() {
   return (
     <Screen
       title="Notifications"
-      subtitle={unread > 0 ? `${unread} unread` : undefined}
       back="/home"
       scroll={false}
       actions={
-        <>
-          {unread > 0 && <Button kind="link" label="Mark all read" onPress={readAll} />}
-          <IconButton
-            icon="options-outline"
-            label="Notification settings"
-            onPress={() => router.push('/settings/notifications')}
-          />
-        </>
+        <IconButton
+          icon="options-outline"
+          label="Notification settings"
+          onPress={() => router.push('/settings/notifications')}
+        />
       }
     >
       <Loaded query={query}>
@@ -47,9 +45,19 @@ export function Notifications() {
             data={items}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <NotificationRow item={item} onPress={() => open(item)} />}
-            contentContainerStyle={{ flexGrow: 1 }}
+            contentContainerStyle={styles.content}
             onEndReached={() => query.hasNextPage && !query.isFetching && void query.fetchNextPage()}
-            ListHeaderComponent={AlertsOffer}
+            ListHeaderComponent={
+              <>
+                <AlertsOffer />
+                {unread > 0 && (
+                  <Inline wrap style={styles.unread}>
+                    <Text tone="secondary">{`${unread} unread`}</Text>
+                    <Button kind="link" label="Mark all read" onPress={readAll} />
+                  </Inline>
+                )}
+              </>
+            }
             ListFooterComponent={query.isFetchingNextPage ? Loading : null}
             ListEmptyComponent={
               <Empty
@@ -64,3 +72,5 @@ export function Notifications() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 }, unread: { justifyContent: 'space-between' } });

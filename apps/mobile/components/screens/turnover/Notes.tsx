@@ -18,7 +18,7 @@ const occasions = {
   reopened: { label: 'Reopened', tone: 'attention' },
 } as const;
 
-/** Notes, oldest first, each with its author and time. */
+/** Notes, each with its author and time. */
 export function NoteThread({ notes, unsent }: { notes: Note[]; unsent?: ReadonlySet<string> }) {
   const userId = useUser().id;
   return (

@@ -8,7 +8,7 @@ import { useSyncStatus } from '@/lib/hooks/unsent';
 import { statusLooks } from './statusLooks';
 
 /** One quiet line on where this person's work is. It keeps its height, so nothing moves under a thumb. */
-export function SyncLine({ hideWhenSent = false }: { hideWhenSent?: boolean }) {
+export function SyncLine({ hideWhenSent, small }: { hideWhenSent?: boolean; small?: boolean }) {
   const status = useSyncStatus();
   if (hideWhenSent && (!status || status.kind === 'sent')) return null;
   if (!status) return <View style={styles.space} />;
@@ -17,7 +17,7 @@ export function SyncLine({ hideWhenSent = false }: { hideWhenSent?: boolean }) {
   return (
     <Tap onPress={() => router.push('/unsent')} style={styles.line}>
       <Icon name={icon} size={18} color={text} />
-      <Text step={tone === 'plain' ? 'body' : 'label'} color={text}>
+      <Text step={small ? 'caption' : 'body'} bold={tone !== 'plain'} color={text} numberOfLines={2}>
         {status.words}
       </Text>
       {status.kind !== 'sent' && <Icon name="chevron-forward" size={16} color={text} />}
