@@ -13,18 +13,21 @@ import { statementsOf } from './sqliteStatements';
 import type { Store } from './store';
 import type { Db, Tables } from './tables';
 
-class WriteLockingDriver extends SqliteDriver {
-  /** How many have the one connection, or wait for it. */
+class OneConnectionDriver extends SqliteDriver {
+  /** How many have the connection, or wait for it. */
   borrowers = 0;
+  private readonly queue: (() => void)[] = [];
 
-  override acquireConnection() {
-    this.borrowers++;
+  // Kysely's own lock wakes every waiter at each release, which takes the square of their number.
+  override async acquireConnection() {
+    if (this.borrowers++ > 0) await new Promise<void>((resolve) => this.queue.push(resolve));
     return super.acquireConnection();
   }
 
-  override releaseConnection() {
+  override async releaseConnection() {
+    await super.releaseConnection();
     this.borrowers--;
-    return super.releaseConnection();
+    this.queue.shift()?.();
   }
 
   // A plain BEGIN takes the write lock late, and fails instead of waiting when another process holds it.
@@ -55,13 +58,15 @@ export function openSqlite(path: string): Store {
   }
   // A checkpoint writes each changed page once, so rarer ones write less. Commits are flushed all the same.
   native.pragma('wal_autocheckpoint = 8000');
+  // In kB. The system caches the file too, so a larger cache gains little.
+  native.pragma('cache_size = -10000');
   const prepare = statementsOf(native);
   const database: SqliteDatabase = { prepare, close: () => native.close() };
   const runDirectly = (text: string, parameters: unknown[]) => prepare(text).all(parameters);
   const run = (text: string) => runDirectly(text, []);
 
   const dialect = new SqliteDialect({ database });
-  const driver = new WriteLockingDriver({ database });
+  const driver = new OneConnectionDriver({ database });
   dialect.createDriver = () => driver;
   dialect.createAdapter = () => new TransactionalDdlAdapter();
   const db = new Kysely<Tables>({ dialect });
@@ -92,17 +97,18 @@ export function openSqlite(path: string): Store {
         run('release write');
       }
       run('commit');
-      for (const { answer } of group) answer?.();
     } catch (error) {
       if (native.inTransaction) run('rollback');
-      for (const { write } of group) write.reject(error);
+      for (const entry of group) entry.answer = () => entry.write.reject(error);
     }
+    return group;
   }
 
   async function drain() {
     while (waiting.length > 0) {
       await new Promise(setImmediate);
-      await db.connection().execute(commitGroup);
+      // Answered once the connection is free, so that the reads which follow need not queue.
+      for (const { answer } of await db.connection().execute(commitGroup)) answer?.();
     }
     draining = undefined;
   }

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { QueryOf } from '@guestbook/domain/contract';
 import { eventTypes, type Analytics, type EventType } from '@guestbook/domain/contract/analytics';
 import { countRows } from '../../db/countRows';
@@ -7,6 +7,8 @@ import type { Context, Staff } from '../context';
 import { lastDays } from './calendar';
 
 const TOP_PAGES = 10;
+/** A quarter hour after every other. */
+const NEVER = 2 ** 31 - 1;
 
 /** One property, or every property of the host. */
 interface Scope {
@@ -20,7 +22,7 @@ const propertyIds = (db: Db, { hostId, propertyId }: Scope) =>
   propertyId ? [propertyId] : db.selectFrom('properties').select('id').where('ownerId', '=', hostId);
 
 /** Rows of `{ type, quarter, total }`: one property's own events are few, and a host's are already added up. */
-function activity(db: Db, { hostId, propertyId, since }: Scope, types: readonly EventType[]) {
+function activity(db: Db, { hostId, propertyId }: Scope, types: EventType[], since: number | RawBuilder<number>) {
   const rows = propertyId
     ? db
         .selectFrom('events')
@@ -31,7 +33,12 @@ function activity(db: Db, { hostId, propertyId, since }: Scope, types: readonly 
 }
 
 async function totalsByType(db: Db, scope: Scope) {
-  const rows = await activity(db, scope, eventTypes)
+  const rows = await activity(
+    db,
+    scope,
+    eventTypes.filter((type) => type !== 'page_view'),
+    scope.since,
+  )
     .select((eb) => ['type', eb.fn.sum<number>('total').as('total')])
     .groupBy('type')
     .execute();
@@ -39,13 +46,13 @@ async function totalsByType(db: Db, scope: Scope) {
 }
 
 async function viewsByDay(db: Db, scope: Scope, days: ReturnType<typeof lastDays>) {
-  const rows = await activity(db, scope, ['page_view']).select(['quarter', 'total']).execute();
-  const counted = days.map((day) => ({ ...day, views: 0 }));
-  for (const { quarter, total } of rows) {
-    const day = counted.findLast(({ start }) => start <= quarter);
-    if (day) day.views += total;
-  }
-  return counted.map(({ day, views }) => ({ day, views }));
+  const ranges = days.map(({ start }, index) => sql`(${sql.lit(start)}, ${sql.lit(days[index + 1]?.start ?? NEVER)})`);
+  const views = activity(db, scope, ['page_view'], sql<number>`days.column1`)
+    .select((eb) => eb.fn.sum<number | null>('total').as('views'))
+    .where('quarter', '<', sql<number>`days.column2`);
+  const { rows } = await sql<{ views: number | null }>`
+    select ${views} as views from (values ${sql.join(ranges)}) as days order by days.column1`.execute(db);
+  return days.map(({ day }, index) => ({ day, views: rows[index]?.views ?? 0 }));
 }
 
 function activeStays(db: Db, scope: Scope): Promise<number> {

@@ -1,3 +1,4 @@
+import { preparedForIds } from '../../db/prepared';
 import type { Db } from '../../db/tables';
 import { propertyIdsWhere } from '../access';
 import type { Context, Guest, Staff } from '../context';
@@ -5,14 +6,13 @@ import type { Context, Guest, Staff } from '../context';
 const waiting = (db: Db) =>
   db.selectFrom('threads').select(db.fn.sum<number>('unreadByStaff').as('unread')).where('unreadByStaff', '>', 0);
 
+const selectUnread = preparedForIds((db, ids) =>
+  waiting(db).select('propertyId').where('propertyId', 'in', ids).groupBy('propertyId'),
+);
+
 /** Guests' messages that no one on the staff has read. Properties with none are left out. */
 export async function unreadByProperty(db: Db, propertyIds: string[]): Promise<Map<string, number>> {
-  if (propertyIds.length === 0) return new Map();
-  const rows = await waiting(db)
-    .select('propertyId')
-    .where('propertyId', 'in', propertyIds)
-    .groupBy('propertyId')
-    .execute();
+  const rows = await selectUnread(db, propertyIds);
   return new Map(rows.map(({ propertyId, unread }) => [propertyId, unread]));
 }
 

@@ -30,12 +30,23 @@ async function showProperties(
   const statuses = new Map((await selectStatuses(ctx.db, ids)).map((row) => [row.propertyId, row.status]));
   const showPicture = pictureViewer(ctx);
 
-  return rows.flatMap(({ guestCode, codeVersion, revision: _revision, mediaBytes: _mediaBytes, ...row }) => {
+  return rows.flatMap((row) => {
+    const { id, ownerId, name, address, lat, lng, themeFont, themeColor, layout, createdAt, guestCode, codeVersion } =
+      row;
     const access = accessOf.get(row.id);
     if (!access) return [];
     const cover = covers.get(row.id)?.at(-1);
     return {
-      ...row,
+      id,
+      ownerId,
+      name,
+      address,
+      lat,
+      lng,
+      themeFont,
+      themeColor,
+      layout,
+      createdAt,
       access,
       cover: cover ? showPicture(cover) : null,
       coverImageKey: cover?.id ?? null,

@@ -64,8 +64,7 @@ export async function turnoverViewer(
     const counted = ownTicks.filter(({ late, formerText }) => !late && formerText === null);
     const timely = row.timelyPhotoIds === null ? undefined : new Set(JSON.parse(row.timelyPhotoIds) as string[]);
     const noteEntries = notesOf(row);
-    return {
-      ...headOf(row),
+    return Object.assign(headOf(row), {
       propertyId: row.propertyId,
       items: showItems(editionIdOf(row, board)),
       checkedItemIds: [...new Set(counted.map(({ itemId }) => itemId))],
@@ -78,7 +77,7 @@ export async function turnoverViewer(
           ?.map((photo) => ({ ...showMedia(photo), senderId: photo.userId, late: timely?.has(photo.id) === false })) ??
         [],
       reportUrl: reportUrl(ctx, 'turnovers', row.id),
-    };
+    });
   }
   return { show, showItems };
 }
