@@ -1,4 +1,6 @@
 import type { Media } from '@guestbook/domain/contract/media';
+import { useConnection } from '@/lib/api/connection';
+import { unreachable } from '@/lib/api/errors';
 import { issuesApi } from '@/lib/api/issues';
 import { mediaUrl, reachableUrl } from '@/lib/api/media';
 import { turnoversApi } from '@/lib/api/turnovers';
@@ -14,4 +16,8 @@ export const printTurnover = (id: string) => openReport(turnoversApi.read(id));
 
 export const printIssue = (id: string) => openReport(issuesApi.read(id));
 
-export const downloadPhoto = (photo: Media) => openUrl(`${mediaUrl(photo)}&download=1`);
+export async function downloadPhoto(photo: Media): Promise<void> {
+  // Otherwise the browser would open a tab with its own error page.
+  if (!useConnection.getState().online) throw unreachable();
+  await openUrl(`${mediaUrl(photo)}&download=1`);
+}

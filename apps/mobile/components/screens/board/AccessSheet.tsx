@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { Button, IconButton } from '@/components/ui/Button';
 import { toast, toastError } from '@/components/ui/Overlays';
 import { Sheet } from '@/components/ui/Sheet';
@@ -23,9 +24,18 @@ export function AccessSheet({
     'WiFi password': accessDetails?.wifiPassword,
     Address: summary.address,
   });
+  const addDetails = () => {
+    onClose();
+    router.push(`/properties/${summary.id}/arrival`);
+  };
   return (
     <Sheet title="Access" onClose={onClose}>
-      {!accessDetails?.doorAccess && <Text tone="secondary">The host has not added door details yet.</Text>}
+      {!accessDetails?.doorAccess &&
+        (summary.access.isOwner ? (
+          <Button icon="key-outline" label="Add door details" onPress={addDetails} />
+        ) : (
+          <Text tone="secondary">The host has not added door details yet. You can ask in Notes.</Text>
+        ))}
       {details.map(([label, value]) =>
         value ? (
           <Inline key={label}>

@@ -10,6 +10,7 @@ import { usePropertyWork } from '@/lib/hooks/workspace';
 import { AssignSheet } from '../turnover/AssignSheet';
 import { ResetSheet } from '../turnover/ResetSheet';
 import { TurnoverMenu } from '../turnover/TurnoverMenu';
+import { SyncLine } from '../unsent/SyncLine';
 import { AccessSheet } from './AccessSheet';
 import { BoardFooter } from './BoardFooter';
 import { BoardState, useBoard, useOpenSheet } from './boardState';
@@ -80,6 +81,7 @@ export function Board() {
   if (!work) {
     return (
       <Screen title="Turnover" back="/home">
+        <SyncLine hideWhenSent />
         <Loaded query={query}>{() => null}</Loaded>
       </Screen>
     );

@@ -22,7 +22,7 @@ import { useBoard, type BoardSheet } from './boardState';
 const CODE_LENGTH = 16;
 
 function Job() {
-  const { work, open } = useBoard();
+  const { work, open, editable } = useBoard();
   const { turnover, summary } = work;
   const now = useNow();
   // The same before and after the start, since a first tick must not move the list under the thumb.
@@ -34,6 +34,9 @@ function Job() {
         <WhoAndWhen turnover={turnover} now={now} />
         {took && <Fact icon="timer-outline" text={`Took ${took}`} />}
         {ongoing && turnover.openedBy === 'checkout' && <Fact icon="exit-outline" text={openingLine(turnover)} />}
+        {ongoing && !editable && (
+          <Fact icon="lock-closed-outline" text="You can read this checklist, but not tick it" />
+        )}
       </Column>
       {ongoing && may(summary.access, 'manageTurnovers') && (
         <Button

@@ -10,6 +10,9 @@ import { NoteComposer, NoteThread } from '../turnover/Notes';
 
 const LATEST = 20;
 
+/** Shared with the submit's note, so that words typed in either are in front of their author in both. */
+export const noteDraft = (propertyId: string) => `note/${propertyId}`;
+
 /** The newest comes first, so that it is in view however long the notes are and however little room the keyboard leaves. */
 export function NotesSheet({ work: { turnover, summary, unsent }, onClose }: { work: SteadyWork; onClose(): void }) {
   const { addNote } = useFieldActions(summary.id);
@@ -20,7 +23,9 @@ export function NotesSheet({ work: { turnover, summary, unsent }, onClose }: { w
     <Sheet
       title="Notes"
       onClose={onClose}
-      footer={may(summary.access, 'writeTurnoverNotes') && <NoteComposer draft={`note/${summary.id}`} send={addNote} />}
+      footer={
+        may(summary.access, 'writeTurnoverNotes') && <NoteComposer draft={noteDraft(summary.id)} send={addNote} />
+      }
     >
       {notes.length > 0 ? (
         <NoteThread notes={notes.slice(earlier).reverse()} unsent={unsent} />

@@ -8,6 +8,7 @@ import { useFieldActions } from '@/lib/hooks/fieldActions';
 import { NoteSheet } from '../turnover/NoteSheet';
 import { useBoard, useTicks } from './boardState';
 import { LateCheckout, useLateCheckout } from './LateCheckout';
+import { noteDraft } from './NotesSheet';
 
 const NAMED = 6;
 
@@ -34,7 +35,7 @@ export function SubmitSheet({ onClose }: { onClose(): void }) {
   return (
     <NoteSheet
       title={incomplete ? `${counts.filter(Boolean).join(' and ')} missing` : 'Submit turnover'}
-      draft={`submit/${turnover.id}`}
+      draft={noteDraft(summary.id)}
       label={incomplete ? "Can't finish? Tell the host why" : 'Note for the host (optional)'}
       whenEmpty={incomplete ? 'Say what was left undone, and why.' : undefined}
       action={incomplete ? 'Submit incomplete' : 'Submit'}

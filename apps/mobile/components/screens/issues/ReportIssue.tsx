@@ -58,7 +58,7 @@ function ReportForm({ work }: { work: PropertyWork }) {
     } catch (error) {
       return setState({ failure: (error as Error).message });
     }
-    toast(useConnection.getState().online ? 'Issue reported' : 'Saved. It sends when there is signal.');
+    toast(useConnection.getState().online ? 'Sending your report' : 'Saved. It sends when there is signal.');
     setState({ busy: true });
     await leave();
   }

@@ -1,19 +1,16 @@
 import { SectionList, StyleSheet } from 'react-native';
-import { momentLabel } from '@guestbook/domain/times';
 import { plural } from '@guestbook/domain/words';
 import { Button } from '@/components/ui/Button';
-import { Notice } from '@/components/ui/Notice';
 import { confirm, toast, toastError } from '@/components/ui/Overlays';
-import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
-import { Column, Inline } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Empty, Loading } from '@/components/ui/States';
-import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/tokens';
 import { useSyncStatus, useUnsent, type Entry, type UnsentGroup } from '@/lib/hooks/unsent';
 import { useWorkspace } from '@/lib/hooks/workspace';
 import { Conflicts } from './Conflicts';
-import { copyWords, UnsentRow } from './UnsentRow';
+import { UnsentHeading } from './UnsentHeading';
+import { UnsentRow } from './UnsentRow';
 import { UnsentSummary } from './UnsentSummary';
 
 /** The reason that most of a group shares is said once, above it. */
@@ -22,9 +19,6 @@ function mainReason({ data }: UnsentGroup): string | undefined {
   for (const { reason } of data) counts.set(reason, (counts.get(reason) ?? 0) + 1);
   return [...counts].sort(([, a], [, b]) => b - a)[0]?.[0];
 }
-
-const asText = ({ place, data }: UnsentGroup) =>
-  [place, ...data.map(({ label, text, at }) => `${label} (${momentLabel(at)})${text ? `\n${text}` : ''}`)].join('\n\n');
 
 const idsOf = (entries: Entry[]) => entries.map(({ id }) => id);
 
@@ -73,34 +67,11 @@ export function Unsent() {
             )
           }
           renderSectionHeader={({ section }) => (
-            <Column gap="sm" style={styles.heading}>
-              <Inline style={styles.title}>
-                <Text step="section" heading={2}>
-                  {section.place}
-                </Text>
-                <Pill
-                  tone={section.refused ? 'bad' : 'attention'}
-                  label={`${section.data.length} ${section.refused ? 'not sent' : 'waiting'}`}
-                />
-              </Inline>
-              {section.reason ? (
-                <>
-                  <Notice tone="bad" title={section.reason} detail="Your work is kept here until you discard it." />
-                  <Inline wrap>
-                    <Button label="Try again" onPress={() => tryNow(section.data)} style={styles.grow} />
-                    <Button label="Copy all" onPress={() => copyWords(asText(section))} style={styles.grow} />
-                    {section.data.length > 1 && (
-                      <Button
-                        kind="danger"
-                        label="Discard all"
-                        onPress={() => askToDiscard(section.data, section)}
-                        style={styles.grow}
-                      />
-                    )}
-                  </Inline>
-                </>
-              ) : null}
-            </Column>
+            <UnsentHeading
+              group={section}
+              onRetry={() => tryNow(section.data)}
+              onDiscard={() => askToDiscard(section.data, section)}
+            />
           )}
           renderItem={({ item, section }) => (
             <UnsentRow
@@ -120,7 +91,4 @@ export function Unsent() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: space.xxl },
-  heading: { paddingTop: space.xl, paddingBottom: space.xs },
-  title: { justifyContent: 'space-between' },
-  grow: { flexGrow: 1, paddingHorizontal: space.sm },
 });
