@@ -33,9 +33,11 @@ test("a guest's first load is light, and no guest screen brings staff code", asy
   expect(bytes).toBeGreaterThan(0);
   expect(bytes).toBeLessThanOrEqual(FIRST_LOAD_BYTES);
 
-  for (const name of ['Places', 'My plans', 'Message', 'Checkout']) {
+  const tabs = { Places: '/places', 'My plans': '/plans', Messages: '/messages', Checkout: '/checkout', Guide: '' };
+  for (const [name, path] of Object.entries(tabs)) {
     await press(page, name, 'tab');
-    await press(page, 'Back');
+    await expect(page).toHaveURL(`/g/${book.property.guestCode}${path}`);
+    await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName(name);
   }
   expect(await staffWordsIn(page)).toEqual([]);
 

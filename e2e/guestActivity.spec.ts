@@ -31,6 +31,7 @@ test('check 8: a checkout with an issue and a photo reaches the host and reopens
   await press(guest, /^Report an issue/, 'switch');
   await press(guest, 'Submit checkout');
   await expect(field(guest, 'What is wrong?')).toHaveAttribute('aria-invalid', 'true');
+  await expect(field(guest, 'What is wrong?')).toBeFocused();
   await field(guest, 'What is wrong?').fill('We broke a plate');
   await choosePhotos(guest, 'Add photos', [await jpeg()]);
   await expectLoadedPhoto(guest);
@@ -121,4 +122,26 @@ test('check 11: three scans and two page views show in analytics, and reloads ad
   await expect(desk.getByRole('main')).toContainText('Top pagesHouse rules2 views');
   await expect(shown(desk, /Days are in America\/Los Angeles time/)).toBeVisible();
   await expectAccessible(desk);
+});
+
+test('signal lost before the app is stored costs no door code, and places open by themselves when it is back', async ({
+  device,
+  server,
+}) => {
+  const { property, editArrival } = await cabin(server);
+  await editArrival({ doorAccess: '0042#', wifiName: 'Pine' });
+  const guest = await device(undefined, { serviceWorkers: 'block' });
+  await Promise.all([guest.waitForResponse(/\/messages\/unread/), guest.goto(property.guestUrl)]);
+  await guest.context().setOffline(true);
+  await press(guest, /^I just arrived/);
+  await expect(shown(guest, /rest of your party/)).toBeVisible();
+  await press(guest, 'Back');
+  await press(guest, 'Places', 'tab');
+  await expect(shown(guest, /needs? a connection/)).toBeVisible();
+  await press(guest, 'Guide', 'tab');
+  await expect(shown(guest, '0042#')).toBeVisible();
+
+  await press(guest, 'Places', 'tab');
+  await guest.context().setOffline(false);
+  await expect(shown(guest, 'Your host has not added places yet')).toBeVisible();
 });

@@ -47,10 +47,10 @@ test('check 9: two favorite places go into a plan whose link shows them, read on
   await expect(shown(guest, 'Planned')).toHaveCount(2);
 
   await guest.reload();
-  await press(guest, 'Saved', 'radio');
+  await press(guest, 'Favorites', 'radio');
   await expect(guest.getByRole('checkbox', { checked: true })).toHaveCount(2);
   await expectAccessible(guest);
-  await press(guest, 'My plans');
+  await press(guest, 'My plans', 'tab');
   await press(guest, /^Our trip/);
   await Promise.all([guest.waitForResponse(/\/order$/), press(guest, 'Move Sand Harbor up')]);
   await expectAccessible(guest);

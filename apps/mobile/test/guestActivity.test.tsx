@@ -80,7 +80,7 @@ test('a guest gets the map where it can run, hearts at once, and shares a plan',
   await press('Add to plan: Drip');
   fireEvent.press(await screen.findByLabelText('Add to plan'));
   await screen.findByText('Planned');
-  await press('My plans');
+  await press('My plans', 'tab');
   await press(/Our trip/);
   await press('Share');
   await press('Share link');
@@ -100,7 +100,7 @@ test('a checkout and a message written with no signal wait, then arrive', async 
   await press('Submit checkout');
   await press('Check out');
   await screen.findByText('Waiting to send');
-  await press('Message host');
+  await press('Messages', 'tab');
   await type('Message', 'I left a charger');
   await press('Send');
   await screen.findByText(/· Waiting to send$/);
@@ -109,7 +109,7 @@ test('a checkout and a message written with no signal wait, then arrive', async 
   await screen.findByText(/· Sent$/);
   expect((await host.call('GET /inbox')).items).toMatchObject([{ unread: 1, last: { text: 'I left a charger' } }]);
   expect((await host.call('GET /checkouts')).items).toMatchObject([{ notes: 'Keys are in the box' }]);
-  await press('Back');
+  await press('Checkout', 'tab');
   expect(await screen.findByText('You are checked out')).toBeTruthy();
 });
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { lookAlikeNote, splitAroundCodes } from '../src/lookAlikes';
+import { lookAlikesIn, splitAroundCodes } from '../src/lookAlikes';
 import { mapsLink } from '../src/maps';
 import { dialLink } from '../src/phones';
 import { wifiJoinCode } from '../src/wifiCode';
@@ -37,8 +37,9 @@ test('codes stand out from door instructions without their punctuation, and look
   const pieces = splitAroundCodes(text);
   expect(pieces.map(({ piece }) => piece).join('')).toBe(text);
   expect(pieces.filter(({ isCode }) => isCode).map(({ piece }) => piece)).toEqual(['*48O1l#', '12-34']);
-  expect(lookAlikeNote('0142#')).toBeUndefined();
-  expect(lookAlikeNote('I0 ')).toBe('0 is zero · I is a capital i · ends with a space');
+  expect(['0142#', 'still-water-1907', 'Ocean 10'].flatMap(lookAlikesIn)).toEqual([]);
+  expect(lookAlikesIn('lake1-O').map(({ char }) => char)).toEqual(['O', '1', 'l']);
+  expect(lookAlikesIn('I0 ').map(({ name }) => name)).toEqual(['zero', 'capital i', 'ends with a space']);
 });
 
 test("a place goes to the device's own maps app, by its pin if it has one", () => {

@@ -1,2 +1,3 @@
 export { PlanCodeEntry, SharedPlan } from './plans/SharedPlan';
 export { CheckoutScreen, MessagesScreen, PlacesScreen, PlanScreen, PlansScreen } from './guest/stayScreens';
+export { StaySettings } from './stay/StaySettings';

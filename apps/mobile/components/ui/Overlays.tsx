@@ -6,6 +6,7 @@ import { create } from 'zustand';
 import { colors, corners, sizes, space, tones } from '@/constants/tokens';
 import { modalGone } from '@/lib/device/modal';
 import { Button } from './Button';
+import { LookContext, useLook, type Look } from './look';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 
@@ -21,6 +22,8 @@ const useOverlays = create<{
   hosts: string[];
   /** The `ScreenToast` of the screen that is showing. */
   screen?: string;
+  /** That screen's theme, which a question over it shares. */
+  look?: Look;
   question?: Question & { answer(yes: boolean): void };
   toast?: { text: string; bad: boolean };
 }>(() => ({ hosts: [] }));
@@ -65,12 +68,13 @@ function Toast({ place }: { place: ViewStyle }) {
 /** Draws the toast just above its own place in a screen, which is over the footer and the keyboard. */
 export function ScreenToast({ lift }: { lift: number }) {
   const id = useId();
+  const look = useLook();
   const mine = useOverlays(({ screen, hosts }) => screen === id && hosts.length <= 1);
   useFocusEffect(
     useCallback(() => {
-      useOverlays.setState({ screen: id });
+      useOverlays.setState({ screen: id, look });
       return () => useOverlays.setState(({ screen }) => ({ screen: screen === id ? undefined : screen }));
-    }, [id]),
+    }, [id, look]),
   );
   return <View>{mine && <Toast place={{ bottom: lift }} />}</View>;
 }
@@ -88,7 +92,8 @@ function useNoOnLeaving() {
 /** Draws the question, and the toast where no screen does. iOS shows a modal only from the one on top, so the newest host draws them. */
 export function Overlays() {
   const id = useId();
-  const { hosts, question, screen } = useOverlays();
+  const { hosts, question, screen, look } = useOverlays();
+  const ownLook = useLook();
   const { top, bottom } = useSafeAreaInsets();
   useEffect(() => {
     useOverlays.setState((state) => ({ hosts: [...state.hosts, id] }));
@@ -98,7 +103,7 @@ export function Overlays() {
   if (hosts.at(-1) !== id) return null;
 
   return (
-    <>
+    <LookContext value={(screen && look) || ownLook}>
       {question && (
         <SheetFrame
           title={question.title}
@@ -122,7 +127,7 @@ export function Overlays() {
       ) : (
         !screen && <Toast place={{ bottom: bottom + sizes.bar + space.md }} />
       )}
-    </>
+    </LookContext>
   );
 }
 

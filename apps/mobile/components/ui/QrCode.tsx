@@ -1,7 +1,8 @@
 import { lazy, Suspense } from 'react';
 import { View } from 'react-native';
+import { patientImport } from '@/lib/device/patientImport';
 
-const Drawing = lazy(() => import('./QrSquares'));
+const Drawing = lazy(() => patientImport(() => import('./QrSquares')));
 
 /** Renders the drawn code as a base64 PNG. */
 export interface QrDrawing {

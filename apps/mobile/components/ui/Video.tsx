@@ -1,11 +1,12 @@
 import { lazy, Suspense, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, corners, space } from '@/constants/tokens';
+import { patientImport } from '@/lib/device/patientImport';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
-const VideoPlayer = lazy(() => import('./VideoPlayer'));
+const VideoPlayer = lazy(() => patientImport(() => import('./VideoPlayer')));
 
 interface Props {
   /** Left out when the video cannot be reached. */

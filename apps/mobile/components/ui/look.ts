@@ -3,7 +3,7 @@ import type { TextStyle } from 'react-native';
 import { colors } from '@/constants/tokens';
 
 /** What a host's theme may change in the primitives. */
-interface Look {
+export interface Look {
   /** The fill of the main action, and the text on it. */
   main: string;
   onMain: string;

@@ -42,10 +42,10 @@ export function useGuidebook() {
   return { code, guidebook, stay, preview, online: connected && !behind, refresh: async () => refresh?.() };
 }
 
-/** The guest's stay, on any screen under `WithStay`. */
+/** The guest's stay, on any screen under `withStay`. */
 export function useStay(): Stay {
   const stay = useVisitState((state) => state.stay);
-  if (!stay) throw new Error('This screen belongs under WithStay');
+  if (!stay) throw new Error('This screen belongs under withStay');
   return stay;
 }
 

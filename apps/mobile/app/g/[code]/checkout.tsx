@@ -1,3 +1,3 @@
-import { lazyGuest } from '@/components/screens/shell/lazyGuest';
+import { guestTab } from '@/components/screens/guest/GuestTab';
 
-export default lazyGuest('CheckoutScreen');
+export default guestTab('checkout', 'CheckoutScreen');

@@ -1,1 +1,4 @@
-export { StaySettings as default } from '@/components/screens/stay/StaySettings';
+import { Waiting } from '@/components/screens/guest/Waiting';
+import { lazyGuest } from '@/components/screens/shell/lazyGuest';
+
+export default lazyGuest('StaySettings', Waiting);

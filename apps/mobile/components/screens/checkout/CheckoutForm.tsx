@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { issueKindLabels, issueKinds, type IssueKind } from '@guestbook/domain/issueWords';
 import { limits } from '@guestbook/domain/limits';
 import { textProblem } from '@guestbook/domain/textProblem';
@@ -8,6 +9,7 @@ import { Card, Section } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
 import { confirm, toastError } from '@/components/ui/Overlays';
+import { Pill } from '@/components/ui/Pill';
 import { CheckRow, SwitchRow } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
@@ -25,11 +27,13 @@ const kinds = issueKinds.map((value) => ({ value, label: issueKindLabels[value] 
 
 /** The words are kept after sending too, so that a checkout which the server refuses can be changed and sent again. */
 export function CheckoutForm() {
-  const { code, guidebook } = useGuidebook();
+  const { guidebook } = useGuidebook();
   const stay = useStay();
   const outbox = useOutbox(stay);
   const draft = useDraft(stay.stayId, 'checkout', blank);
   const attached = usePhotoDraft(stay.stayId, 'checkout', limits.photosPerIssue);
+  const notesField = useRef<TextInput>(null);
+  const issueField = useRef<TextInput>(null);
   const [tried, setTried] = useState(false);
   const [busy, setBusy] = useState<'picking' | 'sending'>();
 
@@ -42,8 +46,7 @@ export function CheckoutForm() {
 
   async function submit() {
     setTried(true);
-    const problem = notesProblem ?? issueProblem;
-    if (problem) return toastError(problem);
+    if (notesProblem || issueProblem) return (notesProblem ? notesField : issueField).current?.focus();
     const left = tasks.length - checkedItemIds.length;
     const detail = `${left > 0 ? `You have not confirmed ${plural(left, 'task')}. ` : ''}This tells the host that you have left, and can be sent only once.`;
     if (!(await confirm({ title: 'Check out now?', detail, action: 'Check out' }))) return;
@@ -67,7 +70,6 @@ export function CheckoutForm() {
     <Screen
       title="Checkout"
       subtitle={guidebook.property.name}
-      back={`/g/${code}`}
       footer={
         <Button
           kind="main"
@@ -81,7 +83,12 @@ export function CheckoutForm() {
       {tasks.length > 0 && (
         <Section
           title="Before you leave"
-          action={<Text tone="secondary">{`${checkedItemIds.length} of ${tasks.length}`}</Text>}
+          action={
+            <Pill
+              tone={checkedItemIds.length === tasks.length ? 'good' : 'plain'}
+              label={`${checkedItemIds.length}\u00a0of\u00a0${tasks.length}`}
+            />
+          }
         >
           <Card rows>
             {tasks.map(({ id, text }) => (
@@ -96,6 +103,7 @@ export function CheckoutForm() {
         </Section>
       )}
       <Field
+        ref={notesField}
         label="Notes for the host"
         placeholder="Anything they should know"
         multiline
@@ -115,6 +123,7 @@ export function CheckoutForm() {
         <Column gap="sm">
           <Chips label="Kind of issue" options={kinds} value={kind} onChange={(to) => set({ kind: to })} />
           <Field
+            ref={issueField}
             label="What is wrong?"
             multiline
             value={description}

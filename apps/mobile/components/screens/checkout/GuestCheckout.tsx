@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { momentLabel } from '@guestbook/domain/times';
 import { Button } from '@/components/ui/Button';
@@ -20,19 +19,10 @@ function Outcome({
   footer?: ReactNode;
   children: ReactNode;
 }) {
-  const { code, guidebook } = useGuidebook();
+  const { guidebook } = useGuidebook();
   const photos = useOutboxPhotos(useStay(), checkoutId).filter(({ status }) => status);
   return (
-    <Screen
-      title="Checkout"
-      subtitle={guidebook.property.name}
-      back={`/g/${code}`}
-      footer={
-        footer ?? (
-          <Button icon="chatbubble-outline" label="Message host" onPress={() => router.push(`/g/${code}/messages`)} />
-        )
-      }
-    >
+    <Screen title="Checkout" subtitle={guidebook.property.name} footer={footer}>
       {children}
       {photos.length > 0 && (
         <Section title="Photos still to send">

@@ -11,7 +11,7 @@ export function PrintRow() {
       icon="print-outline"
       title="Print or save as PDF"
       detail={online ? undefined : 'Needs a connection'}
-      onPress={stay && (() => openUrl(guestPrintUrl(stay.token)).catch(toastError))}
+      onPress={stay && online ? () => openUrl(guestPrintUrl(stay.token)).catch(toastError) : undefined}
     />
   );
 }

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { momentLabel } from '@guestbook/domain/times';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
+import { Pill } from '@/components/ui/Pill';
 import { Column, Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { colors, tones } from '@/constants/tokens';
@@ -28,6 +29,17 @@ function Line({ saved, children }: { saved: boolean; children: string }) {
       </Text>
     </Inline>
   );
+}
+
+/** The state of the saved copy in a word or two, where it is seen without scrolling. */
+export function SaveBadge() {
+  const { online, preview } = useGuidebook();
+  const { status } = useSaveState();
+  if (preview) return null;
+  if (!online) return <Pill tone="attention" icon="cloud-offline-outline" label="No signal" />;
+  if (status === 'saved') return <Pill tone="good" icon="checkmark-circle" label="Works offline" />;
+  if (status in troubles) return <Pill tone="attention" icon="alert-circle-outline" label="Needs signal" />;
+  return status === 'saving' && <Pill icon="cloud-download-outline" label="Saving…" />;
 }
 
 /** Says whether this guidebook will open with no signal. All being well it is one line, so nothing moves under it. */

@@ -1,18 +1,16 @@
 import type { ComponentType } from 'react';
+import { useGuidebook } from '@/lib/hooks/guidebook';
 import { GuestCheckout } from '../checkout/GuestCheckout';
 import { GuestMessages } from '../messages/GuestMessages';
 import { Places } from '../places/Places';
 import { PlanEditor } from '../plans/PlanEditor';
 import { Plans } from '../plans/Plans';
-import { WithStay } from './WithStay';
+import { Waiting } from './Waiting';
 
+/** Holds back a screen that needs `useStay` until the server has opened the stay. */
 const withStay = (Screen: ComponentType) =>
   function StayScreen() {
-    return (
-      <WithStay>
-        <Screen />
-      </WithStay>
-    );
+    return useGuidebook().stay ? <Screen /> : <Waiting />;
   };
 
 export const CheckoutScreen = withStay(GuestCheckout);

@@ -86,6 +86,7 @@ export function Composer({ owner, name, withCategory, onSend }: Props) {
       {withCategory && (
         <Chips
           label="About"
+          scroll
           options={categories}
           value={category}
           onChange={(to) => draft.set({ text, category: to })}
@@ -106,7 +107,7 @@ export function Composer({ owner, name, withCategory, onSend }: Props) {
             hideLabel
             multiline
             numberOfLines={Platform.OS === 'web' ? rowsFor(text, width) : undefined}
-            placeholder="Write a message"
+            placeholder="Message"
             value={text}
             onChangeText={(typed) => {
               latest.current = typed;

@@ -67,7 +67,7 @@ function GuestBubble({ message, entry }: Shown) {
 }
 
 export function GuestMessages() {
-  const { code, guidebook } = useGuidebook();
+  const { guidebook, online, refresh } = useGuidebook();
   const stay = useStay();
   const thread = useThread(stay);
   const outbox = useOutbox(stay);
@@ -91,14 +91,13 @@ export function GuestMessages() {
 
   return (
     <Screen
-      title="Message host"
+      title="Message your host"
       subtitle={guidebook.property.name}
-      back={`/g/${code}`}
       scroll={false}
       footer={<Composer owner={stay.stayId} name="message" withCategory onSend={send} />}
     >
       <ThreadScroll query={thread} newest={shown.at(-1)?.message.id}>
-        {thread.isPending && <Loading />}
+        {thread.isPending && online && <Loading />}
         {thread.isSuccess && shown.length === 0 && (
           <Empty
             icon="chatbubbles-outline"
@@ -109,13 +108,13 @@ export function GuestMessages() {
         {shown.map((one) => (
           <GuestBubble key={one.message.id} {...one} />
         ))}
-        {thread.isError && (
+        {(thread.isError || !online) && (
           <Notice
             tone="attention"
             icon="cloud-offline-outline"
             title="Can't reach the host right now"
-            detail="What you send is kept, and goes when this guidebook is open with signal."
-            action={{ label: 'Try again', onPress: () => thread.refetch() }}
+            detail={`You can still write. It goes when this guidebook is open with signal.${thread.data ? '' : ' Earlier messages show then too.'}`}
+            action={{ label: 'Try again', onPress: () => Promise.all([refresh(), thread.refetch()]) }}
           />
         )}
       </ThreadScroll>

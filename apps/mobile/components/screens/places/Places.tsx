@@ -4,7 +4,6 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import type { GuestPlace } from '@guestbook/domain/contract/places';
 import { pinOf } from '@guestbook/domain/pins';
 import { placeCategories, placeCategoryLabels } from '@guestbook/domain/placeCategories';
-import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Choices';
 import { toastError } from '@/components/ui/Overlays';
 import { Screen } from '@/components/ui/Screen';
@@ -15,19 +14,20 @@ import { hasMap, PinMap } from '@/lib/device/map';
 import { useGuestPlaces } from '@/lib/hooks/guestPlaces';
 import { useGuidebook } from '@/lib/hooks/guidebook';
 import { usePlans } from '@/lib/hooks/plans';
+import { LoadedOnline } from '../guest/LoadedOnline';
 import { AddToPlanSheet } from '../plans/AddToPlanSheet';
 import { PlaceCard } from './PlaceCard';
 
 const tabsFor = (places: GuestPlace[]) => [
   { value: 'all', label: 'All' },
-  { value: 'saved', label: 'Saved' },
+  { value: 'favorites', label: 'Favorites' },
   ...placeCategories
     .filter((category) => places.some((place) => place.category === category))
     .map((value) => ({ value, label: placeCategoryLabels[value] })),
 ];
 
 const under = (tab: string, places: GuestPlace[]) =>
-  places.filter(({ category, favorite }) => tab === 'all' || tab === category || (tab === 'saved' && favorite));
+  places.filter(({ category, favorite }) => tab === 'all' || tab === category || (tab === 'favorites' && favorite));
 
 function PlacesMap({ places }: { places: GuestPlace[] }) {
   const pins = places.flatMap((place) => {
@@ -49,19 +49,18 @@ export function Places() {
 
   return (
     <Screen
-      title="Places"
+      title={fromPlan ? 'Add a place' : 'Places'}
       subtitle={guidebook.property.name}
-      back={`/g/${code}`}
+      back={fromPlan ? `/g/${code}/plans/${fromPlan}` : undefined}
       scroll={false}
-      actions={!fromPlan && <Button kind="link" label="My plans" onPress={() => router.push(`/g/${code}/plans`)} />}
     >
-      <Loaded query={places}>
+      <LoadedOnline what="Places" query={places}>
         {(all) =>
           all.length === 0 ? (
             <Empty
               icon="location-outline"
               title="Your host has not added places yet"
-              action={{ label: 'Ask for a tip', kind: 'outline', onPress: () => router.push(`/g/${code}/messages`) }}
+              action={{ label: 'Ask for a tip', kind: 'outline', onPress: () => router.replace(`/g/${code}/messages`) }}
             />
           ) : (
             <>
@@ -75,7 +74,11 @@ export function Places() {
                 contentContainerStyle={styles.list}
                 ListHeaderComponent={hasMap() ? <PlacesMap places={under(tab, all)} /> : null}
                 ListEmptyComponent={
-                  <Empty icon="heart-outline" title="Nothing here yet" detail="Tap the heart on a place to save it." />
+                  <Empty
+                    icon="heart-outline"
+                    title="No favorites yet"
+                    detail="Tap the heart on a place to keep it here."
+                  />
                 }
                 renderItem={({ item }) => (
                   <PlaceCard
@@ -89,7 +92,7 @@ export function Places() {
             </>
           )
         }
-      </Loaded>
+      </LoadedOnline>
       {adding &&
         (plans.data ? (
           <AddToPlanSheet place={adding} plans={plans.data} preferred={fromPlan} onClose={close} />

@@ -6,10 +6,11 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { confirm, toastError } from '@/components/ui/Overlays';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { Inline } from '@/components/ui/Stack';
-import { Empty, Loaded } from '@/components/ui/States';
+import { Empty } from '@/components/ui/States';
 import { space } from '@/constants/tokens';
 import { useGuidebook } from '@/lib/hooks/guidebook';
 import { usePlans, usePlanWork } from '@/lib/hooks/plans';
+import { LoadedOnline } from '../guest/LoadedOnline';
 import { ItemSheet } from './ItemSheet';
 import { PlanDays } from './PlanDays';
 import { ShareSheet } from './ShareSheet';
@@ -66,7 +67,7 @@ export function PlanEditor() {
         )
       }
     >
-      <Loaded query={query}>
+      <LoadedOnline what="Plans" query={query}>
         {() =>
           !plan ? (
             <Empty icon="calendar-outline" title="This plan was deleted" />
@@ -91,7 +92,7 @@ export function PlanEditor() {
             />
           )
         }
-      </Loaded>
+      </LoadedOnline>
       {plan && (
         <Inline wrap>
           <Button

@@ -7,9 +7,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { Empty, Loaded } from '@/components/ui/States';
+import { Empty } from '@/components/ui/States';
 import { useGuidebook } from '@/lib/hooks/guidebook';
 import { usePlans } from '@/lib/hooks/plans';
+import { LoadedOnline } from '../guest/LoadedOnline';
 import { TitleSheet } from './TitleSheet';
 
 function summaryOf({ items, shareToken }: Plan) {
@@ -21,14 +22,14 @@ export function Plans() {
   const { code, guidebook } = useGuidebook();
   const query = usePlans();
   const [starting, setStarting] = useState(false);
+  const openPlan = (id: string) => router.push(`/g/${code}/plans/${id}`);
   return (
     <Screen
       title="My plans"
       subtitle={guidebook.property.name}
-      back={`/g/${code}`}
       footer={query.data && <Button kind="main" icon="add" label="New plan" onPress={() => setStarting(true)} />}
     >
-      <Loaded query={query}>
+      <LoadedOnline what="Plans" query={query}>
         {(plans) =>
           plans.length === 0 ? (
             <Empty
@@ -44,14 +45,14 @@ export function Plans() {
                   icon="calendar-outline"
                   title={plan.title}
                   detail={summaryOf(plan)}
-                  onPress={() => router.push(`/g/${code}/plans/${plan.id}`)}
+                  onPress={() => openPlan(plan.id)}
                 />
               ))}
             </Card>
           )
         }
-      </Loaded>
-      {starting && <TitleSheet onClose={() => setStarting(false)} />}
+      </LoadedOnline>
+      {starting && <TitleSheet onStarted={openPlan} onClose={() => setStarting(false)} />}
     </Screen>
   );
 }

@@ -31,7 +31,9 @@ export function PlanCodeEntry() {
   const [problem, setProblem] = useState<string>();
   function open() {
     const code = normalizeCode(typed);
-    setProblem(isCode(code) ? undefined : codeNotFoundMessage(code));
+    setProblem(
+      isCode(code) ? undefined : code ? codeNotFoundMessage(code) : 'Enter the code that was shared with you.',
+    );
     if (isCode(code)) router.push(`/p/${code}`);
   }
   return (
@@ -43,7 +45,10 @@ export function PlanCodeEntry() {
         autoCapitalize="characters"
         value={typed}
         error={problem}
-        onChangeText={setTyped}
+        onChangeText={(text) => {
+          setTyped(text);
+          setProblem(undefined);
+        }}
         onSubmitEditing={open}
       />
       <Button kind="main" label="Open plan" onPress={open} />

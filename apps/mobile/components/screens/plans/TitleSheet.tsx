@@ -12,8 +12,14 @@ import { SubmitButton } from '../account/SubmitButton';
 export const titleProblem = (title: string) =>
   textProblem(title, { most: limits.nameChars, whenEmpty: 'Give the plan a name.' });
 
+interface Props {
+  plan?: Plan;
+  onStarted?(planId: string): void;
+  onClose(): void;
+}
+
 /** Renames a plan, or with none starts one. */
-export function TitleSheet({ plan, onClose }: { plan?: Plan; onClose(): void }) {
+export function TitleSheet({ plan, onStarted, onClose }: Props) {
   const draft = useDraft(useStay().stayId, `plan-title/${plan?.id ?? 'new'}`, plan?.title ?? '');
   const [tried, setTried] = useState(false);
   const { run, busy, failure } = usePlanWork();
@@ -22,19 +28,27 @@ export function TitleSheet({ plan, onClose }: { plan?: Plan; onClose(): void }) 
   function submit() {
     setTried(true);
     if (problem || busy) return;
-    run((plans) => (plan ? plans.rename(plan.id, draft.value) : plans.start(draft.value)), {
-      onSuccess() {
-        draft.clear();
-        onClose();
+    let started: string | undefined;
+    run(
+      async (plans) => {
+        if (plan) await plans.rename(plan.id, draft.value);
+        else started = (await plans.start(draft.value)).id;
       },
-    });
+      {
+        onSuccess() {
+          draft.clear();
+          onClose();
+          if (started) onStarted?.(started);
+        },
+      },
+    );
   }
 
   return (
     <Sheet
       title={plan ? 'Rename plan' : 'New plan'}
       onClose={onClose}
-      footer={<SubmitButton form={{ submit, saving: busy, failure }} label="Save" />}
+      footer={<SubmitButton form={{ submit, saving: busy, failure }} label={plan ? 'Save' : 'Start plan'} />}
     >
       <Field
         label="Plan name"

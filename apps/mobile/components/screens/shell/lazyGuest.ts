@@ -1,4 +1,5 @@
+import { patientImport } from '@/lib/device/patientImport';
 import { lazyScreens } from './lazyScreens';
 
-/** Places, plans, messages and checkout load from one module, so that reading the guidebook never waits for them. */
-export const lazyGuest = lazyScreens(() => import('../guestExtras'));
+/** Places, plans, messages, checkout and settings load from one module, so that reading the guidebook never waits for them. */
+export const lazyGuest = lazyScreens(() => patientImport(() => import('../guestExtras')));

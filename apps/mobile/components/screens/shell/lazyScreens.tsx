@@ -13,10 +13,10 @@ export function lazyScreens<Screens extends Record<keyof Screens, ComponentType>
     };
   });
 
-  return (name: keyof Screens) =>
+  return (name: keyof Screens, Fallback: ComponentType = Loading) =>
     function LazyRoute() {
       return (
-        <Suspense fallback={<Loading />}>
+        <Suspense fallback={<Fallback />}>
           <Named name={name} />
         </Suspense>
       );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { ArrivalInfo, Wifi } from '@guestbook/domain/contract/pages';
-import { lookAlikeNote, splitAroundCodes } from '@guestbook/domain/lookAlikes';
+import { codesAmong, lookAlikesIn, splitAroundCodes } from '@guestbook/domain/lookAlikes';
 
 function Detail({ label, children }: { label: string; children: ReactNode }) {
   if (!children) return null;
@@ -13,8 +13,8 @@ function Detail({ label, children }: { label: string; children: ReactNode }) {
 }
 
 function LookAlikes({ of }: { of: string }) {
-  const note = lookAlikeNote(of);
-  return note && <small>{note}</small>;
+  const notes = lookAlikesIn(of).map(({ char, name }) => (char ? `“${char}” is a ${name}` : name));
+  return notes.length > 0 && <small>Read with care: {notes.join(', ')}.</small>;
 }
 
 function Door({ text }: { text: string }) {
@@ -30,7 +30,7 @@ function Door({ text }: { text: string }) {
           piece
         ),
       )}
-      <LookAlikes of={pieces.map(({ piece, isCode }) => (isCode ? piece : '')).join('')} />
+      <LookAlikes of={codesAmong(pieces)} />
     </>
   );
 }

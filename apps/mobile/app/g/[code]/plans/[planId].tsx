@@ -1,3 +1,4 @@
+import { Waiting } from '@/components/screens/guest/Waiting';
 import { lazyGuest } from '@/components/screens/shell/lazyGuest';
 
-export default lazyGuest('PlanScreen');
+export default lazyGuest('PlanScreen', Waiting);

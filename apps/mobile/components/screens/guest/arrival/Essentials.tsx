@@ -3,67 +3,26 @@ import { StyleSheet, View } from 'react-native';
 import type { Guidebook } from '@guestbook/domain/contract/guest';
 import type { EmergencyContact, Wifi } from '@guestbook/domain/contract/pages';
 import { dialLink } from '@guestbook/domain/phones';
-import { Icon, type IconName } from '@/components/ui/Icon';
 import { LinkTap } from '@/components/ui/LinkTap';
-import { useLook } from '@/components/ui/look';
-import { Column, Inline } from '@/components/ui/Stack';
+import { Inline } from '@/components/ui/Stack';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { colors, corners, space } from '@/constants/tokens';
+import { Detail, Label, TextDetail } from './Details';
 import { DoorAccess, ExactText, LookAlikes } from './ExactText';
 
 export type OnCopy = (text: string, what: string) => void;
 
 export const hasNetwork = (wifi: Wifi | null): wifi is Wifi => Boolean(wifi?.wifiName || wifi?.wifiPassword);
 
-/** One labelled part of an arrival card. */
-export function Detail({ icon, label, children }: { icon: IconName; label: string; children: ReactNode }) {
-  const { accent } = useLook();
-  return (
-    <Column gap="xs" style={styles.detail}>
-      <Inline>
-        <Icon name={icon} size={18} color={accent} />
-        <Text step="label" color={accent}>
-          {label}
-        </Text>
-      </Inline>
-      {children}
-    </Column>
-  );
-}
-
-/** Holds `Detail`s, with a line between each. */
-export function Details({ header, children }: { header?: ReactNode; children: ReactNode }) {
-  return (
-    <View style={styles.card}>
-      {header}
-      <View style={styles.hideLastLine}>{children}</View>
-    </View>
-  );
-}
-
-function ActionChip({ icon, label }: { icon: IconName; label: string }) {
-  const { accent, tint } = useLook();
-  return (
-    <Inline gap="xs" style={[styles.chip, { backgroundColor: tint }]}>
-      <Icon name={icon} size={16} color={accent} />
-      <Text step="label" color={accent} maxFontSizeMultiplier={1.3}>
-        {label}
-      </Text>
-    </Inline>
-  );
-}
-
 export function WifiDetail({ wifi, onCopy, children }: { wifi: Wifi; onCopy?: OnCopy; children?: ReactNode }) {
   const { wifiName, wifiPassword } = wifi;
   return (
     <Detail icon="wifi-outline" label="WiFi">
       {wifiName ? (
-        <Inline>
-          <Text tone="secondary" style={styles.term}>
-            Network
-          </Text>
-          <Text selectable step="reading">
+        <Inline wrap style={styles.network}>
+          <Text tone="secondary">Network</Text>
+          <Text selectable step="reading" bold>
             {wifiName}
           </Text>
         </Inline>
@@ -72,15 +31,13 @@ export function WifiDetail({ wifi, onCopy, children }: { wifi: Wifi; onCopy?: On
         <Tap
           aria-label={`Copy password ${wifiPassword}`}
           onPress={() => onCopy?.(wifiPassword, 'Password')}
-          style={styles.line}
+          style={styles.password}
         >
-          <Inline grow wrap style={styles.password}>
-            <Text tone="secondary" style={styles.term}>
-              Password
-            </Text>
-            <ExactText>{wifiPassword}</ExactText>
+          <Inline style={styles.apart}>
+            <Text color={colors.secondaryOnFill}>Password</Text>
+            <Label icon="copy-outline" label="Copy" />
           </Inline>
-          <ActionChip icon="copy-outline" label="Copy" />
+          <ExactText>{wifiPassword}</ExactText>
         </Tap>
       ) : (
         <Text tone="secondary">No password</Text>
@@ -103,29 +60,8 @@ function Contact({ name, phone }: EmergencyContact) {
   return (
     <LinkTap url={url} aria-label={`Call ${name}, ${phone}`} style={styles.line}>
       {words}
-      <ActionChip icon="call-outline" label="Call" />
+      <Label chip icon="call-outline" label="Call" />
     </LinkTap>
-  );
-}
-
-export function TextDetail({
-  text,
-  lines,
-  ...heading
-}: {
-  icon: IconName;
-  label: string;
-  text?: string;
-  lines?: number;
-}) {
-  if (!text) return null;
-  return (
-    <Detail {...heading}>
-      {/* Android does not shorten text that can be selected. */}
-      <Text selectable={!lines} step="reading" numberOfLines={lines}>
-        {text}
-      </Text>
-    </Detail>
   );
 }
 
@@ -165,18 +101,15 @@ export function Essentials({ arrival, wifi, onCopy, lines, belowWifi, belowParki
 }
 
 const styles = StyleSheet.create({
-  card: {
-    overflow: 'hidden',
-    borderRadius: corners.sheet,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-  },
-  hideLastLine: { marginBottom: -1 },
-  detail: { marginHorizontal: space.lg, paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.line },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.hair },
   fill: { flex: 1 },
-  term: { minWidth: 66, flexShrink: 0 },
-  password: { rowGap: 0 },
-  chip: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: corners.round },
+  network: { alignItems: 'baseline', rowGap: 0 },
+  password: {
+    gap: space.hair,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: corners.control,
+    backgroundColor: colors.quiet,
+  },
+  apart: { justifyContent: 'space-between' },
 });

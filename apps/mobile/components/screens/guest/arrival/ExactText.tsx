@@ -1,14 +1,28 @@
 import { Platform, StyleSheet, Text as NativeText } from 'react-native';
 import { countChars } from '@guestbook/domain/limits';
-import { lookAlikeNote, splitAroundCodes } from '@guestbook/domain/lookAlikes';
+import { codesAmong, lookAlikesIn, splitAroundCodes } from '@guestbook/domain/lookAlikes';
+import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { colors } from '@/constants/tokens';
+import { colors, space } from '@/constants/tokens';
 
 const BARE_CODE_CHARS = 12;
 
+/** A key to the characters that a reader could get wrong. */
 export function LookAlikes({ of }: { of: string }) {
-  const note = lookAlikeNote(of);
-  return note ? <NativeText style={styles.note}>{note}</NativeText> : null;
+  const notes = lookAlikesIn(of);
+  if (notes.length === 0) return null;
+  return (
+    <Inline wrap gap="md" style={styles.notes}>
+      {notes.map(({ char, name }) => (
+        <Inline key={name} gap="xs">
+          {char && <NativeText style={styles.key}>{char}</NativeText>}
+          <Text step="caption" tone="secondary">
+            {name}
+          </Text>
+        </Inline>
+      ))}
+    </Inline>
+  );
 }
 
 /** In the system's fixed-width face, whatever the theme: it is there at once, and tells 0 from O and 1 from l. */
@@ -24,7 +38,7 @@ export function ExactText({ children }: { children: string }) {
 export function DoorAccess({ text }: { text: string }) {
   const pieces = splitAroundCodes(text);
   const bare = countChars(text) <= BARE_CODE_CHARS && !/\p{L}.*\s.*\p{L}|\n/su.test(text);
-  const codes = bare ? text : pieces.map(({ piece, isCode }) => (isCode ? piece : '')).join('');
+  const codes = bare ? text : codesAmong(pieces);
   return (
     <>
       {bare ? (
@@ -65,5 +79,16 @@ const styles = StyleSheet.create({
   longer: { fontSize: 32, lineHeight: 42, letterSpacing: 1 },
   sentence: { fontSize: 19, lineHeight: 32 },
   inSentence: { fontSize: 26, lineHeight: 32, fontWeight: '700' },
-  note: { fontFamily, fontSize: 12, lineHeight: 18, color: colors.secondaryOnFill },
+  notes: { rowGap: space.xs, marginTop: space.hair },
+  key: {
+    fontFamily,
+    paddingHorizontal: 6,
+    borderWidth: 1,
+    borderRadius: space.xs,
+    borderColor: colors.control,
+    fontSize: 13,
+    lineHeight: 18,
+    fontWeight: '700',
+    color: colors.text,
+  },
 });

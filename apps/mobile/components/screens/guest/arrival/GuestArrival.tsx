@@ -3,7 +3,6 @@ import type { Guidebook } from '@guestbook/domain/contract/guest';
 import type { ShownPage } from '@guestbook/domain/guidebook';
 import { Section } from '@/components/ui/Card';
 import { LinkTap } from '@/components/ui/LinkTap';
-import { useLook } from '@/components/ui/look';
 import { Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -14,7 +13,8 @@ import { GuidePhoto, GuideVideos } from '../GuidePictures';
 import { RichText } from '../page/RichText';
 import { SaveStatus } from '../SaveStatus';
 import { copyWithToast, useGuestNavigation } from '../useGuestActions';
-import { Detail, Details, Essentials, TextDetail } from './Essentials';
+import { Detail, Details, Label, TextDetail } from './Details';
+import { Essentials } from './Essentials';
 import { WifiQr } from './WifiQr';
 
 export function GuestArrival() {
@@ -28,7 +28,6 @@ export function GuestArrival() {
     <Screen title={page?.title ?? 'I just arrived'} subtitle={property.name} back={home}>
       {page && arrival ? (
         <>
-          {!online && <SaveStatus />}
           <Details>
             <Essentials
               arrival={arrival}
@@ -39,6 +38,7 @@ export function GuestArrival() {
             />
             <Address property={property} />
           </Details>
+          {!online && <SaveStatus />}
           <Walkthrough listed={page} text={arrival.walkthrough} />
         </>
       ) : (
@@ -53,7 +53,6 @@ export function GuestArrival() {
 }
 
 function Address({ property }: Pick<Guidebook, 'property'>) {
-  const { accent } = useLook();
   const url = mapsUrl(property);
   if (!url) return null;
   return (
@@ -64,9 +63,7 @@ function Address({ property }: Pick<Guidebook, 'property'>) {
         </Text>
       ) : null}
       <LinkTap url={url} style={styles.link}>
-        <Text step="row" color={accent} style={styles.underlined}>
-          Open in maps
-        </Text>
+        <Label chip icon="map-outline" label="Open in maps" />
       </LinkTap>
     </Detail>
   );
@@ -91,7 +88,4 @@ function Walkthrough({ listed, text }: { listed: ShownPage; text: string }) {
   );
 }
 
-const styles = StyleSheet.create({
-  link: { alignSelf: 'flex-start' },
-  underlined: { textDecorationLine: 'underline' },
-});
+const styles = StyleSheet.create({ link: { alignSelf: 'flex-start' } });

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import type { Wifi } from '@guestbook/domain/contract/pages';
 import { wifiJoinCode } from '@guestbook/domain/wifiCode';
 import { QrCode } from '@/components/ui/QrCode';
-import { Column, Inline } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/tokens';
 
@@ -13,14 +13,13 @@ export function WifiQr({ wifi }: { wifi: Wifi }) {
   const code = wifiJoinCode(wifi);
   if (!wifi.wifiName || code.length > LONGEST_CODE) return null;
   return (
-    <Inline wrap style={styles.box}>
+    <Column gap="hair" style={styles.box}>
       <QrCode value={code} size={168} label="QR code that joins the WiFi" />
-      <Column gap="hair" grow style={styles.words}>
-        <Text step="label">For the rest of your party</Text>
-        <Text tone="secondary">They point their camera here to join.</Text>
-      </Column>
-    </Inline>
+      <Text tone="secondary" center>
+        The rest of your party can scan this to join.
+      </Text>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ box: { marginLeft: -space.sm }, words: { minWidth: 96 } });
+const styles = StyleSheet.create({ box: { alignItems: 'center', marginTop: space.xs } });

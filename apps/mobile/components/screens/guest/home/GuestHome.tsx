@@ -3,7 +3,6 @@ import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBar } from '@/components/ui/BottomBar';
-import { Pill } from '@/components/ui/Pill';
 import { colors } from '@/constants/tokens';
 import { takeOverFirstPage } from '@/lib/device/firstPage';
 import { setPageTitle } from '@/lib/device/pageTitle';
@@ -11,7 +10,7 @@ import { useGuestUnread } from '@/lib/hooks/guestUnread';
 import { useGuidebook } from '@/lib/hooks/guidebook';
 import { useHeldWhileCovered } from '@/lib/hooks/useHeldWhileCovered';
 import { GuideFill } from '../GuidePictures';
-import { SaveStatus } from '../SaveStatus';
+import { SaveBadge, SaveStatus } from '../SaveStatus';
 import { copyWithToast, useGuestNavigation } from '../useGuestActions';
 import { guestBarItems } from './guestBar';
 import { FIRST_LINKS, HomeView } from './HomeView';
@@ -29,7 +28,7 @@ function useLinkCount(pages: number, focused: boolean): number {
   return count;
 }
 
-const noSignal = <Pill tone="attention" icon="cloud-offline-outline" label="No signal" />;
+const saveBadge = <SaveBadge />;
 const saveStatus = <SaveStatus />;
 
 export function GuestHome() {
@@ -51,7 +50,7 @@ export function GuestHome() {
         linkCount={linkCount}
         offline={!online}
         Fill={GuideFill}
-        badge={!online && noSignal}
+        badge={saveBadge}
         status={saveStatus}
         onOpen={open}
         onCopy={copyWithToast}

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import type { ShownGuidebook } from '@guestbook/domain/guidebook';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useLook } from '@/components/ui/look';
@@ -7,7 +7,8 @@ import { Column, Inline } from '@/components/ui/Stack';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { colors, corners, sizes, space } from '@/constants/tokens';
-import { Details, Essentials, hasNetwork, type OnCopy } from '../arrival/Essentials';
+import { Details } from '../arrival/Details';
+import { Essentials, hasNetwork, type OnCopy } from '../arrival/Essentials';
 import type { GuestPath } from '../paths';
 import { PageLinks, type PictureFill } from './PageLinks';
 import { Scenery } from './Scenery';
@@ -30,6 +31,8 @@ interface Props {
 export const FIRST_LINKS = 12;
 const LONG_NAME = 24;
 const OVERLAP = space.xxl;
+/** Nothing on a phone, where the cover runs to the edges. In CSS, since the server draws this for any window. */
+const FRAMED = Platform.OS === 'web' ? `clamp(0px, 100vw - ${sizes.column - 2 * space.lg}px, ${corners.sheet}px)` : 0;
 
 /** The guests' first screen. It needs no router, storage or network, so the server draws it too. */
 export const HomeView = memo(function HomeView(props: Props) {
@@ -45,12 +48,12 @@ export const HomeView = memo(function HomeView(props: Props) {
       <View style={{ backgroundColor: main }}>
         <View
           style={[
-            property.cover && { backgroundColor: property.cover.color ?? main },
-            { height: property.cover ? 168 : 132 },
+            styles.frame,
+            property.cover ? [styles.cover, { backgroundColor: property.cover.color ?? main }] : styles.scenery,
           ]}
         >
           {property.cover ? Fill && <Fill picture={property.cover} width={1280} /> : <Scenery />}
-          <Inline style={[styles.column, styles.tools]}>
+          <Inline style={styles.tools}>
             <View style={styles.fill}>{badge}</View>
             <Tool icon="search" label="Search" onPress={() => onOpen?.('search')} />
             <Tool icon="settings-outline" label="Settings" onPress={() => onOpen?.('settings')} />
@@ -110,7 +113,7 @@ function ArrivalLink({ title, onPress }: { title: string; onPress(): void }) {
       <Text step="section" style={styles.fill}>
         {title}
       </Text>
-      <Text step="label" color={accent}>
+      <Text step="label" color={accent} style={styles.whole}>
         See all
       </Text>
       <Icon name="chevron-forward" size={18} color={accent} />
@@ -121,8 +124,19 @@ function ArrivalLink({ title, onPress }: { title: string; onPress(): void }) {
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
+  whole: { flexShrink: 0 },
   column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center', paddingHorizontal: space.lg },
-  tools: { position: 'absolute', top: space.sm },
+  frame: {
+    width: '100%',
+    maxWidth: sizes.column - 2 * space.lg,
+    alignSelf: 'center',
+    overflow: 'hidden',
+    marginTop: FRAMED as number,
+    borderRadius: FRAMED,
+  },
+  cover: { aspectRatio: 2.3 },
+  scenery: { height: 132, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  tools: { position: 'absolute', top: space.sm, left: space.lg, right: space.lg },
   tool: { alignItems: 'center', borderRadius: corners.round, backgroundColor: colors.card },
   band: { paddingVertical: space.lg },
   bandUnderCard: { paddingBottom: space.lg + OVERLAP },
@@ -133,6 +147,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
     minHeight: 52,
+    paddingVertical: space.sm,
     paddingLeft: space.lg,
     paddingRight: space.md,
   },

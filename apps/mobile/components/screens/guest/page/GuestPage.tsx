@@ -9,11 +9,11 @@ import { Screen } from '@/components/ui/Screen';
 import { Empty, Loaded } from '@/components/ui/States';
 import { usePageView } from '@/lib/hooks/analytics';
 import { useGuidebook, useGuidePage } from '@/lib/hooks/guidebook';
-import { Details, hasNetwork, WifiDetail } from '../arrival/Essentials';
+import { Details } from '../arrival/Details';
+import { hasNetwork, WifiDetail } from '../arrival/Essentials';
 import { WifiQr } from '../arrival/WifiQr';
 import { GuidePhoto, GuideVideos } from '../GuidePictures';
 import { pathOfPage } from '../paths';
-import { SaveStatus } from '../SaveStatus';
 import { copyWithToast, useGuestNavigation } from '../useGuestActions';
 import { RichText } from './RichText';
 
@@ -22,7 +22,7 @@ export function GuestPage() {
 }
 
 export function PageScreen({ pageId }: { pageId: string }) {
-  const { guidebook, stay, online } = useGuidebook();
+  const { guidebook, stay } = useGuidebook();
   const { home, open } = useGuestNavigation();
   const query = useGuidePage(pageId);
   const pages = guidebook.pages.filter(({ type }) => type !== 'arrival');
@@ -41,7 +41,6 @@ export function PageScreen({ pageId }: { pageId: string }) {
       back={home}
       footer={tasks.length > 0 && <Button kind="main" label="Go to checkout" onPress={() => open('checkout')} />}
     >
-      {!online && (query.data || hasOwnParts) && <SaveStatus />}
       {wifi && (
         <Details>
           <WifiDetail wifi={wifi} onCopy={copyWithToast}>
@@ -49,13 +48,7 @@ export function PageScreen({ pageId }: { pageId: string }) {
           </WifiDetail>
         </Details>
       )}
-      {tasks.length > 0 && (
-        <Card rows>
-          {tasks.map(({ id, text }) => (
-            <Row key={id} icon="checkmark" title={text} />
-          ))}
-        </Card>
-      )}
+      <RichText blocks={tasks.map(({ text }) => ({ type: 'item', depth: 0, spans: [{ text }] }))} />
       {hasOwnParts ? (
         query.data && <Content page={query.data} />
       ) : (
