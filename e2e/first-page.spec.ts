@@ -89,7 +89,7 @@ test('a tap made before the script comes is not lost, and the saved copy shows i
   const held = new Promise((resolve) => (release = resolve));
   await page.route('**/_expo/**', (route) => held.then(() => route.continue()));
   await page.goto(property.guestUrl, { waitUntil: 'commit' });
-  await press(page, 'House Rules');
+  await press(page, /^House rules/i);
   release();
   await expect(shown(page, 'About rules')).toBeVisible();
   await press(page, 'Back');

@@ -9,7 +9,7 @@ export interface TapProps extends Omit<PressableProps, 'style'> {
 export function Tap({ style, role = 'button', disabled, onPress, ...rest }: TapProps) {
   // On the web only buttons answer the space bar by themselves.
   const spaceBar = role !== 'button' && {
-    onKeyDown(event: KeyboardEvent & Parameters<NonNullable<TapProps['onPress']>>[0]) {
+    onKeyDown(event: { key: string } & Parameters<NonNullable<TapProps['onPress']>>[0]) {
       if (event.key !== ' ' || disabled) return;
       event.preventDefault();
       onPress?.(event);

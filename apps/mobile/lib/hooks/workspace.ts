@@ -49,9 +49,6 @@ export const useWorkspace = () => useSaved(({ views }) => views.rows());
 export const usePropertyRow = (propertyId: string | undefined) =>
   useFromWorkspace(({ views }) => views.rows()?.find(({ id }) => id === propertyId));
 
-export const useIsChecked = (propertyId: string, itemId: string) =>
-  useFromWorkspace(({ views }) => views.property(propertyId)?.turnover.checkedItemIds.includes(itemId) ?? false);
-
 export const useOpenIssues = () => useSaved(({ views }) => views.openIssues());
 
 export function usePropertyWork(propertyId: string) {

@@ -5,23 +5,19 @@ import type { Media } from '@guestbook/domain/contract/media';
 import { momentLabel } from '@guestbook/domain/times';
 import { plural } from '@guestbook/domain/words';
 import { Icon } from '@/components/ui/Icon';
-import { toastError } from '@/components/ui/Overlays';
 import { Photo } from '@/components/ui/Photo';
 import { Pill } from '@/components/ui/Pill';
-import { Column, Inline } from '@/components/ui/Stack';
+import { Inline } from '@/components/ui/Stack';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { colors, corners, space, tones } from '@/constants/tokens';
-import { tapFeedback } from '@/lib/device/haptics';
-import { useFieldActions } from '@/lib/hooks/fieldActions';
 import { useUser } from '@/lib/hooks/session';
 import { useWorkPhotos, useWorkPicture } from '@/lib/hooks/workPhotos';
-import { useIsChecked } from '@/lib/hooks/workspace';
 import { usePhotoPicker } from '../media/AddPhoto';
 import { useErrand } from '../turnover/useErrand';
 import { useBoard, useTicks, type BoardSheet } from './boardState';
+import { MARK, TaskCheck } from './TaskCheck';
 
-const MARK = 30;
 const SHOWN_PHOTOS = 3;
 const NO_PHOTOS: Media[] = [];
 
@@ -102,31 +98,10 @@ function CameraButton({ item, propertyId, turnoverId, photos, open }: Props) {
 
 const Task = memo(function Task(props: Props) {
   const { item, byline, photos, editable, highlighted } = props;
-  const checked = useIsChecked(props.propertyId, item.id);
-  const { tick } = useFieldActions(props.propertyId);
-  const toggle = () => {
-    tapFeedback();
-    tick(item.id, !checked).catch(toastError);
-  };
   return (
     <View style={[styles.row, highlighted && styles.highlighted]}>
       <Inline gap="hair" style={styles.top}>
-        <Tap role="checkbox" aria-checked={checked} disabled={!editable} onPress={toggle} style={styles.check}>
-          <View style={[styles.mark, checked ? styles.marked : !editable && styles.locked]}>
-            {checked && <Icon name="checkmark" size={22} color={colors.onMain} />}
-          </View>
-          <Column grow gap="hair" style={styles.words}>
-            <Text step="reading" color={checked ? colors.secondary : colors.text}>
-              {item.text}
-            </Text>
-            {item.instruction ? <Text tone="secondary">{item.instruction}</Text> : null}
-            {byline && (
-              <Text step="caption" tone="good">
-                {byline}
-              </Text>
-            )}
-          </Column>
-        </Tap>
+        <TaskCheck item={item} propertyId={props.propertyId} byline={byline} editable={editable} />
         {editable && props.roomForPhoto && <CameraButton {...props} />}
       </Inline>
       {(item.referencePhoto || item.photoRequired || photos.length > 0) && <PhotoStrip {...props} />}
@@ -159,27 +134,6 @@ const styles = StyleSheet.create({
   row: { backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.line },
   highlighted: { backgroundColor: tones.attention.fill },
   top: { alignItems: 'flex-start' },
-  check: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: space.md,
-    paddingLeft: space.lg,
-    paddingRight: space.xs,
-    paddingVertical: 14,
-  },
-  words: { paddingTop: 3 },
-  mark: {
-    width: MARK,
-    height: MARK,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: space.sm,
-    borderWidth: 2,
-    borderColor: colors.control,
-  },
-  locked: { backgroundColor: colors.quiet, borderColor: colors.line },
-  marked: { backgroundColor: tones.good.text, borderColor: tones.good.text },
   camera: { width: 56, height: 58, alignItems: 'center' },
   strip: {
     alignSelf: 'flex-start',
