@@ -96,6 +96,10 @@ test('only the stand-in knows its user and token, and it writes nothing to disk'
     for (const each of [token, fixed])
       expect((await new Client(demo.url, each).call('GET /properties')).items).toHaveLength(3);
     expect(await (await fetch(/Guest link: (\S+)/.exec(demo.output)[1])).text()).toContain('Lake Cabin');
+    const cleaner = await signUp(demo.url);
+    await cleaner.call('POST /team/accept', { body: { inviteCode: /join\/(\S+)/.exec(demo.output)[1] } });
+    const jobs = (await cleaner.call('GET /properties')).items.map(({ turnoverStatus }) => turnoverStatus);
+    expect(jobs.sort()).toEqual(['in_progress', 'needs_cleaning']);
     expect(readdirSync(demo.dataDir)).toEqual([]);
 
     expect((await new Client(server.url).send('POST /auth/login', { body: { email, password } })).status).toBe(401);

@@ -133,6 +133,8 @@ test('two tabs share one queue; refused work can be copied and saved; signing ou
   await press(one, 'Discard Photo for a report');
   await press(one, 'Discard');
   await expect(shown(one, '1 not sent')).toBeVisible();
+  await press(one, 'Back');
+  await expect(shown(one, '1 item not sent')).toBeVisible();
 
   await one.goto('/settings');
   await press(one, 'Sign out');

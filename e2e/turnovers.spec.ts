@@ -1,7 +1,7 @@
-import { addProperty } from '../backend/test/support/client';
+import { addGuest, addProperty } from '../backend/test/support/client';
 import { cabinWithCrew } from '../backend/test/support/crew';
 import { jpeg } from '../backend/test/support/pictures';
-import { addCleaner } from '../backend/test/support/turnovers';
+import { addCleaner, upload } from '../backend/test/support/turnovers';
 import { choosePhotos, expect, expectAccessible, field, press, shown, test } from './support/test';
 
 const task = (page, name) => page.getByRole('checkbox', { name });
@@ -71,6 +71,8 @@ test('check 7: a cleaner starts, checks every item and submits, and the host see
   await press(phone, 'Submit');
 
   await expect(shown(phone, 'Ready for Guests')).toBeVisible();
+  await press(phone, 'Done');
+  await expect(shown(phone, 'Cleaned by Cleo Cleaner')).toBeVisible();
   await expect(shown(desk, 'Ready for Guests')).toBeVisible();
   await press(desk, /^Notifications, 1 new/);
   await press(desk, /Cleo Cleaner submitted the turnover/);
@@ -94,15 +96,38 @@ test('two cleaners share a turnover, and the host resets it with a note', async 
   await press(dev, 'Close');
   await expect(shown(cleo, '<b>No</b> clean sheets left')).toBeVisible();
 
+  await test.step("the newest note is first, and a person's own never hides another's", async () => {
+    await press(cleo, 'Notes (1)');
+    await field(cleo, 'Write a note').fill('Try the dryer');
+    await press(cleo, 'Send note');
+    await expect(cleo.getByRole('dialog')).toContainText(/Try the dryer.*clean sheets left/);
+    await press(cleo, 'Close');
+    await expect(shown(cleo, 'Note from Dev Helper')).toBeVisible();
+  });
+
+  await test.step('a photo can be removed by its sender, and not by a namesake', async () => {
+    const namesake = await addCleaner(host, 'Cleo Cleaner', [id]);
+    const target = { ownerType: 'turnover', ownerId: (await current()).id };
+    await upload(namesake, target);
+    await upload(cleaner, target);
+    await press(cleo, 'Photos (2)');
+    await expect(cleo.getByRole('button', { name: /^Remove photo/ })).toHaveAccessibleName('Remove photo 2');
+    await press(cleo, 'Close');
+  });
+
   await press(cleo, 'More');
   await expect(shown(cleo, 'History')).toBeVisible();
   await expect(shown(cleo, /Reset|Cleaner and due time|Checklist/)).toHaveCount(0);
   await press(cleo, 'Close');
+  await press(dev, 'Submit turnover');
+  await field(dev, "Can't finish? Tell the host why").fill('Half a thought');
   await press(cleo, 'Submit turnover');
   await field(cleo, "Can't finish? Tell the host why").fill('The sheets are still wet');
   await press(cleo, 'Submit incomplete');
   await expect(shown(dev, 'The sheets are still wet')).toBeVisible();
   await expect(task(dev, 'Make the bed')).toBeDisabled();
+  await press(dev, /^Notes/);
+  await expect(field(dev, 'Write a note')).toHaveValue('Half a thought');
 
   const desk = await opened(device, host, board);
   await press(desk, 'Reset to Needs Cleaning');
@@ -115,6 +140,7 @@ test('two cleaners share a turnover, and the host resets it with a note', async 
   await press(desk, 'More');
   await press(desk, 'History');
   await expect(shown(desk, '2 of 3 tasks')).toBeVisible();
+  await expect(shown(desk, 'Reset by Ana Host', { exact: true })).toBeVisible();
   await expectAccessible(desk);
   await press(desk, /Incomplete.*2 of 3 tasks/);
   await expect(shown(desk, 'Skipped')).toHaveCount(1);
@@ -174,6 +200,38 @@ test('a damage report survives a reload, and the host resolves it from the evide
   await press(desk, 'Reopen');
   await press(desk, 'Reopen issue');
   await expect(shown(phone, 'Kitchen: The hob is cracked')).toBeVisible();
+
+  await desk.context().setOffline(true);
+  await expect(shown(desk, /^Offline/).first()).toBeVisible();
+  await press(desk, 'Download photo 1');
+  await expect(shown(desk, "Can't connect")).toBeVisible();
+});
+
+test('a checkout in mid-clean reaches the cleaner, and the host confirms from the notification', async ({
+  device,
+  server,
+}) => {
+  const { id, host, cleaner, board } = await cabinWithCrew(server.url, [{ text: 'Sweep' }]);
+  const phone = await opened(device, cleaner, board);
+  await tick(phone, 'Sweep');
+  await expect(shown(phone, 'All sent')).toBeVisible();
+  const guest = await addGuest(server.url, await host.call('GET /properties/:id', { params: { id } }));
+  await guest.call('POST /guest/checkout', { body: {} });
+  await expect(shown(phone, 'A guest has just checked out')).toBeVisible();
+  await press(phone, 'Submit turnover');
+  await expect(phone.getByRole('dialog')).toContainText('A guest checked out after this cleaning began');
+  await press(phone, 'Submit');
+  await expect(shown(phone, 'Waiting for the host to confirm')).toBeVisible();
+
+  const desk = await opened(device, host, '/notifications');
+  await press(desk, /Cleo Cleaner submitted the turnover/);
+  await press(desk, 'Yes, it is ready');
+  await expect(shown(phone, 'Ready for Guests')).toBeVisible();
+
+  await phone.reload();
+  await press(phone, 'Start a new cleaning');
+  await press(phone, 'Start cleaning');
+  await expect(task(phone, 'Sweep')).not.toBeChecked();
 });
 
 test('a host builds a checklist by pasting, editing, reordering and copying', async ({ device, server }) => {
@@ -236,6 +294,9 @@ test('history names ticks that arrived after a reset, and does not call them ski
   await press(desk, 'Reset');
   await expect(task(desk, /Put away the dishes/)).not.toBeChecked();
   await phone.context().setOffline(false);
+  await expect(shown(phone, 'Ana Host reset this turnover before your ticks arrived')).toBeVisible();
+  await press(phone, 'Got it');
+  await expect(shown(phone, 'All sent', { exact: true })).toBeVisible();
 
   await press(desk, 'More');
   await press(desk, 'History');
