@@ -134,7 +134,7 @@ test('signal lost before the app is stored costs no door code, and places open b
   await Promise.all([guest.waitForResponse(/\/messages\/unread/), guest.goto(property.guestUrl)]);
   await guest.context().setOffline(true);
   await press(guest, /^I just arrived/);
-  await expect(shown(guest, /rest of your party/)).toBeVisible();
+  await expect(shown(guest, /party can scan/)).toBeVisible();
   await press(guest, 'Back');
   await press(guest, 'Places', 'tab');
   await expect(shown(guest, /needs? a connection/)).toBeVisible();

@@ -1,6 +1,7 @@
 type Rgb = number[];
 
 const READABLE = 4.6;
+const DEEPENING = 6;
 const PALEST_TINT = 0.88;
 const WHITE: Rgb = [255, 255, 255];
 const BLACK: Rgb = [0, 0, 0];
@@ -26,7 +27,12 @@ function contrast(one: Rgb, other: Rgb): number {
 /** The color, darkened by `from` or more, until it can be read on `ground`. */
 function darkenedFor(ground: Rgb, color: Rgb, from = 0): Rgb {
   for (let share = from; share < 1; share += 0.04) {
-    const darker = mix(color, BLACK, share);
+    // Black alone would turn a pale color gray; the curve deepens its hue.
+    const darker = mix(
+      color.map((part) => 255 * (part / 255) ** (1 + share * DEEPENING)),
+      BLACK,
+      share,
+    );
     if (contrast(darker, ground) >= READABLE) return darker;
   }
   return BLACK;

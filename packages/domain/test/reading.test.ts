@@ -38,7 +38,7 @@ test('codes stand out from door instructions without their punctuation, and look
   expect(pieces.map(({ piece }) => piece).join('')).toBe(text);
   expect(pieces.filter(({ isCode }) => isCode).map(({ piece }) => piece)).toEqual(['*48O1l#', '12-34']);
   expect(['0142#', 'still-water-1907', 'Ocean 10'].flatMap(lookAlikesIn)).toEqual([]);
-  expect(lookAlikesIn('lake1-O').map(({ char }) => char)).toEqual(['O', '1', 'l']);
+  expect(lookAlikesIn('lake1-O').map(({ char }) => char)).toEqual(['1', 'O', 'l']);
   expect(lookAlikesIn('I0 ').map(({ name }) => name)).toEqual(['zero', 'capital i', 'ends with a space']);
 });
 

@@ -40,6 +40,7 @@ export function BottomBar({ items }: { items: BarItem[] }) {
               <Text
                 step="caption"
                 color={color}
+                bold={current}
                 numberOfLines={1}
                 adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.3}

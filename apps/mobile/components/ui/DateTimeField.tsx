@@ -84,6 +84,12 @@ export function DayField({ value, onChange, ...rest }: Props) {
   );
 }
 
+/** Read from the text itself: no time zone or clock change can move it. */
+export function clockLabel(time: string) {
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
 const twoDigits = (number: number) => String(number).padStart(2, '0');
 const twelve = Array.from({ length: 12 }, (_, index) => index);
 const hours = twelve.map((hour) => ({ value: hour, label: String(hour || 12) }));
@@ -123,7 +129,7 @@ export function TimeField({ value, onChange, ...rest }: Props) {
   const half = hour < 12 ? 0 : 12;
   const set = (newHour: number, newMinute: number) => onChange(`${twoDigits(newHour)}:${twoDigits(newMinute)}`);
   const chosen = (number: number) => (value ? number : undefined);
-  const shown = value && `${hour % 12 || 12}:${twoDigits(minute)} ${half ? 'PM' : 'AM'}`;
+  const shown = value && clockLabel(value);
   return (
     <Fold {...rest} icon="time-outline" shown={shown} empty="Choose a time">
       {(close) => (

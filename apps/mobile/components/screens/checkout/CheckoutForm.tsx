@@ -8,10 +8,10 @@ import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
 import { confirm, toastError } from '@/components/ui/Overlays';
 import { Pill } from '@/components/ui/Pill';
 import { CheckRow, SwitchRow } from '@/components/ui/Row';
-import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Thumbnails } from '@/components/ui/Thumbnails';
@@ -20,6 +20,7 @@ import { useGuidebook, useStay } from '@/lib/hooks/guidebook';
 import { useOutbox } from '@/lib/hooks/outbox';
 import { usePhotoDraft } from '@/lib/hooks/photoDraft';
 import { useDraft } from '@/lib/hooks/useDraft';
+import { GuestScreen } from '../guest/GuestScreen';
 import { AddPhoto } from '../media/AddPhoto';
 
 const blank = { ticked: [] as string[], notes: '', reporting: false, kind: 'damage' as IssueKind, description: '' };
@@ -43,10 +44,11 @@ export function CheckoutForm() {
   const checkedItemIds = tasks.map(({ id }) => id).filter((id) => ticked.includes(id));
   const notesProblem = textProblem(notes);
   const issueProblem = reporting ? textProblem(description, { whenEmpty: 'Describe what is wrong.' }) : undefined;
+  const problem = notesProblem ?? issueProblem;
 
   async function submit() {
     setTried(true);
-    if (notesProblem || issueProblem) return (notesProblem ? notesField : issueField).current?.focus();
+    if (problem) return (notesProblem ? notesField : issueField).current?.focus();
     const left = tasks.length - checkedItemIds.length;
     const detail = `${left > 0 ? `You have not confirmed ${plural(left, 'task')}. ` : ''}This tells the host that you have left, and can be sent only once.`;
     if (!(await confirm({ title: 'Check out now?', detail, action: 'Check out' }))) return;
@@ -67,27 +69,32 @@ export function CheckoutForm() {
   }
 
   return (
-    <Screen
+    <GuestScreen
       title="Checkout"
-      subtitle={guidebook.property.name}
       footer={
-        <Button
-          kind="main"
-          label="Submit checkout"
-          busy={busy === 'sending'}
-          disabled={busy === 'picking'}
-          onPress={submit}
-        />
+        <>
+          {tried && problem && <Notice tone="bad" title={problem} />}
+          <Button
+            kind="main"
+            label="Submit checkout"
+            busy={busy === 'sending'}
+            disabled={busy === 'picking'}
+            onPress={submit}
+          />
+        </>
       }
     >
+      {tasks.length === 0 && <Text step="reading">Submit this when you leave, so that your host knows.</Text>}
       {tasks.length > 0 && (
         <Section
           title="Before you leave"
           action={
-            <Pill
-              tone={checkedItemIds.length === tasks.length ? 'good' : 'plain'}
-              label={`${checkedItemIds.length}\u00a0of\u00a0${tasks.length}`}
-            />
+            <Column>
+              <Pill
+                tone={checkedItemIds.length === tasks.length ? 'good' : 'plain'}
+                label={`${checkedItemIds.length}\u00a0of\u00a0${tasks.length}`}
+              />
+            </Column>
           }
         >
           <Card rows>
@@ -143,6 +150,6 @@ export function CheckoutForm() {
           }}
         />
       </Column>
-    </Screen>
+    </GuestScreen>
   );
 }

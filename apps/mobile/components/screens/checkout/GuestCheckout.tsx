@@ -3,11 +3,11 @@ import { momentLabel } from '@guestbook/domain/times';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import { toastError } from '@/components/ui/Overlays';
-import { Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
 import { Thumbnails } from '@/components/ui/Thumbnails';
 import { useGuidebook, useStay } from '@/lib/hooks/guidebook';
 import { useOutbox, useOutboxPhotos } from '@/lib/hooks/outbox';
+import { GuestScreen } from '../guest/GuestScreen';
 import { CheckoutForm } from './CheckoutForm';
 
 function Outcome({
@@ -19,17 +19,16 @@ function Outcome({
   footer?: ReactNode;
   children: ReactNode;
 }) {
-  const { guidebook } = useGuidebook();
   const photos = useOutboxPhotos(useStay(), checkoutId).filter(({ status }) => status);
   return (
-    <Screen title="Checkout" subtitle={guidebook.property.name} footer={footer}>
+    <GuestScreen title="Checkout" footer={footer}>
       {children}
       {photos.length > 0 && (
         <Section title="Photos still to send">
           <Thumbnails photos={photos} />
         </Section>
       )}
-    </Screen>
+    </GuestScreen>
   );
 }
 

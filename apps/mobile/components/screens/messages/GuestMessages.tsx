@@ -1,7 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { confirm, toastError } from '@/components/ui/Overlays';
-import { Screen } from '@/components/ui/Screen';
 import { Inline } from '@/components/ui/Stack';
 import { Empty, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -9,6 +8,7 @@ import { newId } from '@/lib/device/ids';
 import { useGuidebook, useStay } from '@/lib/hooks/guidebook';
 import { useThread } from '@/lib/hooks/messages';
 import { useOutbox, useOutboxPhotos, type Entry } from '@/lib/hooks/outbox';
+import { GuestScreen } from '../guest/GuestScreen';
 import { Bubble, type Said } from './Bubble';
 import { Composer, type Written } from './Composer';
 import { ThreadScroll } from './ThreadScroll';
@@ -67,7 +67,7 @@ function GuestBubble({ message, entry }: Shown) {
 }
 
 export function GuestMessages() {
-  const { guidebook, online, refresh } = useGuidebook();
+  const { online } = useGuidebook();
   const stay = useStay();
   const thread = useThread(stay);
   const outbox = useOutbox(stay);
@@ -90,14 +90,18 @@ export function GuestMessages() {
   }
 
   return (
-    <Screen
-      title="Message your host"
-      subtitle={guidebook.property.name}
+    <GuestScreen
+      title="Messages"
       scroll={false}
       footer={<Composer owner={stay.stayId} name="message" withCategory onSend={send} />}
     >
       <ThreadScroll query={thread} newest={shown.at(-1)?.message.id}>
         {thread.isPending && online && <Loading />}
+        {!thread.data && !online && (
+          <Text step="caption" tone="secondary" center>
+            Earlier messages show when you are back online.
+          </Text>
+        )}
         {thread.isSuccess && shown.length === 0 && (
           <Empty
             icon="chatbubbles-outline"
@@ -113,11 +117,11 @@ export function GuestMessages() {
             tone="attention"
             icon="cloud-offline-outline"
             title="Can't reach the host right now"
-            detail={`You can still write. It goes when this guidebook is open with signal.${thread.data ? '' : ' Earlier messages show then too.'}`}
-            action={{ label: 'Try again', onPress: () => Promise.all([refresh(), thread.refetch()]) }}
+            detail="What you send is kept, and goes when this guidebook is open with signal."
+            action={online ? { label: 'Try again', onPress: () => thread.refetch() } : undefined}
           />
         )}
       </ThreadScroll>
-    </Screen>
+    </GuestScreen>
   );
 }

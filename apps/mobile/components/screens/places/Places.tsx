@@ -6,7 +6,6 @@ import { pinOf } from '@guestbook/domain/pins';
 import { placeCategories, placeCategoryLabels } from '@guestbook/domain/placeCategories';
 import { Chips } from '@/components/ui/Choices';
 import { toastError } from '@/components/ui/Overlays';
-import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
 import { Empty, Loaded } from '@/components/ui/States';
 import { space } from '@/constants/tokens';
@@ -14,6 +13,7 @@ import { hasMap, PinMap } from '@/lib/device/map';
 import { useGuestPlaces } from '@/lib/hooks/guestPlaces';
 import { useGuidebook } from '@/lib/hooks/guidebook';
 import { usePlans } from '@/lib/hooks/plans';
+import { GuestScreen } from '../guest/GuestScreen';
 import { LoadedOnline } from '../guest/LoadedOnline';
 import { AddToPlanSheet } from '../plans/AddToPlanSheet';
 import { PlaceCard } from './PlaceCard';
@@ -39,7 +39,7 @@ function PlacesMap({ places }: { places: GuestPlace[] }) {
 
 export function Places() {
   const { plan: fromPlan } = useLocalSearchParams<{ plan?: string }>();
-  const { code, guidebook } = useGuidebook();
+  const { code } = useGuidebook();
   const places = useGuestPlaces();
   const plans = usePlans();
   const [tab, setTab] = useState('all');
@@ -48,9 +48,8 @@ export function Places() {
   const planned = new Set(plans.data?.flatMap(({ items }) => items.map(({ placeId }) => placeId)));
 
   return (
-    <Screen
+    <GuestScreen
       title={fromPlan ? 'Add a place' : 'Places'}
-      subtitle={guidebook.property.name}
       back={fromPlan ? `/g/${code}/plans/${fromPlan}` : undefined}
       scroll={false}
     >
@@ -101,7 +100,7 @@ export function Places() {
             <Loaded query={plans}>{() => null}</Loaded>
           </Sheet>
         ))}
-    </Screen>
+    </GuestScreen>
   );
 }
 

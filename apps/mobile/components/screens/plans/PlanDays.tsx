@@ -2,15 +2,10 @@ import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import type { SharedPlan } from '@guestbook/domain/contract/plans';
 import { Card, Section } from '@/components/ui/Card';
+import { clockLabel } from '@/components/ui/DateTimeField';
 import { Row } from '@/components/ui/Row';
 
 type Item = SharedPlan['items'][number];
-
-/** Read from the text itself: no time zone or clock change can move it. */
-function clockLabel(time: string) {
-  const hour = Number(time.slice(0, 2));
-  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
-}
 
 interface Props<One> {
   items: One[];

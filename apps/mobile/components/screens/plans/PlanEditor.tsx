@@ -51,6 +51,7 @@ export function PlanEditor() {
   return (
     <Screen
       title={plan?.title ?? 'Plan'}
+      subtitle={plan?.items.length ? 'Tap an item to change it' : undefined}
       back={allPlans}
       actions={
         plan && (

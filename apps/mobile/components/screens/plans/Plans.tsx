@@ -6,10 +6,10 @@ import { plural } from '@guestbook/domain/words';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
 import { useGuidebook } from '@/lib/hooks/guidebook';
 import { usePlans } from '@/lib/hooks/plans';
+import { GuestScreen } from '../guest/GuestScreen';
 import { LoadedOnline } from '../guest/LoadedOnline';
 import { TitleSheet } from './TitleSheet';
 
@@ -19,14 +19,13 @@ function summaryOf({ items, shareToken }: Plan) {
 }
 
 export function Plans() {
-  const { code, guidebook } = useGuidebook();
+  const { code } = useGuidebook();
   const query = usePlans();
   const [starting, setStarting] = useState(false);
   const openPlan = (id: string) => router.push(`/g/${code}/plans/${id}`);
   return (
-    <Screen
+    <GuestScreen
       title="My plans"
-      subtitle={guidebook.property.name}
       footer={query.data && <Button kind="main" icon="add" label="New plan" onPress={() => setStarting(true)} />}
     >
       <LoadedOnline what="Plans" query={query}>
@@ -53,6 +52,6 @@ export function Plans() {
         }
       </LoadedOnline>
       {starting && <TitleSheet onStarted={openPlan} onClose={() => setStarting(false)} />}
-    </Screen>
+    </GuestScreen>
   );
 }

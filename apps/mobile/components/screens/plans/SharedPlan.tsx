@@ -1,8 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import { isCode, codeNotFoundMessage, normalizeCode } from '@guestbook/domain/codes';
 import { Button } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 import { Empty, Loaded } from '@/components/ui/States';
 import { useSharedPlan } from '@/lib/hooks/plans';
@@ -12,7 +9,12 @@ export function SharedPlan() {
   const query = useSharedPlan(useLocalSearchParams<{ token: string }>().token);
   const title = query.error ? undefined : query.data?.title;
   return (
-    <Screen title={title ?? 'Shared plan'} subtitle={title && 'Shared with you, read only'} back="/">
+    <Screen
+      title={title ?? 'Shared plan'}
+      subtitle={title && 'Shared with you, read only'}
+      back="/"
+      footer={query.error && <Button label="Enter another code" onPress={() => router.replace('/p')} />}
+    >
       <Loaded query={query}>
         {({ items }) =>
           items.length === 0 ? (
@@ -22,36 +24,6 @@ export function SharedPlan() {
           )
         }
       </Loaded>
-    </Screen>
-  );
-}
-
-export function PlanCodeEntry() {
-  const [typed, setTyped] = useState('');
-  const [problem, setProblem] = useState<string>();
-  function open() {
-    const code = normalizeCode(typed);
-    setProblem(
-      isCode(code) ? undefined : code ? codeNotFoundMessage(code) : 'Enter the code that was shared with you.',
-    );
-    if (isCode(code)) router.push(`/p/${code}`);
-  }
-  return (
-    <Screen title="Open a shared plan" back="/">
-      <Field
-        label="Plan code"
-        hint="Type the 8 characters, or paste the link."
-        exact
-        autoCapitalize="characters"
-        value={typed}
-        error={problem}
-        onChangeText={(text) => {
-          setTyped(text);
-          setProblem(undefined);
-        }}
-        onSubmitEditing={open}
-      />
-      <Button kind="main" label="Open plan" onPress={open} />
     </Screen>
   );
 }

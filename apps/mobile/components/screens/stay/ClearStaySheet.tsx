@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { plural } from '@guestbook/domain/words';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { toast, toastError } from '@/components/ui/Overlays';
@@ -66,7 +67,7 @@ export function ClearStaySheet({ onClose }: { onClose(): void }) {
           tone="attention"
           icon="alert-circle-outline"
           title={warning}
-          detail="To send first, cancel and open the guidebook with a connection."
+          detail="Your host will never get what is unsent. To send it, cancel and open its guidebook with a connection."
         />
       )}
       <Column gap="sm">
@@ -81,13 +82,15 @@ export function ClearStaySheet({ onClose }: { onClose(): void }) {
           A guest code opens a guidebook again, but without your plans, favorites and messages.
         </Text>
       </Column>
-      <CheckRow
-        title="Also delete my plans, favorites and messages"
-        detail="This removes them from the server for good. Issues you reported and your checkout stay with the host, no longer linked to this device."
-        value={onServer}
-        onChange={setOnServer}
-        disabled={busy}
-      />
+      <Card rows>
+        <CheckRow
+          title="Also delete my plans, favorites and messages"
+          detail="This removes them from the server for good. Issues you reported and your checkout stay with the host, no longer linked to this device."
+          value={onServer}
+          onChange={setOnServer}
+          disabled={busy}
+        />
+      </Card>
     </Sheet>
   );
 }

@@ -4,19 +4,19 @@ import { spacedCode } from '@guestbook/domain/codes';
 import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useGuidebook } from '@/lib/hooks/guidebook';
+import { GuestScreen } from '../guest/GuestScreen';
 import { PrintRow } from '../guest/PrintRow';
 import { SaveStatus } from '../guest/SaveStatus';
 import { ClearStaySheet } from './ClearStaySheet';
 import { SavedGuidebooks } from './SavedGuidebooks';
 
 export function StaySettings() {
-  const { code, guidebook } = useGuidebook();
+  const { code } = useGuidebook();
   const [clearing, setClearing] = useState(false);
   return (
-    <Screen title="Settings" subtitle={guidebook.property.name} back={`/g/${code}`}>
+    <GuestScreen title="Settings" back={`/g/${code}`}>
       <Section title="On this device">
         <SaveStatus />
         <Text tone="secondary">
@@ -32,6 +32,6 @@ export function StaySettings() {
       <SavedGuidebooks except={code} />
       <Button kind="danger" icon="trash-outline" label="Clear my stay data" onPress={() => setClearing(true)} />
       {clearing && <ClearStaySheet onClose={() => setClearing(false)} />}
-    </Screen>
+    </GuestScreen>
   );
 }

@@ -50,8 +50,18 @@ export function WifiDetail({ label, network }: { label: string; network: Network
           <figcaption>Scan to join</figcaption>
         </figure>
       )}
-      <p>{wifiName}</p>
-      {wifiPassword ? <code>{wifiPassword}</code> : <small>No password</small>}
+      {wifiName && (
+        <p>
+          Network: <b>{wifiName}</b>
+        </p>
+      )}
+      {wifiPassword ? (
+        <p>
+          Password: <code>{wifiPassword}</code>
+        </p>
+      ) : (
+        <small>No password</small>
+      )}
       <LookAlikes of={wifiPassword} />
     </Detail>
   );

@@ -3,12 +3,12 @@ import type { Guidebook } from '@guestbook/domain/contract/guest';
 import type { ShownPage } from '@guestbook/domain/guidebook';
 import { Section } from '@/components/ui/Card';
 import { LinkTap } from '@/components/ui/LinkTap';
-import { Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { mapsUrl } from '@/lib/device/mapsUrl';
 import { usePageView } from '@/lib/hooks/analytics';
 import { useGuidebook, useGuidePage } from '@/lib/hooks/guidebook';
+import { GuestScreen } from '../GuestScreen';
 import { GuidePhoto, GuideVideos } from '../GuidePictures';
 import { RichText } from '../page/RichText';
 import { SaveStatus } from '../SaveStatus';
@@ -25,7 +25,7 @@ export function GuestArrival() {
   usePageView(page?.id, stay?.token);
 
   return (
-    <Screen title={page?.title ?? 'I just arrived'} subtitle={property.name} back={home}>
+    <GuestScreen title={page?.title ?? 'I just arrived'} back={home}>
       {page && arrival ? (
         <>
           <Details>
@@ -48,7 +48,7 @@ export function GuestArrival() {
           action={{ label: 'Message your host', onPress: () => open('messages') }}
         />
       )}
-    </Screen>
+    </GuestScreen>
   );
 }
 

@@ -16,7 +16,7 @@ export function WifiQr({ wifi }: { wifi: Wifi }) {
     <Column gap="hair" style={styles.box}>
       <QrCode value={code} size={168} label="QR code that joins the WiFi" />
       <Text tone="secondary" center>
-        The rest of your party can scan this to join.
+        Your party can scan this to join.
       </Text>
     </Column>
   );

@@ -1,5 +1,5 @@
 import { memo, type ComponentType, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type DimensionValue } from 'react-native';
 import type { GuidePage } from '@guestbook/domain/contract/guest';
 import type { Picture } from '@guestbook/domain/contract/media';
 import type { ShownPage } from '@guestbook/domain/guidebook';
@@ -10,7 +10,7 @@ import { useLook } from '@/components/ui/look';
 import { Column } from '@/components/ui/Stack';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
-import { colors, corners, space } from '@/constants/tokens';
+import { colors, corners, sizes, space } from '@/constants/tokens';
 import { pathOfPage, type GuestPath } from '../paths';
 
 /** Draws a picture over its parent, or nothing while there is none to be had. */
@@ -117,6 +117,9 @@ export function PageLinks({ pages, ...props }: Props & { pages: ShownPage[] }) {
   );
 }
 
+/** Two tiles to a row, or three in a window as wide as the column. */
+const CELL = Platform.OS === 'web' ? `clamp(33.33%, (${sizes.column}px - 100vw) * 999, 50%)` : '50%';
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   emblem: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
@@ -133,7 +136,7 @@ const styles = StyleSheet.create({
   disc: { width: 44, height: 44, borderRadius: corners.round },
 
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -6, rowGap: space.lg },
-  cell: { width: '50%', paddingHorizontal: 6 },
+  cell: { width: CELL as DimensionValue, paddingHorizontal: 6 },
   tile: { gap: space.sm },
   square: { width: '100%', aspectRatio: 1.35, borderRadius: corners.sheet },
 

@@ -5,10 +5,10 @@ import { pageIcons } from '@guestbook/domain/pageTypes';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { Screen } from '@/components/ui/Screen';
 import { Empty, Loaded } from '@/components/ui/States';
 import { usePageView } from '@/lib/hooks/analytics';
 import { useGuidebook, useGuidePage } from '@/lib/hooks/guidebook';
+import { GuestScreen } from '../GuestScreen';
 import { Details } from '../arrival/Details';
 import { hasNetwork, WifiDetail } from '../arrival/Essentials';
 import { WifiQr } from '../arrival/WifiQr';
@@ -35,9 +35,8 @@ export function PageScreen({ pageId }: { pageId: string }) {
   usePageView(listed?.id, stay?.token);
 
   return (
-    <Screen
+    <GuestScreen
       title={listed?.title ?? 'Guidebook'}
-      subtitle={guidebook.property.name}
       back={home}
       footer={tasks.length > 0 && <Button kind="main" label="Go to checkout" onPress={() => open('checkout')} />}
     >
@@ -73,7 +72,7 @@ export function PageScreen({ pageId }: { pageId: string }) {
           </Card>
         </View>
       )}
-    </Screen>
+    </GuestScreen>
   );
 }
 
