@@ -33,7 +33,7 @@ export function BottomBar({ items }: { items: BarItem[] }) {
               onPress={onPress}
               style={styles.item}
             >
-              <View>
+              <View style={styles.icon}>
                 <Icon name={icon} size={24} color={color} />
                 <CountBadge count={count} style={styles.count} />
               </View>
@@ -61,6 +61,8 @@ const styles = StyleSheet.create({
   items: { flexDirection: 'row', flexWrap: 'wrap', width: '100%', maxWidth: sizes.column },
   // Browsers enlarge text with no cap, so there a tab is never narrower than its label.
   item: { flex: 1, minWidth: 'auto', minHeight: sizes.bar, alignItems: 'center', gap: space.hair, padding: space.hair },
-  count: { position: 'absolute', bottom: 10, left: 17 },
+  // On phones a badge gets no wider than its parent, and "99+" would wrap.
+  icon: { width: 40, alignItems: 'center' },
+  count: { position: 'absolute', bottom: 10, left: 25 },
   label: { fontSize: 11, lineHeight: 14 },
 });
