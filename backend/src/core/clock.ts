@@ -1,7 +1,13 @@
-let last = { time: NaN, text: '' };
+const MINUTE = 60_000;
 
-/** A time as ISO text. Formatting is slow, and a busy server asks for the same millisecond many times. */
+let minute = { start: 0, text: '1970-01-01T00:00:' };
+
+/** A time as ISO text. `toISOString` is slow, so it runs once for all the times within a minute. */
 export function isoOf(time: number): string {
-  if (time !== last.time) last = { time, text: new Date(time).toISOString() };
-  return last.text;
+  if (!(time >= minute.start && time < minute.start + MINUTE)) {
+    const start = Math.floor(time / MINUTE) * MINUTE;
+    minute = { start, text: new Date(start).toISOString().slice(0, -'00.000Z'.length) };
+  }
+  const digits = String(100_000 + time - minute.start);
+  return `${minute.text}${digits.slice(1, 3)}.${digits.slice(3, 6)}Z`;
 }

@@ -28,6 +28,8 @@ export function createSigner(secret: string) {
   const opened = new LRUCache<string, { purpose: string; parts: readonly string[] }>({ max: 2000 });
 
   return {
+    /** For hashes that are stored, so it never changes. */
+    salt: `.${mac('fingerprint', '')}`,
     seal(purpose: string, parts: (string | number)[]): string {
       const payload = parts.join('.');
       const known = made.get(payload);

@@ -17,7 +17,7 @@ export function runCompiled<Result>(db: Db, query: CompiledQuery<Result>, parame
   );
 }
 
-export const isSqlite = (db: Db) => db.getExecutor().adapter instanceof SqliteAdapter;
+const isSqlite = (db: Db) => db.getExecutor().adapter instanceof SqliteAdapter;
 
 /** Keeps one value for each engine, whose SQL differs. */
 export function perEngine<Value>(make: (db: Db) => Value): (db: Db) => Value {
@@ -58,11 +58,11 @@ export function prepared<Args extends object, Result>(build: (db: Db, args: Args
   };
 }
 
-/** The right side of an `in`, for a list argument of a prepared query. One compiled query serves every length. */
-export const anyOf = (db: Db, list: string[]) =>
+/** The right side of an `in`, for a list argument. One compiled query serves every length. */
+const anyOf = (db: Db, list: string[]) =>
   isSqlite(db) ? sql<string>`(select value from json_each(${list}))` : sql<string>`(select unnest(${list}::text[]))`;
 
-export type Ids = string[] | RawBuilder<string>;
+type Ids = string[] | RawBuilder<string>;
 
 /** A prepared query over a list of ids, with a plan of its own for the usual list of one. */
 export function preparedForIds<Result, Args extends object = object>(

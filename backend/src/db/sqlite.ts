@@ -9,6 +9,7 @@ import {
   type SqliteDatabase,
 } from 'kysely';
 import { directRunners } from './prepared';
+import { backgroundCheckpoints } from './sqliteCheckpoints';
 import { statementsOf } from './sqliteStatements';
 import type { Store } from './store';
 import type { Db, Tables } from './tables';
@@ -49,7 +50,7 @@ interface Waiting {
 }
 
 /** Bounds how long the first write of a group waits for the last. */
-const GROUP_MILLISECONDS = 10;
+const GROUP_MILLISECONDS = 25;
 
 export function openSqlite(path: string): Store {
   const native = new Database(path, { timeout: 5000 });
@@ -72,6 +73,7 @@ export function openSqlite(path: string): Store {
   const db = new Kysely<Tables>({ dialect });
   directRunners.set(db, (text, parameters) => (driver.borrowers === 0 ? runDirectly(text, parameters) : undefined));
 
+  const checkpoints = native.memory ? undefined : backgroundCheckpoints(path);
   const waiting: Waiting[] = [];
   let draining: Promise<void> | undefined;
 
@@ -97,6 +99,7 @@ export function openSqlite(path: string): Store {
         run('release write');
       }
       run('commit');
+      checkpoints?.committed();
     } catch (error) {
       if (native.inTransaction) run('rollback');
       for (const entry of group) entry.answer = () => entry.write.reject(error);
@@ -123,6 +126,7 @@ export function openSqlite(path: string): Store {
       }),
     async close() {
       await draining;
+      await checkpoints?.stop();
       await db.destroy();
     },
   };

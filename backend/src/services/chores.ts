@@ -9,7 +9,7 @@ interface Chore {
   run(env: Env): Promise<void>;
 }
 
-export const chores = {
+const chores = {
   discardedFiles: { everySeconds: 60, run: (env) => removeDiscardedFiles(env) },
   housekeeping: { everySeconds: 600, run: keepHouse },
   unreadMail: { everySeconds: 15, run: mailUnread },

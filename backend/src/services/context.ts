@@ -59,6 +59,8 @@ export interface Context<Who extends Caller = Caller> {
   propertyId?: string;
   /** Set in a batch. */
   held?: HeldRows;
+  /** Where `remembered` keeps its maps. */
+  memory: Map<string, unknown>[];
   afterCommit(effect: () => unknown): void;
   /** Tells open screens, once the write is durable. */
   publish(event: LiveEvent): void;
@@ -68,10 +70,30 @@ const readOnly = () => {
   throw new Error('Only a write has effects');
 };
 
-export function readContext<Who extends Caller>(env: Env, caller: Who): Context<Who> {
-  const now = isoOf(Date.now());
-  return { env, db: env.store.db, caller, now, writing: false, afterCommit: readOnly, publish: readOnly };
+type Writing = Pick<Context, 'db' | 'held' | 'afterCommit' | 'publish'>;
+
+/** Every context is made here, with every field, because code that meets objects of one shape runs faster. */
+export function newContext<Who extends Caller>(
+  env: Env,
+  caller: Who,
+  write?: Writing,
+  now = isoOf(Date.now()),
+): Context<Who> {
+  return {
+    env,
+    db: write?.db ?? env.store.db,
+    caller,
+    now,
+    writing: write !== undefined,
+    propertyId: undefined,
+    held: write?.held,
+    memory: [],
+    afterCommit: write?.afterCommit ?? readOnly,
+    publish: write?.publish ?? readOnly,
+  };
 }
+
+export const readContext = <Who extends Caller>(env: Env, caller: Who) => newContext(env, caller);
 
 /** Runs `work` in one transaction, then its effects. A failed effect is logged: the write stands. */
 export async function inWrite<Who extends Caller, Result>(
@@ -82,13 +104,13 @@ export async function inWrite<Who extends Caller, Result>(
   const { result, effects, events } = await env.store.write(async (db) => {
     const effects: (() => unknown)[] = [];
     const events = new Map<string, LiveEvent>();
-    const result = await work({
-      ...readContext(env, caller),
-      db,
-      writing: true,
-      afterCommit: (effect) => void effects.push(effect),
-      publish: (event) => void events.set(JSON.stringify(event), event),
-    });
+    const result = await work(
+      newContext(env, caller, {
+        db,
+        afterCommit: (effect) => void effects.push(effect),
+        publish: (event) => void events.set(JSON.stringify(event), event),
+      }),
+    );
     return { result, effects, events };
   });
   for (const event of events.values()) env.bus.publish(event);

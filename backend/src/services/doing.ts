@@ -1,3 +1,4 @@
+import { isoOf } from '../core/clock';
 import type { Context } from './context';
 
 /** The circumstances of work that a phone may have done long before it arrives. */
@@ -18,5 +19,5 @@ export function doing(
 ): Doing {
   if (!at) return { at: now, seen };
   const time = Math.min(Math.max(Date.parse(at) - (batch?.clockErrorMs ?? 0), seen ?? 0), Date.parse(now));
-  return { at: new Date(time).toISOString(), seen };
+  return { at: isoOf(time), seen };
 }

@@ -55,13 +55,8 @@ async function ownersRemain({ db }: Context, { userId, stayId, propertyId }: Key
   return true;
 }
 
-const salts = new WeakMap<Env, string>();
-
 /** Salted with the server's secret, because the content may hold a password. */
-function fingerprintOf(env: Env, content: unknown): string {
-  if (!salts.has(env)) salts.set(env, env.signer.seal('fingerprint', []));
-  return sha256(`${salts.get(env)}${JSON.stringify(content)}`).slice(0, 22);
-}
+const fingerprintOf = ({ signer }: Env, content: unknown) => sha256(signer.salt + JSON.stringify(content)).slice(0, 22);
 
 /** Runs `work` once per caller and key, in the caller's transaction. A failure or a returned refusal stores nothing. */
 export async function once<Result>(

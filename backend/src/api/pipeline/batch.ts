@@ -1,8 +1,9 @@
 import { CompiledQuery } from 'kysely';
 import type { BatchOperation, BatchResult } from '@guestbook/domain/contract/batch';
+import type { LiveEvent } from '@guestbook/domain/live';
 import { badInput, Refusal } from '../../core/errors';
 import { runCompiled } from '../../db/prepared';
-import type { Context } from '../../services/context';
+import { newContext, type Context } from '../../services/context';
 import { HeldRows } from '../../services/heldRows';
 import { readKeysAhead } from '../../services/idempotency';
 import { asRefusal } from './failures';
@@ -13,7 +14,7 @@ const SAVE = CompiledQuery.raw('savepoint operations');
 const UNDO = CompiledQuery.raw('rollback to operations');
 const RELEASE = CompiledQuery.raw('release operations');
 
-export interface Batch {
+interface Batch {
   routes: Map<string, Route>;
   origin: Origin;
   operations: BatchOperation[];
@@ -35,14 +36,15 @@ async function apply(ctx: Context, { routes, origin }: Batch, operation: BatchOp
 async function attempt(outer: Context, batch: Batch, operations: BatchOperation[]) {
   const results: BatchResult[] = [];
   const effects: (() => void)[] = [];
-  // A context of its own, so that what it remembers, locks and announces goes with its savepoint.
   const held = new HeldRows();
-  const ctx: Context = {
-    ...outer,
+  const write = {
+    db: outer.db,
     held,
-    afterCommit: (effect) => void effects.push(() => outer.afterCommit(effect)),
-    publish: (event) => void effects.push(() => outer.publish(event)),
+    afterCommit: (effect: () => unknown) => void effects.push(() => outer.afterCommit(effect)),
+    publish: (event: LiveEvent) => void effects.push(() => outer.publish(event)),
   };
+  // A context of its own, so that what it remembers, locks and announces goes with its savepoint.
+  const ctx = newContext(outer.env, outer.caller, write, outer.now);
   await runCompiled(ctx.db, SAVE);
   try {
     await readKeysAhead(
@@ -61,7 +63,7 @@ async function attempt(outer: Context, batch: Batch, operations: BatchOperation[
   } catch (error) {
     // A full disk ends the whole transaction, savepoint and all.
     await ctx.db.executeQuery(UNDO).catch(() => Promise.reject(error as Error));
-    await ctx.db.executeQuery(RELEASE);
+    await runCompiled(ctx.db, RELEASE);
     const refusal = asRefusal(error);
     if (refusal.status >= 500) ctx.env.log.error({ err: error }, 'an operation of a batch failed');
     return { failedAt: results.length, failure: refused(refusal) };

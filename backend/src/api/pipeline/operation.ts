@@ -49,6 +49,7 @@ export function parseInput(
     address,
     headers,
     batch,
+    file: undefined,
     params: parse(params, raw.params ?? {}),
     query: query && parse(query, raw.query ?? {}),
     body: body && parse(body, raw.body ?? {}),

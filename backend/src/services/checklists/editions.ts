@@ -5,7 +5,7 @@ import type { Db, Row } from '../../db/tables';
 
 export type StoredItem = Omit<ChecklistItem, 'referencePhoto'> & { referencePhotoId: string | null };
 
-export interface Edition {
+interface Edition {
   propertyId?: string;
   version: number;
   items: readonly StoredItem[];

@@ -14,7 +14,7 @@ import { reportUrl } from '../reports/links';
 
 const OPEN_ISSUES_KEPT_OFFLINE = 100;
 
-export type IssueRow = Row<'issues'> & { propertyName: string };
+type IssueRow = Row<'issues'> & { propertyName: string };
 
 const issueRows = (db: Db) =>
   db

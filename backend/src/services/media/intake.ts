@@ -13,7 +13,7 @@ export type StoredFile = Pick<Row<'media'>, 'kind' | 'bytes' | 'width' | 'height
     sha256: string;
   };
 
-export interface Received {
+interface Received {
   file: StoredFile;
   /** Of the bytes as they were sent, which a repeat must match. */
   sentSha256: string;

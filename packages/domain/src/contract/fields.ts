@@ -3,6 +3,8 @@ import { countChars, limits } from '../limits';
 
 export const id = z.uuid({ error: 'This is not a valid id.' }).toLowerCase();
 export const moment = z.iso.datetime({ offset: true }).overwrite((value) => {
+  // Phones send it as it is stored, and converting costs more than the rest of a tick's checks.
+  if (value.length === 24 && value.endsWith('Z')) return value;
   const time = new Date(value);
   return Number.isNaN(time.getTime()) ? value : time.toISOString();
 });
