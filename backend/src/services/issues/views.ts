@@ -2,7 +2,7 @@ import type { QueryOf } from '@guestbook/domain/contract';
 import type { Issue } from '@guestbook/domain/contract/issues';
 import type { Action } from '@guestbook/domain/permissions';
 import { notFound } from '../../core/errors';
-import { pageOf, readCursor } from '../../db/paging';
+import { createdKey, readPage } from '../../db/paging';
 import { groupBy } from '../../core/groupBy';
 import { preparedForIds } from '../../db/prepared';
 import type { Db, Row } from '../../db/tables';
@@ -74,16 +74,13 @@ export async function readIssue(ctx: Context<Staff>, id: string): Promise<Issue>
 }
 
 export async function listIssues(ctx: Context<Staff>, { cursor, limit, ...filters }: QueryOf<'GET /issues'>) {
-  const after = readCursor(cursor);
   let query = issueRows(ctx.db).where('propertyId', 'in', await propertyIdsWhere(ctx, 'view'));
   if (Object.keys(filters).length > 0) query = query.where((eb) => eb.and(filters));
-  if (after) query = query.where((eb) => eb(eb.refTuple('issues.createdAt', 'issues.id'), '<', eb.tuple(...after)));
-  const rows = await query
-    .orderBy('issues.createdAt', 'desc')
-    .orderBy('issues.id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const page = pageOf(rows, limit, (row) => row.createdAt);
+  const page = await readPage(
+    query,
+    { cursor, limit },
+    { by: ['issues.createdAt', 'issues.id'], direction: 'desc', keyOf: createdKey },
+  );
   return { ...page, items: page.items.map(await issueViewer(ctx, page.items)) };
 }
 

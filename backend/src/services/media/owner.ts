@@ -2,7 +2,7 @@ import type { Row } from '../../db/tables';
 import type { Context, Guest, Staff } from '../context';
 
 /** The record that a file belongs to. `media` is set once the file has a row. */
-export interface MediaSubject {
+interface MediaSubject {
   ownerId: string;
   itemId: string | null;
   media?: Row<'media'>;

@@ -1,5 +1,5 @@
 import type { QueryOf } from '@guestbook/domain/contract';
-import { pageOf, readCursor } from '../../db/paging';
+import { readPage } from '../../db/paging';
 import { propertyIdsWhere } from '../access';
 import type { Context, Staff } from '../context';
 
@@ -11,20 +11,17 @@ export async function latestReadable(
   ctx: Context<Staff>,
   table: 'threads' | 'checkouts',
   timeColumn: 'lastMessageAt' | 'submittedAt',
-  { propertyId, cursor, limit }: QueryOf<'GET /inbox'>,
+  { propertyId, ...paging }: QueryOf<'GET /inbox'>,
 ) {
   const at = timeColumn as 'lastMessageAt';
-  const after = readCursor(cursor);
-  let query = ctx.db
+  const query = ctx.db
     .selectFrom(table as 'threads')
     .select(['id', at])
     .where('propertyId', 'in', propertyId ? [propertyId] : await propertyIdsWhere(ctx, 'viewMessages'));
-  if (after) query = query.where((eb) => eb(eb.refTuple(at, 'id'), '<', eb.tuple(...after)));
-  const rows = await query
-    .orderBy(at, 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const { items, ...next } = pageOf(rows, limit, (row) => row[at]);
+  const { items, ...next } = await readPage(query, paging, {
+    by: [at, 'id'],
+    direction: 'desc',
+    keyOf: (row) => [row[at], row.id],
+  });
   return { ids: items.map(({ id }) => id), ...next };
 }

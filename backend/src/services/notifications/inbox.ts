@@ -3,7 +3,7 @@ import type { Notification } from '@guestbook/domain/contract/notifications';
 import { mayHear, notificationKinds, notificationRules, subjectPath } from '@guestbook/domain/notifications';
 import type { Access } from '@guestbook/domain/permissions';
 import { countRows } from '../../db/countRows';
-import { pageOf, readCursor } from '../../db/paging';
+import { createdKey, readPage } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import { accessByProperty } from '../access';
 import type { Context, Staff } from '../context';
@@ -16,9 +16,7 @@ export const notificationsOf = (db: Db, userId: string) =>
     .leftJoin('users as actors', 'actors.id', 'notifications.actorId')
     .selectAll('notifications')
     .select(['properties.name as propertyName', 'actors.displayName as actorName'])
-    .where('notifications.userId', '=', userId)
-    .orderBy('notifications.createdAt', 'desc')
-    .orderBy('notifications.id', 'desc');
+    .where('notifications.userId', '=', userId);
 
 type Stored = Awaited<ReturnType<ReturnType<typeof notificationsOf>['execute']>>[number];
 
@@ -35,14 +33,11 @@ export async function showNotifications(db: Db, userId: string, rows: Stored[]):
 }
 
 export async function listNotifications({ db, caller }: Context<Staff>, query: QueryOf<'GET /notifications'>) {
-  const after = readCursor(query.cursor);
-  let newest = notificationsOf(db, caller.userId).limit(query.limit + 1);
-  if (after) {
-    newest = newest.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('notifications.createdAt', 'notifications.id'), '<', tuple(...after)),
-    );
-  }
-  const page = pageOf(await newest.execute(), query.limit, (row) => row.createdAt);
+  const page = await readPage(notificationsOf(db, caller.userId), query, {
+    by: ['notifications.createdAt', 'notifications.id'],
+    direction: 'desc',
+    keyOf: createdKey,
+  });
   const unread = await countRows(
     db.selectFrom('notifications').where('userId', '=', caller.userId).where('readAt', 'is', null),
   );

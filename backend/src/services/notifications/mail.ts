@@ -43,7 +43,11 @@ async function mailUser(env: Env, userId: string): Promise<void> {
   const { db } = env.store;
   const claimedUntil = await claim(env, userId);
   if (!claimedUntil) return;
-  const rows = await notificationsOf(db, userId).where('mailAfter', '=', claimedUntil).execute();
+  const rows = await notificationsOf(db, userId)
+    .where('mailAfter', '=', claimedUntil)
+    .orderBy('notifications.createdAt', 'desc')
+    .orderBy('notifications.id', 'desc')
+    .execute();
   const [newest, ...older] = await showNotifications(db, userId, rows);
   const reader = await db
     .selectFrom('users')

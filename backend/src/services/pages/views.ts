@@ -48,7 +48,7 @@ export async function listPages(ctx: Context<Staff>, propertyId: string, query: 
     .orderBy('position')
     .limit(query.limit + 1)
     .execute();
-  const found = pageOf(rows, query.limit, ({ position }) => String(position));
+  const found = pageOf(rows, query.limit, ({ position, id }) => [position, id]);
   return { ...found, items: found.items.map(await pageViewer(ctx, found.items)) };
 }
 

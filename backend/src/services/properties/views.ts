@@ -2,7 +2,7 @@ import type { QueryOf } from '@guestbook/domain/contract';
 import type { Property } from '@guestbook/domain/contract/properties';
 import { may, type Access } from '@guestbook/domain/permissions';
 import { notFound } from '../../core/errors';
-import { pageOf, readCursor } from '../../db/paging';
+import { createdKey, readPage } from '../../db/paging';
 import { preparedForIds } from '../../db/prepared';
 import type { Row } from '../../db/tables';
 import { accessByProperty, propertyIdsWhere, type Grant } from '../access';
@@ -64,18 +64,11 @@ export async function readProperty(ctx: Context<Staff>, { propertyId, access }: 
   return property;
 }
 
-export async function listProperties(ctx: Context<Staff>, { cursor, limit }: QueryOf<'GET /properties'>) {
-  const after = readCursor(cursor);
-  let query = ctx.db
+export async function listProperties(ctx: Context<Staff>, paging: QueryOf<'GET /properties'>) {
+  const visible = ctx.db
     .selectFrom('properties')
     .selectAll()
     .where('id', 'in', await propertyIdsWhere(ctx, 'view'));
-  if (after) query = query.where((eb) => eb(eb.refTuple('createdAt', 'id'), '>', eb.tuple(...after)));
-  const rows = await query
-    .orderBy('createdAt')
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  const page = pageOf(rows, limit, (row) => row.createdAt);
+  const page = await readPage(visible, paging, { by: ['createdAt', 'id'], direction: 'asc', keyOf: createdKey });
   return { ...page, items: await showProperties(ctx, page.items, await accessByProperty(ctx.db, ctx.caller.userId)) };
 }

@@ -1,7 +1,7 @@
 import type { QueryOf } from '@guestbook/domain/contract';
 import type { Membership, TeamMember } from '@guestbook/domain/contract/team';
 import { may, permissionsFrom, type PermissionFlag } from '@guestbook/domain/permissions';
-import { pageOf, readCursor } from '../../db/paging';
+import { createdKey, readPage } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import type { Flag } from '../../db/tables/columns';
 import { staffOf } from '../access';
@@ -24,24 +24,19 @@ type Selection = Partial<QueryOf<'GET /team'>> & { id?: string };
 /** A page of member rows with their properties, each joined to the user on its other side. */
 async function memberRows({ db, caller }: Context<Staff>, mine: 'hostId' | 'userId', selection: Selection) {
   const { id, cursor, limit = 1 } = selection;
-  const after = readCursor(cursor);
   let query = db
     .selectFrom('members')
     .leftJoin('users', 'users.id', mine === 'hostId' ? 'members.userId' : 'members.hostId')
     .selectAll('members')
     .select(['users.displayName', 'users.email'])
     .where(`members.${mine}`, '=', caller.userId)
-    .where('members.status', '!=', 'removed')
-    .orderBy('members.createdAt')
-    .orderBy('members.id')
-    .limit(limit + 1);
+    .where('members.status', '!=', 'removed');
   if (id) query = query.where('members.id', '=', id);
-  if (after) {
-    query = query.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('members.createdAt', 'members.id'), '>', tuple(...after)),
-    );
-  }
-  const page = pageOf(await query.execute(), limit, (row) => row.createdAt);
+  const page = await readPage(
+    query,
+    { cursor, limit },
+    { by: ['members.createdAt', 'members.id'], direction: 'asc', keyOf: createdKey },
+  );
   const propertiesOf = await assignedTo(
     db,
     page.items.map((row) => row.id),

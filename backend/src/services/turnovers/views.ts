@@ -101,7 +101,7 @@ export async function listTurnovers(
     .orderBy('sequence', 'desc')
     .limit(limit + 1)
     .execute();
-  const page = pageOf(rows, limit, ({ sequence }) => String(sequence));
+  const page = pageOf(rows, limit, ({ sequence, id }) => [sequence, id]);
   const board = await boardOf(ctx, propertyId);
   const { show } = await turnoverViewer(ctx, page.items, [board]);
   return { ...page, items: page.items.map((row) => show(row, board)) };

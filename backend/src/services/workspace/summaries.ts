@@ -1,7 +1,7 @@
 import type { QueryOf } from '@guestbook/domain/contract';
 import type { PropertySummary } from '@guestbook/domain/contract/workspace';
 import { may, permissionFlags, type Access } from '@guestbook/domain/permissions';
-import { pageOf, readCursor } from '../../db/paging';
+import { readPage } from '../../db/paging';
 import type { Db } from '../../db/tables';
 import { accessByProperty, propertyIdsWhere } from '../access';
 import type { Context, Staff } from '../context';
@@ -82,30 +82,22 @@ export async function summaryViewer(ctx: Context<Staff>, propertyIds: string[]) 
   };
 }
 
-export async function listSummaries(ctx: Context<Staff>, { cursor, limit }: QueryOf<'GET /workspace'>) {
+export async function listSummaries(ctx: Context<Staff>, paging: QueryOf<'GET /workspace'>) {
   const { db, caller } = ctx;
-  const after = readCursor(cursor);
-  let query = workRows(db).where('properties.id', 'in', await propertyIdsWhere(ctx, 'view'));
-  if (after)
-    query = query.where((eb) => eb(eb.refTuple('properties.createdAt', 'properties.id'), '>', eb.tuple(...after)));
-  const rows = await query
-    .orderBy('properties.createdAt')
-    .orderBy('properties.id')
-    .limit(limit + 1)
-    .execute();
-  const page = pageOf(
-    rows.map((row) => ({ id: row.propertyId, row })),
-    limit,
-    ({ row }) => row.addedAt,
-  );
+  const visible = workRows(db).where('properties.id', 'in', await propertyIdsWhere(ctx, 'view'));
+  const page = await readPage(visible, paging, {
+    by: ['properties.createdAt', 'properties.id'],
+    direction: 'asc',
+    keyOf: (row) => [row.addedAt, row.propertyId],
+  });
 
   const accessOf = await accessByProperty(db, caller.userId);
   const show = await summaryViewer(
     ctx,
-    page.items.map(({ id }) => id),
+    page.items.map(({ propertyId }) => propertyId),
   );
-  const items = page.items.flatMap(({ id, row }) => {
-    const access = accessOf.get(id);
+  const items = page.items.flatMap((row) => {
+    const access = accessOf.get(row.propertyId);
     return access ? show(row, access) : [];
   });
   return { ...page, items };
