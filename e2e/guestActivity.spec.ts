@@ -98,6 +98,12 @@ test('check 10: a maintenance message written offline arrives once, unread, with
   await desk.goto('/inbox');
   await expect(shown(desk, 'Replied: A plumber comes at noon')).toBeVisible();
   await expect(shown(desk, /unread/)).toHaveCount(0);
+
+  await choosePhotos(guest, 'Add photos', [Buffer.from('No photo')]);
+  await press(guest, 'Send');
+  await expect(guest.getByRole('alert')).toContainText(/not a photo/i);
+  await press(guest, 'Remove photo 1');
+  await expect(guest.getByRole('alert')).toHaveCount(0);
 });
 
 test('check 11: three scans and two page views show in analytics, and reloads add nothing', async ({

@@ -1,4 +1,4 @@
-import { createStore, update } from 'idb-keyval';
+import { createStore, promisifyRequest, update } from 'idb-keyval';
 import { newId } from './ids';
 import type { tabs as native } from './tabs';
 
@@ -8,13 +8,14 @@ const POLL_MS = 150;
 
 const leases = createStore('guestbook-tabs', 'leases');
 
-/** Takes, renews or (with an `at` of 0) gives up a lease, unless someone else has renewed it lately. */
-async function claim(name: string, holder: string, at = Date.now()): Promise<boolean> {
+/** Takes or renews a lease, unless someone else has renewed it lately. */
+async function claim(name: string, holder: string): Promise<boolean> {
   let mine = true;
   await update<{ holder: string; at: number }>(
     name,
     (lease) => {
-      if (!lease || lease.holder === holder || Math.abs(Date.now() - lease.at) > LEASE_MS) return { holder, at };
+      if (!lease || lease.holder === holder || Math.abs(Date.now() - lease.at) > LEASE_MS)
+        return { holder, at: Date.now() };
       mine = false;
       return lease;
     },
@@ -23,6 +24,14 @@ async function claim(name: string, holder: string, at = Date.now()): Promise<boo
   ).catch(() => undefined);
   return mine;
 }
+
+/** Its name holds a stay's or a property's id, so it is not left behind. */
+const release = (name: string, holder: string) =>
+  leases('readwrite', (table) => {
+    const lease = table.get(name);
+    lease.onsuccess = () => lease.result?.holder === holder && table.delete(name);
+    return promisifyRequest(table.transaction);
+  }).catch(() => undefined);
 
 /** Leases in IndexedDB, whose transactions span tabs. Web Locks is missing on plain-HTTP addresses. */
 export const tabs: typeof native = {
@@ -34,7 +43,7 @@ export const tabs: typeof native = {
       await work();
     } finally {
       clearInterval(renewal);
-      await claim(name, holder, 0);
+      await release(name, holder);
     }
   },
 

@@ -51,7 +51,6 @@ export function useStay(): Stay {
 
 export const useSaveState = () => useVisitState(({ save }) => save);
 
-const pageGone = () => new ApiError(404, { code: 'not_found', message: 'This page is no longer in the guidebook.' });
 const needsConnection = () =>
   new ApiError(0, { code: 'unreachable', message: 'This page is not saved for offline. It needs a connection.' });
 
@@ -64,7 +63,7 @@ export function useGuidePage(id: string): { data: ShownPage | undefined; error: 
     queryFn: async () => (stay ? fetchGuidePage(stay, id) : null),
     enabled: Boolean(stay && listed?.partial),
   });
-  if (!listed?.partial) return { data: listed, error: listed ? null : pageGone(), refetch: refresh };
+  if (!listed?.partial) return { data: listed, error: null, refetch: refresh };
 
   const refused = query.error instanceof ApiError && !query.error.passing;
   const unreachable = !query.data && (query.error !== null || !online);

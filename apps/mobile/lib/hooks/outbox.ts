@@ -35,10 +35,11 @@ export function useOutboxPhotos(stay: StayAccess, ownerId: string) {
     photos.map((photo) => photoStatus(queue, photo, online)).join(),
   ).split(',');
   const uris = useFileUris(photos.map(({ id }) => photoPath(stay.stayId, id)));
-  return photos.map(({ id }, index) => ({
+  return photos.map(({ id, state, reason }, index) => ({
     id,
     uri: uris[photoPath(stay.stayId, id)],
     status: statuses[index] || undefined,
     onRetry: statuses[index] === FAILED ? () => void queue.retry([id]) : undefined,
+    ...(state === 'refused' && { reason, onRemove: () => void queue.discard([id]) }),
   }));
 }

@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import type { Via } from '@/lib/api/guest';
@@ -7,6 +7,7 @@ import { takeFirstGuidebook } from '@/lib/device/firstGuidebook';
 import { declineFirstPage } from '@/lib/device/firstPage';
 import { offerHomeScreenIcon } from '@/lib/device/offlineApp';
 import { drafts } from '@/lib/offline/drafts';
+import { onClearedElsewhere } from '@/lib/offline/guidebook/deviceId';
 import { keepFresh } from '@/lib/offline/guidebook/keepFresh';
 import { parkStay } from '@/lib/offline/guidebook/parked';
 import { noteOpened, readShelf, type ShelfEntry } from '@/lib/offline/guidebook/shelf';
@@ -83,8 +84,11 @@ function holdOpen(shared: ReturnType<typeof sharedVisit>): () => void {
   // A screen that replaces another of the same guidebook starts just after that one has let go.
   if (!visits.has(code)) visits.set(code, shared);
   const stop = keepFresh(shared.visit);
+  // Left open, this tab would save the guidebook again.
+  const stopWatching = onClearedElsewhere(() => shared.visit.erase(async () => router.replace('/')));
   return () => {
     stop();
+    stopWatching();
     if (--shared.screens === 0 && visits.get(code) === shared) visits.delete(code);
   };
 }

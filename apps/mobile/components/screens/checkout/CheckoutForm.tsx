@@ -8,7 +8,6 @@ import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Choices';
 import { Field } from '@/components/ui/Field';
-import { Notice } from '@/components/ui/Notice';
 import { confirm, toastError } from '@/components/ui/Overlays';
 import { Pill } from '@/components/ui/Pill';
 import { CheckRow, SwitchRow } from '@/components/ui/Row';
@@ -44,11 +43,10 @@ export function CheckoutForm() {
   const checkedItemIds = tasks.map(({ id }) => id).filter((id) => ticked.includes(id));
   const notesProblem = textProblem(notes);
   const issueProblem = reporting ? textProblem(description, { whenEmpty: 'Describe what is wrong.' }) : undefined;
-  const problem = notesProblem ?? issueProblem;
 
   async function submit() {
     setTried(true);
-    if (problem) return (notesProblem ? notesField : issueField).current?.focus();
+    if (issueProblem || notesProblem) return (issueProblem ? issueField : notesField).current?.focus();
     const left = tasks.length - checkedItemIds.length;
     const detail = `${left > 0 ? `You have not confirmed ${plural(left, 'task')}. ` : ''}This tells the host that you have left, and can be sent only once.`;
     if (!(await confirm({ title: 'Check out now?', detail, action: 'Check out' }))) return;
@@ -72,16 +70,13 @@ export function CheckoutForm() {
     <GuestScreen
       title="Checkout"
       footer={
-        <>
-          {tried && problem && <Notice tone="bad" title={problem} />}
-          <Button
-            kind="main"
-            label="Submit checkout"
-            busy={busy === 'sending'}
-            disabled={busy === 'picking'}
-            onPress={submit}
-          />
-        </>
+        <Button
+          kind="main"
+          label="Submit checkout"
+          busy={busy === 'sending'}
+          disabled={busy === 'picking'}
+          onPress={submit}
+        />
       }
     >
       {tasks.length === 0 && <Text step="reading">Submit this when you leave, so that your host knows.</Text>}
@@ -109,15 +104,6 @@ export function CheckoutForm() {
           </Card>
         </Section>
       )}
-      <Field
-        ref={notesField}
-        label="Notes for the host"
-        placeholder="Anything they should know"
-        multiline
-        value={notes}
-        error={notesProblem}
-        onChangeText={(text) => set({ notes: text })}
-      />
       <Card rows>
         <SwitchRow
           title="Report an issue"
@@ -128,7 +114,6 @@ export function CheckoutForm() {
       </Card>
       {reporting && (
         <Column gap="sm">
-          <Chips label="Kind of issue" options={kinds} value={kind} onChange={(to) => set({ kind: to })} />
           <Field
             ref={issueField}
             label="What is wrong?"
@@ -137,8 +122,18 @@ export function CheckoutForm() {
             error={tried ? issueProblem : undefined}
             onChangeText={(text) => set({ description: text })}
           />
+          <Chips label="Kind of issue" options={kinds} value={kind} onChange={(to) => set({ kind: to })} />
         </Column>
       )}
+      <Field
+        ref={notesField}
+        label="Notes for the host"
+        placeholder="Anything they should know"
+        multiline
+        value={notes}
+        error={notesProblem}
+        onChangeText={(text) => set({ notes: text })}
+      />
       <Column gap="sm">
         <Text step="label">Photos</Text>
         <Thumbnails photos={attached.thumbnails} />

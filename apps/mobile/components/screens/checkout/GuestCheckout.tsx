@@ -8,6 +8,7 @@ import { Thumbnails } from '@/components/ui/Thumbnails';
 import { useGuidebook, useStay } from '@/lib/hooks/guidebook';
 import { useOutbox, useOutboxPhotos } from '@/lib/hooks/outbox';
 import { GuestScreen } from '../guest/GuestScreen';
+import { RefusedPhotos } from '../messages/RefusedPhotos';
 import { CheckoutForm } from './CheckoutForm';
 
 function Outcome({
@@ -26,6 +27,7 @@ function Outcome({
       {photos.length > 0 && (
         <Section title="Photos still to send">
           <Thumbnails photos={photos} />
+          <RefusedPhotos photos={photos} />
         </Section>
       )}
     </GuestScreen>

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { limits } from '@guestbook/domain/limits';
 import { messageCategories, messageCategoryLabels, type MessageCategory } from '@guestbook/domain/messageCategories';
 import { textProblem } from '@guestbook/domain/textProblem';
@@ -82,7 +82,11 @@ export function Composer({ owner, name, withCategory, onSend }: Props) {
     <>
       {failure && <Notice tone="bad" title={failure} />}
       {tooLong && <Notice tone="bad" title={tooLong} />}
-      <Thumbnails photos={attached.thumbnails} />
+      {photos.length > 0 && (
+        <ScrollView horizontal keyboardShouldPersistTaps="handled">
+          <Thumbnails photos={attached.thumbnails} />
+        </ScrollView>
+      )}
       {withCategory && (
         <Chips
           label="About"

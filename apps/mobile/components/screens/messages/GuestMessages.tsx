@@ -11,6 +11,7 @@ import { useOutbox, useOutboxPhotos, type Entry } from '@/lib/hooks/outbox';
 import { GuestScreen } from '../guest/GuestScreen';
 import { Bubble, type Said } from './Bubble';
 import { Composer, type Written } from './Composer';
+import { RefusedPhotos } from './RefusedPhotos';
 import { ThreadScroll } from './ThreadScroll';
 import { thumbnailsOf } from './thumbnailsOf';
 
@@ -61,7 +62,7 @@ function GuestBubble({ message, entry }: Shown) {
       photos={thumbnailsOf(message.media, sending)}
       status={refused ? 'Not sent' : entry?.state === 'waiting' ? 'Waiting to send' : undefined}
     >
-      {refused && <Refused entry={entry} />}
+      {refused ? <Refused entry={entry} /> : <RefusedPhotos photos={sending} />}
     </Bubble>
   );
 }

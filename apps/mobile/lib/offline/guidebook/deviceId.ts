@@ -1,5 +1,6 @@
 import { newId } from '@/lib/device/ids';
 import { secrets } from '@/lib/device/secrets';
+import { tabs } from '@/lib/device/tabs';
 
 const SECRET = 'guest.device';
 
@@ -18,3 +19,11 @@ export async function forgetDeviceId(): Promise<void> {
   unsaved = undefined;
   await secrets.remove(SECRET);
 }
+
+/** Calls `listener` when another tab has cleared the stay data. Returns the way to stop. */
+export const onClearedElsewhere = (listener: () => unknown) =>
+  tabs.onStorageChange(SECRET, async () => {
+    if (await secrets.read(SECRET)) return;
+    unsaved = undefined;
+    listener();
+  });

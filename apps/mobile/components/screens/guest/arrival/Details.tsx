@@ -54,14 +54,16 @@ export function Label({ icon, label, chip }: Heading & { chip?: boolean }) {
   );
 }
 
+export const panel = {
+  overflow: 'hidden',
+  borderRadius: corners.sheet,
+  borderWidth: 1,
+  borderColor: colors.line,
+  backgroundColor: colors.card,
+} as const;
+
 const styles = StyleSheet.create({
-  card: {
-    overflow: 'hidden',
-    borderRadius: corners.sheet,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-  },
+  card: panel,
   hideLastLine: { marginBottom: -1 },
   detail: { marginHorizontal: space.lg, paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.line },
   chip: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: corners.round },

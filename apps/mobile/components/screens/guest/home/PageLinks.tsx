@@ -11,6 +11,7 @@ import { Column } from '@/components/ui/Stack';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { colors, corners, sizes, space } from '@/constants/tokens';
+import { panel } from '../arrival/Details';
 import { pathOfPage, type GuestPath } from '../paths';
 
 /** Draws a picture over its parent, or nothing while there is none to be had. */
@@ -141,13 +142,7 @@ const styles = StyleSheet.create({
   square: { width: '100%', aspectRatio: 1.35, borderRadius: corners.sheet },
 
   cards: { gap: space.lg },
-  card: {
-    overflow: 'hidden',
-    borderRadius: corners.sheet,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
-  },
+  card: panel,
   sideways: { flexDirection: 'row' },
   banner: { width: '100%', aspectRatio: 2 },
   spine: { width: 84, minHeight: 88 },

@@ -5,6 +5,7 @@ import { pageIcons } from '@guestbook/domain/pageTypes';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
+import { goBack } from '@/components/ui/Screen';
 import { Empty, Loaded } from '@/components/ui/States';
 import { usePageView } from '@/lib/hooks/analytics';
 import { useGuidebook, useGuidePage } from '@/lib/hooks/guidebook';
@@ -48,7 +49,13 @@ export function PageScreen({ pageId }: { pageId: string }) {
         </Details>
       )}
       <RichText blocks={tasks.map(({ text }) => ({ type: 'item', depth: 0, spans: [{ text }] }))} />
-      {hasOwnParts ? (
+      {!listed ? (
+        <Empty
+          icon="book-outline"
+          title="This page is no longer in the guidebook."
+          action={{ label: 'Back to the guide', onPress: () => goBack(home) }}
+        />
+      ) : hasOwnParts ? (
         query.data && <Content page={query.data} />
       ) : (
         <Loaded query={query}>
