@@ -58,7 +58,7 @@ export function openSqlite(path: string): Store {
     native.pragma(pragma);
   }
   // A checkpoint writes each changed page once, so rarer ones write less. Commits are flushed all the same.
-  native.pragma('wal_autocheckpoint = 8000');
+  native.pragma('wal_autocheckpoint = 16000');
   // In kB. The system caches the file too, so a larger cache gains little.
   native.pragma('cache_size = -10000');
   const prepare = statementsOf(native);

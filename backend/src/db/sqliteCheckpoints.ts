@@ -8,7 +8,7 @@ const CHECKPOINT = `
   const { parentPort, workerData } = require('node:worker_threads');
   const database = new (require(workerData.library))(workerData.path, { fileMustExist: true });
   database.pragma('synchronous = FULL');
-  const timer = setInterval(() => database.pragma('wal_checkpoint(passive)'), 300);
+  const timer = setInterval(() => database.pragma('wal_checkpoint(passive)'), 100);
   parentPort.once('message', () => {
     clearInterval(timer);
     database.close();
