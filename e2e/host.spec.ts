@@ -27,11 +27,15 @@ test('check 2, check 3: a host creates a property and fills the WiFi page, and g
   await field(host, 'Name').fill('Lake Cabin');
   await choosePhotos(host, 'Add a cover photo', [await jpeg()]);
   await expect(shown(host, 'Change cover')).toBeVisible();
+  await press(host, 'Back');
+  await expect(shown(host, 'Kept as a draft')).toBeVisible();
+  await press(host, /^Add .*property/);
   await press(host, 'Cards', 'radio');
   await press(host, 'Clay', 'radio');
   await expectAccessible(host);
   await press(host, 'Save');
   await expect(shown(host, 'Add the door code')).toBeVisible();
+  expect((await shown(host, 'Property added').boundingBox()).y).toBeGreaterThan(700);
   await expectAccessible(host);
   const saved = async () => (await ana.call('GET /properties')).items[0];
   await expect.poll(saved).toMatchObject({ layout: 'cards', themeColor: '#B0492B', cover: { kind: 'image' } });
@@ -80,7 +84,8 @@ test('check 5, check 12: an old code and a deleted property both say "Code not f
   const [host, guest] = [await device(book.host), await device()];
 
   await host.goto(`/properties/${book.id}`);
-  await press(host, 'Share with guests');
+  await expect(shown(host, 'Write the guidebook')).toBeVisible();
+  await press(host, 'Share');
   await press(host, 'Regenerate code');
   await press(host, 'Regenerate');
   await expect(shown(host, 'New code ready')).toBeVisible();
@@ -126,9 +131,13 @@ test('a host reorders pages, pastes and formats text, and retries a failed uploa
   const book = await openGuidebook(await signUp(server.url));
   const firstTypes = async () => (await book.pages()).slice(0, 3).map(({ type }) => type);
   const host = await device(book.host);
-  await host.goto(`/properties/${book.id}/guidebook`);
-
   const handle = (title) => host.getByRole('button', { name: `Move ${title}`, exact: true });
+  const dragScript = new Promise((resolve) => void host.route('**/DragList-*.js', resolve));
+  await host.goto(`/properties/${book.id}/guidebook`);
+  const early = await handle('WiFi').elementHandle();
+  await (await dragScript).continue();
+  await early.waitForElementState('hidden');
+
   const top = await handle('I just arrived').boundingBox();
   await handle('WiFi').hover();
   await host.mouse.down();

@@ -12,7 +12,7 @@ test('check 6: a member assigned one of two properties sees only that one', asyn
   await host.goto('/home');
   await tab(host, 'Team').click();
   await press(host, 'Invite someone');
-  await field(host, 'Who is it for?').fill('Cleo');
+  await field(host, 'Their name').fill('Cleo');
   await press(host, 'Maintenance', 'radio');
   await expect(host.getByRole('switch', { name: /Run turnovers/ })).not.toBeChecked();
   await press(host, 'Cleaner', 'radio');

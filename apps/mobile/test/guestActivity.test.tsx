@@ -136,7 +136,7 @@ test('a host reads the inbox, answers once through a lost reply, and opens the c
     { text: 'Behind the shed' },
   ]);
 
-  await press('Checkout');
+  await press('See checkout');
   await screen.findByText('Lovely stay');
   app.unmount();
   openApp('/analytics', host);

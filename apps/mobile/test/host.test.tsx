@@ -40,7 +40,7 @@ jest.mock('expo/dom/internal', () => {
 // The router's test library swaps in a mock that the sortable list cannot run on.
 jest.dontMock('react-native-reanimated');
 // Compiling it on a cold cache takes longer than a query waits.
-beforeAll(() => void require('@/components/ui/SortableRows'));
+beforeAll(() => void require('@/components/ui/DragList'));
 
 const start = async () => openGuidebook(await signUp(serverUrl));
 

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, corners, space } from '@/constants/tokens';
+import { colors, sizes, space } from '@/constants/tokens';
 import { useLook } from './look';
 import { CountBadge } from './Pill';
 import { Inline } from './Stack';
@@ -27,10 +27,14 @@ export function Chips<Value>({ label, options, value, onChange, scroll }: Props<
             role="radio"
             aria-checked={on}
             onPress={() => onChange(option.value)}
-            style={styles.fit}
+            style={scroll ? styles.short : styles.fit}
           >
             <View style={[styles.chip, on && { backgroundColor: tint, borderColor: accent }]}>
-              <Text step="label" color={on ? colors.text : colors.secondaryOnFill}>
+              <Text
+                step="label"
+                color={on ? colors.text : colors.secondaryOnFill}
+                numberOfLines={scroll ? 1 : undefined}
+              >
                 {option.label}
               </Text>
             </View>
@@ -82,16 +86,17 @@ export function SubTabs<Value>({ label, options, value, onChange }: Props<Value>
 const styles = StyleSheet.create({
   chips: { rowGap: 0 },
   fit: { maxWidth: '100%' },
+  short: { maxWidth: 240 },
   strip: { flexGrow: 0, flexShrink: 0 },
   chip: {
     paddingHorizontal: space.md,
     paddingVertical: 7,
-    borderRadius: corners.round,
+    borderRadius: sizes.touch / 2,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  tabs: { flexDirection: 'row', flexWrap: 'wrap', borderBottomWidth: 1, borderColor: colors.line },
+  tabs: { flexDirection: 'row', flexWrap: 'wrap', marginBottom: -1, borderBottomWidth: 1, borderColor: colors.line },
   tab: {
     flexDirection: 'row',
     alignItems: 'center',

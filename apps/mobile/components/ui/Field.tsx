@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, corners, sizes, space, tones, typeScale } from '@/constants/tokens';
 import { useLook } from './look';
 import { Column, Inline } from './Stack';
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.control,
   },
-  lines: { minHeight: 92, textAlignVertical: 'top' },
+  // Phones grow a field with its text by themselves.
+  lines: { minHeight: 92, textAlignVertical: 'top', ...Platform.select({ web: { fieldSizing: 'content' } }) },
   wrong: { borderColor: tones.bad.text },
 });

@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.sm,
     paddingVertical: 3,
-    borderRadius: corners.round,
+    borderRadius: corners.sheet,
     borderWidth: 1,
   },
   digits: { fontSize: 11, lineHeight: 12 },

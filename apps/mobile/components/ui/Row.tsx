@@ -39,7 +39,7 @@ export function Row({ icon, leading, trailing, controls, onPress, ...words }: Ro
       <Box {...(onPress && { onPress })} style={styles.row}>
         {icon ? <Icon name={icon} size={22} /> : leading}
         <RowWords {...words} />
-        {trailing}
+        {trailing ? <View>{trailing}</View> : null}
         {onPress && !controls && <Icon name="chevron-forward" size={18} color={colors.secondary} />}
       </Box>
       {controls}

@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   bar: { backgroundColor: colors.card, borderColor: colors.line },
   header: { borderBottomWidth: 1 },
-  titleRow: { minHeight: sizes.bar, paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.xs },
+  titleRow: { minHeight: sizes.bar, paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: 6 },
   strip: { paddingHorizontal: space.lg },
   withBack: { paddingLeft: space.xs },
   content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingBottom: space.xxl },

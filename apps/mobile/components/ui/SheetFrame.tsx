@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, corners, sizes, space } from '@/constants/tokens';
 import { AboveKeyboard, FormScroll } from '@/lib/device/keyboard';
@@ -17,14 +17,15 @@ export interface SheetProps {
 
 export function SheetFrame({ title, onClose, footer, children, above }: SheetProps & { above?: ReactNode }) {
   const { top, bottom } = useSafeAreaInsets();
+  const wide = useWindowDimensions().width > sizes.column + space.huge;
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
-      <AboveKeyboard style={[styles.backdrop, { paddingTop: top }]} inset={bottom}>
+      <AboveKeyboard style={[styles.backdrop, wide && styles.middle, { paddingTop: top }]} inset={bottom}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        <View style={[styles.sheet, { paddingBottom: bottom }]}>
-          <View style={styles.handle} />
+        <View style={[styles.sheet, wide ? styles.dialog : { paddingBottom: bottom }]}>
+          {!wide && <View style={styles.handle} />}
           <Inline style={styles.titleRow}>
-            <Text step="section" heading={2}>
+            <Text step="section" heading={2} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label="Close" color={colors.secondary} onPress={onClose} />
@@ -54,6 +55,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: corners.sheet,
     borderTopRightRadius: corners.sheet,
   },
+  middle: { justifyContent: 'center' },
+  dialog: { maxWidth: 520, paddingTop: space.sm, borderRadius: corners.sheet },
   handle: {
     alignSelf: 'center',
     width: 36,
@@ -62,7 +65,8 @@ const styles = StyleSheet.create({
     borderRadius: corners.round,
     backgroundColor: colors.line,
   },
-  titleRow: { justifyContent: 'space-between', paddingLeft: space.lg, paddingRight: space.xs },
+  titleRow: { paddingLeft: space.lg, paddingRight: space.xs },
+  title: { flex: 1, minWidth: 0, paddingVertical: space.sm },
   scroll: { flexGrow: 0, flexShrink: 1 },
   content: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
   footer: { paddingHorizontal: space.lg, paddingVertical: space.md, borderTopWidth: 1, borderColor: colors.line },

@@ -29,7 +29,7 @@ export function Empty({ icon, title, detail, action }: EmptyProps) {
       <View style={styles.disc}>
         <Icon name={icon} size={28} color={colors.secondaryOnFill} />
       </View>
-      <Column gap="xs">
+      <Column gap="xs" style={styles.words}>
         <Text step="section" center>
           {title}
         </Text>
@@ -39,7 +39,7 @@ export function Empty({ icon, title, detail, action }: EmptyProps) {
           </Text>
         ) : null}
       </Column>
-      {action && <Button kind="main" {...action} />}
+      {action && <Button kind="main" {...action} style={styles.action} />}
     </Column>
   );
 }
@@ -78,5 +78,7 @@ export function Loaded<Data>({ query, children }: { query: Source<Data>; childre
 
 const styles = StyleSheet.create({
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xxl },
+  words: { width: '100%', maxWidth: 320 },
+  action: { minWidth: 160, marginTop: space.xs },
   disc: { padding: space.lg, borderRadius: corners.round, backgroundColor: colors.quiet },
 });

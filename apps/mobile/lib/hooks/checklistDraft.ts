@@ -51,12 +51,14 @@ export function useChecklistDraft(propertyId: string, kind: ChecklistKind, saved
     else draft.set({ base: draft.value?.base ?? savedContent, items: next });
   }
 
+  /** Resolves to false when the list changed again while it was being saved. */
   async function save() {
     changedWhileSaving.current = undefined;
     const result = await saving.mutateAsync(items);
     const newer = changedWhileSaving.current as ChecklistItem[] | undefined;
     if (newer) draft.set({ base: contentOf(result.items), items: newer });
     else draft.clear();
+    return !newer;
   }
 
   return {

@@ -1,8 +1,10 @@
 import { useState, type ComponentProps } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { limits } from '@guestbook/domain/limits';
 import { IconButton } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
+import { sizes } from '@/constants/tokens';
 
 /** `isNew` states the rule, and lets a password manager suggest one. */
 export function PasswordField<Values extends FieldValues, Parsed>({
@@ -21,9 +23,13 @@ export function PasswordField<Values extends FieldValues, Parsed>({
           icon={shown ? 'eye-off-outline' : 'eye-outline'}
           label={shown ? 'Hide' : 'Show'}
           onPress={() => setShown(!shown)}
+          style={styles.eye}
         />
       }
+      style={styles.input}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({ input: { paddingRight: sizes.touch }, eye: { position: 'absolute', right: 0 } });

@@ -30,6 +30,7 @@ export function Welcome() {
         <Column>
           <Button kind="main" icon="qr-code-outline" label="I'm a guest" onPress={() => router.push('/code')} />
           <Button label="Host or team sign-in" onPress={() => router.push('/sign-in')} />
+          <Button kind="link" label="New host? Start here" onPress={() => router.push('/sign-up')} />
         </Column>
       </ScrollView>
     </SafeAreaView>

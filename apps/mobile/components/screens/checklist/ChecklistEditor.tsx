@@ -8,7 +8,7 @@ import { plural } from '@guestbook/domain/words';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { confirm, toast, toastError } from '@/components/ui/Overlays';
+import { toastError } from '@/components/ui/Overlays';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Sheet } from '@/components/ui/Sheet';
@@ -18,7 +18,9 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/tokens';
 import { useChecklistDraft } from '@/lib/hooks/checklistDraft';
 import { useChecklist } from '@/lib/hooks/checklists';
-import { useWorkspace } from '@/lib/hooks/workspace';
+import { usePropertyRow } from '@/lib/hooks/workspace';
+import { useFinish } from '../property/EditorScreen';
+import { DiscardButton, NOT_SAVED, useDraftReminder } from '../property/Unsaved';
 import { EditableTasks } from './EditableTasks';
 import { CopySheet, PasteSheet, StarterSheet, useCopySources } from './ImportSheets';
 import { Reorder } from './Reorder';
@@ -51,6 +53,9 @@ function Editor({ propertyId, kind, name, saved }: Props) {
   const [open, setOpen] = useState<Open>();
   const [reordering, setReordering] = useState(false);
   const canCopy = useCopySources(propertyId, kind).length > 0;
+  const back = `/properties/${propertyId}` as const;
+  const finish = useFinish(back);
+  const leaving = useDraftReminder(draft.unsaved && !draft.saving);
   const withRooms = kind === 'turnover';
   const close = () => setOpen(undefined);
   const change = (next: ChecklistItem[]) => {
@@ -62,14 +67,11 @@ function Editor({ propertyId, kind, name, saved }: Props) {
       items.flatMap((item) => (item.id === old[0]?.id ? fresh : old.some(({ id }) => id === item.id) ? [] : [item])),
     );
 
-  async function discard() {
-    const question = {
-      title: 'Discard your changes?',
-      detail: 'The list goes back to how it was last saved.',
-      action: 'Discard',
-      danger: true,
-    };
-    if (await confirm(question)) draft.discard();
+  async function save() {
+    const whole = await draft.save();
+    if (!whole) return;
+    leaving();
+    finish('Checklist saved');
   }
 
   const waysToAdd = (
@@ -89,13 +91,13 @@ function Editor({ propertyId, kind, name, saved }: Props) {
       {draft.overtaken && (
         <Notice tone="attention" title="Someone changed this list since you began. Saving replaces their version." />
       )}
-      <Inline>
-        <Button label="Discard" onPress={discard} style={styles.discard} />
+      <Inline style={styles.buttons}>
+        <DiscardButton kind="outline" onDiscard={draft.discard} />
         <Button
           kind="main"
           label="Save"
           busy={draft.saving}
-          onPress={() => draft.save().then(() => toast('Checklist saved'), toastError)}
+          onPress={() => save().catch(toastError)}
           style={styles.save}
         />
       </Inline>
@@ -117,8 +119,8 @@ function Editor({ propertyId, kind, name, saved }: Props) {
   return (
     <Screen
       title={wording[kind].title}
-      subtitle={[name, plural(items.length, 'task')].filter(Boolean).join(' · ')}
-      back="/home"
+      subtitle={[plural(items.length, 'task'), draft.unsaved ? NOT_SAVED : name].filter(Boolean).join(' · ')}
+      back={back}
       scroll={false}
       actions={actions}
       footer={footer}
@@ -186,7 +188,7 @@ export function ChecklistEditor() {
   const params = useLocalSearchParams<{ id: string; kind?: string }>();
   const kind = params.kind === 'checkout' ? 'checkout' : 'turnover';
   const query = useChecklist(params.id, kind);
-  const property = useWorkspace().data?.find(({ id }) => id === params.id);
+  const property = usePropertyRow(params.id);
   const allowed = !property || may(property.access, kind === 'turnover' ? 'manageTurnovers' : 'own');
   if (query.data && allowed)
     return <Editor propertyId={params.id} kind={kind} name={property?.name} saved={query.data.items} />;
@@ -207,6 +209,6 @@ export function ChecklistEditor() {
 
 const styles = StyleSheet.create({
   ways: { paddingVertical: space.lg },
-  discard: { minHeight: 48 },
+  buttons: { alignItems: 'stretch' },
   save: { flex: 1 },
 });

@@ -4,10 +4,10 @@ import type { ChecklistItem } from '@guestbook/domain/contract/checklists';
 import { byRoom, roomTitle, type Room } from '@guestbook/domain/rooms';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { ListLine } from '@/components/ui/ListLine';
 import { Photo } from '@/components/ui/Photo';
 import { Pill } from '@/components/ui/Pill';
 import { Column, Inline } from '@/components/ui/Stack';
-import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { UnderHeader } from '@/components/ui/UnderHeader';
 import { colors, sizes, space } from '@/constants/tokens';
@@ -28,7 +28,7 @@ interface Props {
 function TaskLine({ task, onPress }: { task: ChecklistItem; onPress(): void }) {
   const reference = useWorkPicture(task.referencePhoto, 320);
   return (
-    <Tap onPress={onPress} style={styles.task}>
+    <ListLine centered onPress={onPress}>
       <Column grow gap="hair">
         <Text step="reading">{task.text}</Text>
         {task.instruction ? (
@@ -40,7 +40,7 @@ function TaskLine({ task, onPress }: { task: ChecklistItem; onPress(): void }) {
       </Column>
       {task.referencePhoto && <Photo uri={reference} label="" color={task.referencePhoto.color} style={styles.photo} />}
       <Icon name="chevron-forward" size={18} color={colors.secondary} />
-    </Tap>
+    </ListLine>
   );
 }
 
@@ -67,7 +67,7 @@ export function EditableTasks({ items, withRooms, header, footer, onEdit, onEdit
     }
     return (
       <Inline style={styles.room}>
-        <Text step="section" heading={2}>
+        <Text step="section" heading={2} style={styles.roomName}>
           {roomTitle(line.room)}
         </Text>
         <IconButton
@@ -99,15 +99,8 @@ export function EditableTasks({ items, withRooms, header, footer, onEdit, onEdit
 
 const styles = StyleSheet.create({
   content: { paddingTop: space.lg },
-  room: { justifyContent: 'space-between', marginTop: space.sm, borderBottomWidth: 1, borderColor: colors.line },
-  task: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingVertical: space.md,
-    borderBottomWidth: 1,
-    borderColor: colors.line,
-  },
+  room: { marginTop: space.sm, borderBottomWidth: 1, borderColor: colors.line },
+  roomName: { flex: 1, minWidth: 0, paddingVertical: space.sm },
   photo: { width: sizes.touch, height: sizes.touch, borderRadius: space.sm },
   add: { alignSelf: 'flex-start', marginLeft: -space.sm },
 });

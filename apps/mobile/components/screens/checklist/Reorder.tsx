@@ -19,6 +19,7 @@ export function Reorder({ items, onChange }: { items: ChecklistItem[]; onChange(
 
   const header = rooms.length > 1 && (
     <Chips
+      scroll
       label="What to reorder"
       options={[
         { value: undefined, label: 'Rooms' },
@@ -43,7 +44,7 @@ export function Reorder({ items, onChange }: { items: ChecklistItem[]; onChange(
         const moved = order.flatMap(({ tasks }) => tasks);
         onChange(within ? rooms.flatMap((room) => (room === within ? moved : room.items)) : moved);
       }}
-      scrolls={{ header }}
+      header={header}
     />
   );
 }

@@ -57,6 +57,7 @@ function ArrivalForm({ arrival, reload }: { arrival: HostArrival; reload(): Prom
     <EditorScreen
       title={TITLE}
       back={back}
+      propertyId={propertyId}
       edits={edits}
       saving={saving.isPending || step === 'counting'}
       onSave={save}

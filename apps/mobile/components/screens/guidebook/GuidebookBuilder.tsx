@@ -19,7 +19,7 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/tokens';
 import { useAddPage, useArrangedPages, useOutline } from '@/lib/hooks/pages';
-import { useProperty } from '@/lib/hooks/properties';
+import { usePropertyRow } from '@/lib/hooks/workspace';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 
 const shownCount = (pages: OutlinePage[]) =>
@@ -32,7 +32,7 @@ export function GuidebookBuilder() {
   return (
     <Screen
       title="Guidebook"
-      subtitle={useProperty(id).data?.name}
+      subtitle={usePropertyRow(id)?.name}
       back={`/properties/${id}`}
       scroll={false}
       actions={<Button kind="link" label="Preview" onPress={() => router.push(`/properties/${id}/preview`)} />}
@@ -51,10 +51,8 @@ function Pages({ id, saved, onAdd }: { id: string; saved: OutlinePage[]; onAdd()
       labelOf={({ title }) => title}
       onReorder={(order) => arrange({ order: order.map((page) => page.id) })}
       renderItem={(page) => <PageRow page={page} onSwitch={(visible) => arrange({ pageId: page.id, visible })} />}
-      scrolls={{
-        header: <Text tone="secondary">{shownCount(pages)}. Tap one to write it.</Text>,
-        footer: pages.length < limits.pagesPerProperty && <Button icon="add" label="Add a page" onPress={onAdd} />,
-      }}
+      header={<Text tone="secondary">{shownCount(pages)}. Tap one to write it.</Text>}
+      footer={pages.length < limits.pagesPerProperty && <Button icon="add" label="Add a page" onPress={onAdd} />}
     />
   );
 }

@@ -59,7 +59,14 @@ function PageForm({ page, wifi }: { page: Page; wifi?: Wifi }) {
   }
 
   return (
-    <EditorScreen title={title} back={back} edits={edits} saving={saving.isPending} onSave={save}>
+    <EditorScreen
+      title={title}
+      back={back}
+      propertyId={propertyId}
+      edits={edits}
+      saving={saving.isPending}
+      onSave={save}
+    >
       <Field label="Title" {...edits.text('title')} />
       {wifi && <WifiFields text={edits.text} />}
       {type === 'checkout_list' ? (
@@ -73,13 +80,13 @@ function PageForm({ page, wifi }: { page: Page; wifi?: Wifi }) {
           onChange={(html) => edits.set({ bodyHtml: html })}
         />
       )}
+      <PageMedia pageId={id} media={page.media} />
       <PageSwitches
         page={page}
         choices={values}
         filled={Boolean(values.bodyHtml || values.wifiName || values.wifiPassword)}
         onChange={edits.set}
       />
-      <PageMedia pageId={id} media={page.media} />
       {type === 'custom' && (
         <Button
           kind="danger"

@@ -7,7 +7,7 @@ import { goBack } from '@/components/ui/Screen';
 import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
-import { colors, space } from '@/constants/tokens';
+import { colors, sizes, space } from '@/constants/tokens';
 import { GuidebookContext, previewOf } from '@/lib/hooks/guidebook';
 import { usePreview } from '@/lib/hooks/pages';
 import { GuestArrival } from '../guest/arrival/GuestArrival';
@@ -50,5 +50,11 @@ export function Preview() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.card },
-  banner: { justifyContent: 'space-between', paddingHorizontal: space.lg },
+  banner: {
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.lg,
+  },
 });

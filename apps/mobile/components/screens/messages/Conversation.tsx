@@ -37,7 +37,9 @@ export function Conversation() {
       back="/inbox"
       scroll={false}
       actions={
-        checkoutId && <Button kind="link" label="Checkout" onPress={() => router.push(`/checkouts/${checkoutId}`)} />
+        checkoutId && (
+          <Button kind="link" label="See checkout" onPress={() => router.push(`/checkouts/${checkoutId}`)} />
+        )
       }
       footer={stay && <Composer owner={user.id} name={`property/${stay.propertyId}/reply/${stayId}`} onSend={reply} />}
     >

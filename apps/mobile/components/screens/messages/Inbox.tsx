@@ -5,13 +5,13 @@ import type { CheckoutSummary } from '@guestbook/domain/contract/checkouts';
 import type { Thread } from '@guestbook/domain/contract/messages';
 import { momentLabel } from '@guestbook/domain/times';
 import { SubTabs } from '@/components/ui/Choices';
+import { ListLine } from '@/components/ui/ListLine';
 import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
 import { Column, Inline } from '@/components/ui/Stack';
 import { Empty, Loaded } from '@/components/ui/States';
-import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
-import { colors, space } from '@/constants/tokens';
+import { UnderHeader } from '@/components/ui/UnderHeader';
 import { useCheckouts, useInbox } from '@/lib/hooks/messages';
 import { TasksPill } from '../checkout/TasksPill';
 import { MoreRows } from '../turnover/MoreRows';
@@ -29,22 +29,24 @@ interface RowProps {
 
 function InboxRow({ title, at, words, unread, onPress, children }: RowProps) {
   return (
-    <Tap onPress={onPress} style={styles.row}>
-      <Inline style={styles.top}>
-        <Text step="row" numberOfLines={1}>
-          {title}
-        </Text>
-        <Text step="caption" tone="secondary" style={styles.time}>
-          {momentLabel(at)}
-        </Text>
-      </Inline>
-      {words ? (
-        <Text tone={unread ? undefined : 'secondary'} numberOfLines={2}>
-          {words}
-        </Text>
-      ) : null}
-      <Inline wrap>{children}</Inline>
-    </Tap>
+    <ListLine onPress={onPress}>
+      <Column grow gap="xs">
+        <Inline style={styles.top}>
+          <Text step="row" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text step="caption" tone="secondary" style={styles.time}>
+            {momentLabel(at)}
+          </Text>
+        </Inline>
+        {words ? (
+          <Text tone={unread ? undefined : 'secondary'} numberOfLines={2}>
+            {words}
+          </Text>
+        ) : null}
+        <Inline wrap>{children}</Inline>
+      </Column>
+    </ListLine>
   );
 }
 
@@ -133,18 +135,17 @@ const tabs = [
 export function Inbox() {
   const [tab, setTab] = useState('messages');
   return (
-    <Screen title="Inbox" scroll={false}>
-      <Column style={styles.tabs}>
-        <SubTabs label="From guests" options={tabs} value={tab} onChange={setTab} />
-      </Column>
-      {tab === 'messages' ? <Threads /> : <Checkouts />}
+    <Screen
+      title="Inbox"
+      scroll={false}
+      strip={<SubTabs label="From guests" options={tabs} value={tab} onChange={setTab} />}
+    >
+      <UnderHeader>{tab === 'messages' ? <Threads /> : <Checkouts />}</UnderHeader>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  tabs: { marginVertical: -space.sm },
-  row: { gap: space.xs, paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.line },
-  top: { justifyContent: 'space-between' },
+  top: { justifyContent: 'space-between', alignItems: 'baseline' },
   time: { flexShrink: 0 },
 });

@@ -9,7 +9,7 @@ import { Empty, Loaded } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/tokens';
 import { usePlaces } from '@/lib/hooks/places';
-import { useProperty } from '@/lib/hooks/properties';
+import { usePropertyRow } from '@/lib/hooks/workspace';
 import { useUploads } from '@/lib/hooks/uploads';
 import { PlacePhoto } from './PlacePhoto';
 
@@ -39,7 +39,7 @@ export function LocalGuide() {
   return (
     <Screen
       title="Local guide"
-      subtitle={useProperty(id).data?.name}
+      subtitle={usePropertyRow(id)?.name}
       back={`/properties/${id}`}
       scroll={false}
       floating={Boolean(query.data?.length) && <AddButton {...add} />}

@@ -1,26 +1,23 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
 import { placeFields, type Place, type PlaceFields } from '@guestbook/domain/contract/places';
 import { pinOf } from '@guestbook/domain/pins';
 import { placeCategories, placeCategoryLabels } from '@guestbook/domain/placeCategories';
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Choices';
-import { Labelled } from '@/components/ui/Field';
-import { FormField } from '@/components/ui/FormField';
+import { Field, Labelled } from '@/components/ui/Field';
 import { confirm, toastError } from '@/components/ui/Overlays';
-import { goBack, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { Empty, Loaded } from '@/components/ui/States';
 import { Thumbnails } from '@/components/ui/Thumbnails';
-import type { Picked } from '@/lib/device/picker';
 import { useDeletePlace, usePlaces, useSavePlace } from '@/lib/hooks/places';
 import { useProperty } from '@/lib/hooks/properties';
-import { useUser } from '@/lib/hooks/session';
 import { startUploads } from '@/lib/hooks/uploads';
-import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
-import { SubmitButton } from '../account/SubmitButton';
+import { useEdits } from '@/lib/hooks/useEdits';
+import { useWaitingPhoto } from '@/lib/hooks/waitingPhoto';
 import { AddPhoto } from '../media/AddPhoto';
 import { DirectUploads } from '../media/DirectUploads';
+import { EditorScreen, useFinish } from '../property/EditorScreen';
 import { PinField } from './PinField';
 
 const blank: PlaceFields = { name: '', category: 'restaurant', note: '', address: '', lat: null, lng: null };
@@ -29,54 +26,62 @@ const categories = placeCategories.map((value) => ({ value, label: placeCategory
 function PlaceForm({ propertyId, place }: { propertyId: string; place?: Place }) {
   const guide = `/properties/${propertyId}/places` as const;
   const property = useProperty(propertyId).data;
+  const draft = `place/${place?.id ?? propertyId}`;
+  const edits = useEdits({ schema: placeFields, saved: place ? placeFields.parse(place) : blank, draft });
   const saving = useSavePlace(propertyId, place?.id);
   const deleting = useDeletePlace();
-  const [picked, setPicked] = useState<Picked[]>([]);
+  const finish = useFinish(guide);
+  const [photo, setPhoto] = useWaitingPhoto(draft);
   const [pinProblem, setPinProblem] = useState<string>();
-  const form = useSchemaForm({
-    schema: placeFields,
-    initial: place ? placeFields.parse(place) : blank,
-    draft: { owner: useUser().id, name: `place/${place?.id ?? propertyId}` },
-    async save(fields) {
-      if (pinProblem) throw new Error(pinProblem);
-      const { id } = await saving.mutateAsync(fields);
-      startUploads({ ownerType: 'place', ownerId: id }, picked);
-      goBack(guide);
-    },
-  });
-  const { control } = form;
-  const category = useController({ control, name: 'category' }).field;
-  const lat = useController({ control, name: 'lat' }).field;
-  const lng = useController({ control, name: 'lng' }).field;
+  const { values } = edits;
+
+  function discard() {
+    edits.discard();
+    setPhoto();
+  }
+
+  async function save() {
+    if (pinProblem) return toastError(pinProblem);
+    const saved = edits.validate() && (await edits.send(() => saving.mutateAsync(values)));
+    if (!saved) return;
+    if (photo) startUploads({ ownerType: 'place', ownerId: saved.id }, [photo]);
+    setPhoto();
+    finish(place ? 'Saved' : 'Place added');
+  }
 
   async function remove({ id, name }: Place) {
     const question = { title: `Delete ${name}?`, detail: 'Guests who planned a visit keep its name in their plans.' };
-    if (await confirm({ ...question, action: 'Delete', danger: true })) {
-      await deleting.mutateAsync(id).then(() => goBack(guide), toastError);
-    }
+    if (!(await confirm({ ...question, action: 'Delete', danger: true }))) return;
+    await deleting.mutateAsync(id);
+    discard();
+    finish('Place deleted');
   }
 
   return (
-    <Screen
+    <EditorScreen
       title={place ? 'Edit place' : 'New place'}
-      subtitle={property?.name}
       back={guide}
-      footer={<SubmitButton form={form} label="Save" />}
+      propertyId={propertyId}
+      edits={{ ...edits, edited: edits.edited || photo !== undefined, discard }}
+      saving={saving.isPending || deleting.isPending}
+      onSave={save}
     >
-      <FormField control={control} name="name" label="Name" autoCapitalize="words" />
+      <Field label="Name" autoCapitalize="words" autoFocus={!place} {...edits.text('name')} />
       <Labelled label="Category">
-        <Chips label="Category" options={categories} value={category.value} onChange={category.onChange} />
+        <Chips
+          label="Category"
+          options={categories}
+          value={values.category}
+          onChange={(category) => edits.set({ category })}
+        />
       </Labelled>
-      <FormField control={control} name="note" label="Note" placeholder="Why you like it, and when to go" multiline />
-      <FormField control={control} name="address" label="Address" />
+      <Field label="Note" placeholder="Why you like it, and when to go" multiline {...edits.text('note')} />
+      <Field label="Address" {...edits.text('address')} />
       <PinField
-        value={pinOf({ lat: lat.value, lng: lng.value })}
+        value={pinOf(values)}
         around={property && pinOf(property)}
         onProblem={setPinProblem}
-        onChange={(pin) => {
-          lat.onChange(pin?.lat ?? null);
-          lng.onChange(pin?.lng ?? null);
-        }}
+        onChange={(pin) => edits.set({ lat: pin?.lat ?? null, lng: pin?.lng ?? null })}
       />
       <Labelled label="Photo">
         {place ? (
@@ -85,15 +90,21 @@ function PlaceForm({ propertyId, place }: { propertyId: string; place?: Place })
             media={place.photo ? [place.photo] : []}
             most={1}
           />
+        ) : photo ? (
+          <Thumbnails photos={[{ id: photo.uri, uri: photo.uri, onRemove: () => setPhoto() }]} />
         ) : (
-          <>
-            <Thumbnails photos={picked.map(({ uri }) => ({ id: uri, uri, onRemove: () => setPicked([]) }))} />
-            <AddPhoto room={1 - picked.length} onPicked={setPicked} />
-          </>
+          <AddPhoto room={1} onPicked={([picked]) => setPhoto(picked)} />
         )}
       </Labelled>
-      {place && <Button kind="danger" label="Delete place" busy={deleting.isPending} onPress={() => remove(place)} />}
-    </Screen>
+      {place && (
+        <Button
+          kind="danger"
+          icon="trash-outline"
+          label="Delete place"
+          onPress={() => remove(place).catch(toastError)}
+        />
+      )}
+    </EditorScreen>
   );
 }
 

@@ -31,7 +31,7 @@ export function CoverButtons({ onPicked, onRemove }: { onPicked(photos: Picked[]
         onPress={() => pick('library')}
         style={{ flexGrow: 1 }}
       />
-      {onRemove && <Button label="Remove" spoken="Remove cover" onPress={onRemove} />}
+      {onRemove && <Button label="Remove" spoken="Remove cover" onPress={onRemove} style={{ flexGrow: 1 }} />}
     </Inline>
   );
 }

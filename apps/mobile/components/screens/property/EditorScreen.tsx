@@ -1,11 +1,13 @@
-import { useFocusEffect, useNavigation, type Href } from 'expo-router';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useNavigation, type Href } from 'expo-router';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { confirm, toast } from '@/components/ui/Overlays';
+import { toast } from '@/components/ui/Overlays';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { Loaded, Loading } from '@/components/ui/States';
 import type { Edits } from '@/lib/hooks/useEdits';
+import { usePropertyRow } from '@/lib/hooks/workspace';
+import { DiscardButton, NOT_SAVED, useDraftReminder } from './Unsaved';
 
 interface Frame {
   title: string;
@@ -37,38 +39,30 @@ export function useFinish(back: Href) {
 
 interface Props extends Frame {
   edits: Pick<Edits<object>, 'ready' | 'edited' | 'failure' | 'discard'>;
-  saveLabel?: string;
+  /** Names the property under the title. */
+  propertyId?: string;
   saving: boolean;
   onSave(): unknown;
   children: ReactNode;
 }
 
-export function EditorScreen({ edits, saveLabel = 'Save', saving, onSave, children, ...frame }: Props) {
-  const unsaved = useRef(false);
-  useEffect(() => void (unsaved.current = edits.edited && !saving));
-  useFocusEffect(useCallback(() => () => void (unsaved.current && toast('Not saved yet. Kept as a draft.')), []));
-
-  async function discard() {
-    const detail = 'What you changed since the last save is dropped.';
-    if (await confirm({ title: 'Discard your changes?', detail, action: 'Discard changes', danger: true })) {
-      edits.discard();
-    }
-  }
-
+export function EditorScreen({ edits, propertyId, saving, onSave, children, ...frame }: Props) {
+  const leaving = useDraftReminder(edits.edited && !saving);
+  const property = usePropertyRow(propertyId);
   return (
     <Screen
       {...frame}
-      subtitle={edits.edited ? 'Not saved yet' : undefined}
-      actions={edits.edited && <Button kind="link" label="Discard" onPress={discard} />}
+      subtitle={edits.edited ? NOT_SAVED : property?.name}
+      actions={edits.edited && <DiscardButton onDiscard={edits.discard} />}
       footer={
         <>
           {edits.failure && <Notice tone="bad" title={edits.failure} />}
           <Button
             kind="main"
-            label={saveLabel}
+            label="Save"
             busy={saving}
             onPress={() => {
-              unsaved.current = false;
+              leaving();
               onSave();
             }}
           />

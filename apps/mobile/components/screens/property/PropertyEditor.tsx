@@ -11,6 +11,7 @@ import type { Picked } from '@/lib/device/picker';
 import { useDeleteProperty, useProperty, useSaveProperty } from '@/lib/hooks/properties';
 import { mediaUrl, startUploads, useRemoveMedia, useUploads } from '@/lib/hooks/uploads';
 import { useEdits } from '@/lib/hooks/useEdits';
+import { useWaitingPhoto } from '@/lib/hooks/waitingPhoto';
 import { PinField } from '../places/PinField';
 import { CoverButtons, CoverUploads, coverTarget } from './Cover';
 import { AwaitingRecord, EditorScreen, useFinish } from './EditorScreen';
@@ -32,7 +33,8 @@ export function PropertyEditor() {
 
 /** A saved property's cover uploads at once. A new one's waits here for the property to exist. */
 function useCover(property?: Property) {
-  const [waiting, setWaiting] = useState<Picked>();
+  const [picked, setWaiting] = useWaitingPhoto('cover');
+  const waiting = property ? undefined : picked;
   const uploading = useUploads(coverTarget(property?.id ?? '')).filter(({ failure }) => !failure);
   const removal = useRemoveMedia();
   const stored = property?.cover;
@@ -48,7 +50,8 @@ function useCover(property?: Property) {
   return {
     waiting,
     uri: (waiting ?? uploading.at(-1))?.uri ?? (stored ? mediaUrl(stored, 800) : undefined),
-    pick: (picked: Picked[]) => (property ? startUploads(coverTarget(property.id), picked) : setWaiting(picked[0])),
+    pick: (photos: Picked[]) => (property ? startUploads(coverTarget(property.id), photos) : setWaiting(photos[0])),
+    forget: () => void (waiting && setWaiting()),
     remove: waiting || stored ? remove : undefined,
   };
 }
@@ -64,7 +67,13 @@ function PropertyForm({ property }: { property?: Property }) {
   const cover = useCover(property);
   const finish = useFinish(back);
   const [pinProblem, setPinProblem] = useState<string>();
+  const [pinning, setPinning] = useState(false);
   const { values } = edits;
+
+  function discard() {
+    edits.discard();
+    cover.forget();
+  }
 
   async function save() {
     if (pinProblem) return toastError(pinProblem);
@@ -72,6 +81,7 @@ function PropertyForm({ property }: { property?: Property }) {
     if (!saved) return;
     if (property) return finish('Saved');
     if (cover.waiting) startUploads(coverTarget(saved.id), [cover.waiting]);
+    cover.forget();
     finish('Property added', () => router.replace(`/properties/${saved.id}`));
   }
 
@@ -79,22 +89,35 @@ function PropertyForm({ property }: { property?: Property }) {
     <EditorScreen
       title={property ? 'Edit property' : 'New property'}
       back={back}
-      edits={edits}
+      edits={{ ...edits, edited: edits.edited || cover.waiting !== undefined, discard }}
       saving={saving.isPending}
       onSave={save}
     >
-      <Field label="Name" placeholder="What guests know it as" autoCapitalize="words" {...edits.text('name')} />
+      <Field
+        label="Name"
+        placeholder="What guests know it as"
+        autoCapitalize="words"
+        autoFocus={!property}
+        {...edits.text('name')}
+      />
       <Field
         label="Address"
         hint="Optional. Guests can open it in their maps app."
         autoComplete="street-address"
         {...edits.text('address')}
       />
-      <PinField
-        value={pinOf(values)}
-        onChange={(pin) => edits.set({ lat: pin?.lat ?? null, lng: pin?.lng ?? null })}
-        onProblem={setPinProblem}
-      />
+      {pinning || pinOf(values) ? (
+        <PinField
+          value={pinOf(values)}
+          onChange={(pin) => {
+            setPinning(true);
+            edits.set({ lat: pin?.lat ?? null, lng: pin?.lng ?? null });
+          }}
+          onProblem={setPinProblem}
+        />
+      ) : (
+        <Button icon="location-outline" label="Add a map pin" onPress={() => setPinning(true)} />
+      )}
       <Section title="How guests see it">
         <LookPreview {...values} coverUri={cover.uri} />
         {property && <CoverUploads propertyId={property.id} />}

@@ -34,7 +34,13 @@ export function PropertyHome() {
       {summary?.cover && <Cover cover={summary.cover} />}
       <CoverUploads propertyId={id} />
       {owns && <ForGuests id={id} />}
-      <TurnoverCard propertyId={id} />
+      {owns ? (
+        <Section title="Turnover">
+          <TurnoverCard propertyId={id} />
+        </Section>
+      ) : (
+        <TurnoverCard propertyId={id} />
+      )}
       {owns && (
         <Section title="More for guests">
           <Card rows>

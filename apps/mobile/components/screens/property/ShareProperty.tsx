@@ -20,11 +20,10 @@ import { copyText, shareText } from '@/lib/device/share';
 import { sharedImageSize, shareImage, shareImageLabel } from '@/lib/device/shareImage';
 import { hostPrintUrl } from '@/lib/hooks/print';
 import { freshSignUrl, useProperty, useReplaceCode, useSharing } from '@/lib/hooks/properties';
+import { LocalLinkNotice } from './LocalLinkNotice';
 
 /** Without the mark that counts a visit as a scan. */
 const plainLink = (guestUrl: string) => guestUrl.replace(/\?.*/, '');
-
-const LOCAL_LINK = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])[:/]/;
 
 export const devicesLine = (devices: number) =>
   devices === 0
@@ -99,13 +98,7 @@ function Ways({ id, name, code, url }: Record<'id' | 'name' | 'code' | 'url', st
           action={{ label: 'Write some', onPress: () => router.push(`/properties/${id}/guidebook`) }}
         />
       )}
-      {LOCAL_LINK.test(url) && (
-        <Notice
-          tone="attention"
-          title="Guests' phones can't open this link yet"
-          detail="It works only on the computer that runs Guestbook. Give the server a public address before you print a sign."
-        />
-      )}
+      <LocalLinkNotice url={url} title="Guests' phones can't open this link yet" />
       <Card style={styles.ticket}>
         <QrCode value={url} size={Math.min(264, width - 64)} label={`QR code for ${name}`} onDrawn={setDrawing} />
         <Column gap="hair">

@@ -5,7 +5,7 @@ interface NextStep {
   label: string;
   why: string;
   /** Below the property's own address. */
-  path: 'arrival' | 'share' | `pages/${string}`;
+  path: 'arrival' | 'guidebook' | 'share' | `pages/${string}`;
 }
 
 /** The one thing that a host should do next, until guests have opened the current code. */
@@ -21,6 +21,9 @@ export function nextStep({ pages, hasDoorAccess, hasWifi, devices }: Outline): N
   }
   if (!hasWifi && wifi?.awaitingContent) {
     return { label: 'Add the WiFi', why: 'Guests can then join with one scan.', path: `pages/${wifi.id}` };
+  }
+  if (pages.every(({ type, empty }) => empty || type === 'arrival' || type === 'wifi')) {
+    return { label: 'Write the guidebook', why: 'Next, the house rules and a welcome.', path: 'guidebook' };
   }
   return { label: 'Share with guests', why: 'No guest has opened this code yet.', path: 'share' };
 }

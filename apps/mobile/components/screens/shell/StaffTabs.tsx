@@ -1,4 +1,7 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { AboveBarContext } from '@/components/ui/Screen';
 import { useStaffBar } from '@/lib/hooks/staffBar';
@@ -18,11 +21,18 @@ function Bar({ current, open }: { current: string | undefined; open(name: string
   return <BottomBar items={items} />;
 }
 
+/** In a browser, the keyboard would otherwise walk through the controls of the tabs underneath. */
+function Scene({ children }: { children: ReactNode }) {
+  const covered = !useIsFocused() && Platform.OS === 'web';
+  return <View style={{ flex: 1, display: covered ? 'none' : 'flex' }}>{children}</View>;
+}
+
 export function StaffTabs() {
   return (
     <AboveBarContext value>
       <Tabs
         screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <Scene>{children}</Scene>}
         tabBar={({ state, navigation }) => (
           <Bar current={state.routes[state.index]?.name} open={(name) => navigation.navigate(name)} />
         )}

@@ -13,6 +13,7 @@ import { space } from '@/constants/tokens';
 import { copyText, shareText } from '@/lib/device/share';
 import { useUser } from '@/lib/hooks/session';
 import { useRenewInvitation } from '@/lib/hooks/team';
+import { LocalLinkNotice } from '../property/LocalLinkNotice';
 import { hasExpired } from './memberStatus';
 
 /** `quiet` gives up the screen's one main button, while there are changes to save. */
@@ -47,6 +48,7 @@ export function InvitationCard({ member, quiet }: { member: TeamMember; quiet: b
   }
   return (
     <Card style={styles.card}>
+      <LocalLinkNotice url={inviteUrl} title="Their phone can't open this link yet" />
       <Column gap="sm" style={styles.centered}>
         <QrCode value={inviteUrl} size={184} label="QR code of the invitation" />
         <Text step="display" selectable center style={styles.code}>
@@ -57,7 +59,7 @@ export function InvitationCard({ member, quiet }: { member: TeamMember; quiet: b
         </Text>
       </Column>
       <Button kind={kind} icon="share-outline" label="Share invitation" onPress={() => share().catch(toastError)} />
-      <Inline wrap>
+      <Inline wrap style={styles.pair}>
         <Button
           label="Copy link"
           style={styles.half}
@@ -73,5 +75,6 @@ const styles = StyleSheet.create({
   card: { padding: space.lg },
   centered: { alignItems: 'center', paddingBottom: space.sm },
   code: { letterSpacing: 2 },
-  half: { flexGrow: 1, flexBasis: 110 },
+  pair: { alignItems: 'stretch' },
+  half: { flexGrow: 1, flexBasis: 110, minWidth: 'auto' },
 });

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import { memberFields } from '@guestbook/domain/contract/team';
 import { rolePresets } from '@guestbook/domain/roles';
 import { Screen } from '@/components/ui/Screen';
-import { Loaded } from '@/components/ui/States';
 import { useUser } from '@/lib/hooks/session';
 import { useInvite } from '@/lib/hooks/team';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { SubmitButton } from '../account/SubmitButton';
+import { AwaitingRecord } from '../property/EditorScreen';
 import { MemberFields, withLiveProperties } from './MemberFields';
 import { useOwnProperties, type OwnProperty } from './useOwnProperties';
 
@@ -38,9 +38,5 @@ function InviteForm({ properties }: { properties: OwnProperty[] }) {
 export function Invite() {
   const properties = useOwnProperties();
   if (properties.data) return <InviteForm properties={properties.data} />;
-  return (
-    <Screen {...frame}>
-      <Loaded query={properties}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <AwaitingRecord {...frame} query={properties} />;
 }

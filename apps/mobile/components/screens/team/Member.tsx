@@ -8,6 +8,7 @@ import { useUser } from '@/lib/hooks/session';
 import { useChangeMember, useMembers, useRemoveMember } from '@/lib/hooks/team';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { SubmitButton } from '../account/SubmitButton';
+import { DiscardButton, NOT_SAVED, useDraftReminder } from '../property/Unsaved';
 import { InvitationCard } from './InvitationCard';
 import { MemberFields, withLiveProperties, type MemberValues } from './MemberFields';
 import { nameOf, Status } from './memberStatus';
@@ -61,20 +62,15 @@ function MemberForm({ member, properties }: { member: TeamMember; properties: Ow
     },
   });
   const { isDirty } = form.formState;
-  const footer = isDirty && (
-    <>
-      <SubmitButton form={form} label="Save changes" />
-      <Button kind="link" label="Discard changes" onPress={() => form.reset()} />
-    </>
-  );
+  useDraftReminder(isDirty && !form.saving);
 
   return (
     <Screen
       title={nameOf(member)}
-      subtitle={member.email ?? undefined}
+      subtitle={isDirty ? NOT_SAVED : (member.email ?? undefined)}
       back="/team"
-      actions={<Status member={member} inHeader />}
-      footer={footer}
+      actions={isDirty ? <DiscardButton onDiscard={() => form.reset()} /> : <Status member={member} inHeader />}
+      footer={isDirty && <SubmitButton form={form} label="Save changes" />}
     >
       <InvitationCard member={member} quiet={isDirty} />
       <MemberFields form={form} properties={properties} withName={member.status === 'invited'} />

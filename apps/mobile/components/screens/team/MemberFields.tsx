@@ -7,7 +7,7 @@ import { Card, Section } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Choices';
 import { FormField } from '@/components/ui/FormField';
 import { SwitchRow } from '@/components/ui/Row';
-import { PropertyPicker } from './PropertyPicker';
+import { AssignedProperties } from './AssignedProperties';
 import type { OwnProperty } from './useOwnProperties';
 
 export type MemberValues = z.infer<typeof memberFields>;
@@ -46,7 +46,7 @@ export function MemberFields({ form: { control, setValue, formState }, propertie
         <FormField
           control={control}
           name="name"
-          label="Who is it for?"
+          label="Their name"
           hint="Optional. Only you see this, until they join under their own name."
           autoCapitalize="words"
           autoComplete="off"
@@ -64,7 +64,7 @@ export function MemberFields({ form: { control, setValue, formState }, propertie
           />
         )}
       </Section>
-      <PropertyPicker
+      <AssignedProperties
         properties={properties}
         value={values.propertyIds}
         onChange={(propertyIds) => change({ propertyIds })}

@@ -11,17 +11,20 @@ import { Empty, Loaded } from '@/components/ui/States';
 import { useMembers } from '@/lib/hooks/team';
 import { Bell } from '../notifications/Bell';
 import { Avatar } from './Avatar';
-import { SEARCH_FROM, SearchField } from './SearchField';
+import { SEARCH_FROM, SearchField } from '@/components/ui/SearchField';
 import { nameOf, Status } from './memberStatus';
 import { useOwnProperties, type OwnProperty } from './useOwnProperties';
+
+const LONGEST_LIST = 40;
 
 const invite = () => router.push('/team/invite');
 
 function propertiesLine({ propertyIds }: TeamMember, properties: OwnProperty[] = []): string {
   if (propertyIds.length === 0) return 'No properties yet';
   const names = propertyIds.length <= 2 ? properties.filter(({ id }) => propertyIds.includes(id)) : [];
-  return names.length === propertyIds.length
-    ? names.map(({ name }) => name).join(', ')
+  const listed = names.map(({ name }) => name).join(', ');
+  return names.length === propertyIds.length && listed.length <= LONGEST_LIST
+    ? listed
     : plural(propertyIds.length, 'property', 'properties');
 }
 

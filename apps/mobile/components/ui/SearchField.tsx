@@ -1,4 +1,4 @@
-import { Field } from '@/components/ui/Field';
+import { Field } from './Field';
 
 /** A list this long gets a search field. */
 export const SEARCH_FROM = 9;

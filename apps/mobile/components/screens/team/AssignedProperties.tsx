@@ -5,7 +5,7 @@ import { Card, Section } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { CheckRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { SEARCH_FROM, SearchField } from './SearchField';
+import { SEARCH_FROM, SearchField } from '@/components/ui/SearchField';
 import type { OwnProperty } from './useOwnProperties';
 
 const FIRST_SHOWN = SEARCH_FROM - 1;
@@ -18,7 +18,7 @@ interface Props {
   error?: string;
 }
 
-export function PropertyPicker({ properties, value, onChange, error }: Props) {
+export function AssignedProperties({ properties, value, onChange, error }: Props) {
   const [search, setSearch] = useState('');
   const [shown, setShown] = useState(FIRST_SHOWN);
   // Those assigned at the start come first, and stay put while boxes are ticked.
