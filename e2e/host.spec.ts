@@ -201,6 +201,22 @@ test('a host reorders pages, pastes and formats text, and retries a failed uploa
   });
 });
 
+test('long names and doubled text leave every control in reach', async ({ server, device }) => {
+  const book = await openGuidebook(await signUp(server.url), { name: 'W'.repeat(80) });
+  const host = await device(book.host, { viewport: { width: 320, height: 568 } });
+  await host.goto('/home');
+  await expect(shown(host, 'WWW')).toBeVisible();
+  await press(host, 'Settings', 'tab');
+  await expect(shown(host, 'WWW')).toHaveCount(0);
+  await host.addStyleTag({ content: '[role=tab] [dir] { font-size: 22px !important }' });
+  const cut = (labels) => labels.map((label) => label.scrollWidth > label.clientWidth);
+  expect(await host.locator('[role=tab] [dir]').evaluateAll(cut)).toEqual(Array(5).fill(false));
+
+  await host.goto(`/properties/${book.id}/edit`);
+  await press(host, 'Delete property');
+  await expect(host.getByRole('button', { name: 'Close' })).toBeInViewport({ ratio: 1 });
+});
+
 test('a list pasted as plain text gets real bullets', async ({ server, device }) => {
   const book = await openGuidebook(await signUp(server.url));
   const host = await device(book.host);

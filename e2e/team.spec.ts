@@ -40,6 +40,7 @@ test('check 6: a member assigned one of two properties sees only that one', asyn
     await press(host, 'Lake Cabin', 'checkbox');
     await press(host, 'City Loft', 'checkbox');
     await press(host, /Message guests/, 'switch');
+    await expect(shown(host, 'Not saved yet')).toBeVisible();
     await press(host, 'Save changes');
     await expect(shown(cleaner, 'City Loft')).toBeVisible();
     await expect(cleaner.getByText('Lake Cabin')).toHaveCount(0);

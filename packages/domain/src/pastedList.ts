@@ -19,9 +19,40 @@ interface Line {
 const MARKER =
   /^(?:[•◦▪▫■●○‣⁃·►▸➤→☐☑☒□▢❏◻⬜✓✔✅\uF000-\uF0FF]\uFE0F?|\[[\sxX✓]?\]|\(\s?\)|[-–—](?![\d-])|[*+>](?=\s)|\*(?=[^*]+$)|\(?\d{1,3}[.)](?!\d)|\d{1,3}(?=\t|\s[-–]\s\D)|\(?[a-z][.)](?=\s)|o(?=\t| {2})|(?:TRUE|FALSE)(?=\t))\s*/u;
 const MOST_MARKERS = 4;
-const COLUMN_TITLES = /^(?:room|area|section)\t+(?:task|item|job)s?$/i;
+/** Spreadsheets put quotes around a cell that holds a line break. */
+const QUOTED_CELL = /(^|\t)"([^"]*(?:""[^"]*)*)"(?=\t|$)/gm;
+/** A rule, a code fence or nothing. */
+const NO_WORDS = /^(?:[-–—_=*\s]*|```\w*)$/;
 
 const tidy = (words: string) => words.replace(/\s+/g, ' ').trim();
+
+const cellsOf = (row: string) => row.split('\t').map(tidy);
+const columnsOf = (row: string) =>
+  [/^(?:room|area|section)s?$/i, /^(?:task|item|job)s?$/i].map((title) =>
+    cellsOf(row).findIndex((cell) => title.test(cell)),
+  );
+
+/** The lines of the text. Under a row of column titles, each is put in the order room, then task with its remarks. */
+function rowsOf(text: string): string[] {
+  const unquoted = text.includes('\t')
+    ? text.replace(QUOTED_CELL, (_all, before: string, cell: string) => before + tidy(cell.replaceAll('""', '"')))
+    : text;
+  const rows = unquoted.split(/\r\n|[\n\r\v\u2028\u2029]/);
+  let [room, task] = [-1, -1];
+  return rows.map((row) => {
+    const [roomTitle = -1, taskTitle = -1] = columnsOf(row);
+    if (roomTitle >= 0 && taskTitle >= 0) {
+      [room, task] = [roomTitle, taskTitle];
+      return '';
+    }
+    if (room < 0 || !row.includes('\t')) return row;
+    const cells = cellsOf(row);
+    const isBoxOrNumber = (cell: string, at: number) =>
+      /^(?:TRUE|FALSE)$/.test(cell) || (at === 0 && /^\d+$/.test(cell));
+    const remarks = cells.filter((cell, at) => at !== room && at !== task && !isBoxOrNumber(cell, at));
+    return `${cells[room] ?? ''}\t${[cells[task], ...remarks].filter(Boolean).join(', ')}`;
+  });
+}
 
 function readLine(raw: string): Line {
   let rest = raw.trim();
@@ -56,12 +87,9 @@ const shouts = (words: string) => words === words.toUpperCase() && words !== wor
  * heading or has tasks set under it; a line that could be either stays a task, so that no words are lost.
  */
 export function readPastedList(pasted: string): ListedTask[] {
-  const lines = pasted
-    .replace(/[\uFEFF\u200B]/g, '')
-    .split(/\r\n|[\n\r\v\u2028\u2029]/)
-    .filter((raw) => !COLUMN_TITLES.test(raw.trim()))
+  const lines = rowsOf(pasted.replace(/[\uFEFF\u200B]/g, ''))
     .map(readLine)
-    .filter(({ words }) => !/^[-–—_=*\s]*$/.test(words));
+    .filter(({ words }) => !NO_WORDS.test(words));
 
   // Without any written heading, the layout tells rooms from tasks.
   const byLayout = !lines.some((line) => line.titled || line.room);

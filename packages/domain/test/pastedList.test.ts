@@ -21,6 +21,9 @@ describe('a pasted list', () => {
       'rooms in capitals': 'KITCHEN\nWipe the counters\nEmpty the fridge\nBATHROOM\nFresh towels',
       'two spreadsheet columns':
         'Room\tTask\nKitchen\tWipe the counters\n\tEmpty the fridge\n\t\nBathroom\tFresh towels\t',
+      'columns in another order, with numbers, boxes and a quoted cell':
+        '#\t Task \tDone\tRoom\n1\t"Wipe the\ncounters"\tTRUE\tKitchen\n2\tEmpty the fridge\tFALSE\t\n3\tFresh towels\t\tBathroom',
+      'a code fence': '```text\nKitchen:\nWipe the counters\nEmpty the fridge\nBathroom:\nFresh towels\n```',
       'spreadsheet tick boxes':
         'Kitchen:\nFALSE\tWipe the counters\nTRUE\tEmpty the fridge\nBathroom:\nFALSE\tFresh towels',
     }),
@@ -42,6 +45,13 @@ describe('a pasted list', () => {
     expect(readPastedList(`Porch:\n${text}\n• ${text}`)).toEqual([
       { section: 'Porch', text },
       { section: 'Porch', text },
+    ]);
+  });
+
+  test("keeps a spreadsheet's remarks with their task", () => {
+    expect(readPastedList('Room\tTask\tRemarks\nPorch\tSweep\t\n\tMop\tTwice')).toEqual([
+      { section: 'Porch', text: 'Sweep' },
+      { section: 'Porch', text: 'Mop, Twice' },
     ]);
   });
 

@@ -25,7 +25,7 @@ export function SheetFrame({ title, onClose, footer, children, above }: SheetPro
         <View style={[styles.sheet, wide ? styles.dialog : { paddingBottom: bottom }]}>
           {!wide && <View style={styles.handle} />}
           <Inline style={styles.titleRow}>
-            <Text step="section" heading={2} style={styles.title}>
+            <Text step="section" heading={2} numberOfLines={4} style={styles.title}>
               {title}
             </Text>
             <IconButton icon="close" label="Close" color={colors.secondary} onPress={onClose} />

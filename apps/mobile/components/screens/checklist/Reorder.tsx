@@ -19,7 +19,6 @@ export function Reorder({ items, onChange }: { items: ChecklistItem[]; onChange(
 
   const header = rooms.length > 1 && (
     <Chips
-      scroll
       label="What to reorder"
       options={[
         { value: undefined, label: 'Rooms' },

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { pageFields, type OutlinePage } from '@guestbook/domain/contract/pages';
 import { limits } from '@guestbook/domain/limits';
@@ -50,14 +50,19 @@ function Pages({ id, saved, onAdd }: { id: string; saved: OutlinePage[]; onAdd()
       items={pages}
       labelOf={({ title }) => title}
       onReorder={(order) => arrange({ order: order.map((page) => page.id) })}
-      renderItem={(page) => <PageRow page={page} onSwitch={(visible) => arrange({ pageId: page.id, visible })} />}
+      renderItem={(page) => <PageRow page={page} onSwitch={arrange} />}
       header={<Text tone="secondary">{shownCount(pages)}. Tap one to write it.</Text>}
       footer={pages.length < limits.pagesPerProperty && <Button icon="add" label="Add a page" onPress={onAdd} />}
     />
   );
 }
 
-function PageRow({ page, onSwitch }: { page: OutlinePage; onSwitch(visible: boolean): void }) {
+interface RowProps {
+  page: OutlinePage;
+  onSwitch(change: { pageId: string; visible: boolean }): void;
+}
+
+const PageRow = memo(function PageRow({ page, onSwitch }: RowProps) {
   const { id, propertyId, type, title, excerpt, empty, visible } = page;
   const address = type === 'arrival' ? 'arrival' : (`pages/${id}` as const);
   return (
@@ -79,10 +84,10 @@ function PageRow({ page, onSwitch }: { page: OutlinePage; onSwitch(visible: bool
           {excerpt || pagePrompts[type]}
         </Text>
       </Tap>
-      <Switch label={`Show ${title}`} value={visible} onChange={onSwitch} />
+      <Switch label={`Show ${title}`} value={visible} onChange={(on) => onSwitch({ pageId: id, visible: on })} />
     </Inline>
   );
-}
+});
 
 const newPageFields = pageFields.pick({ title: true });
 

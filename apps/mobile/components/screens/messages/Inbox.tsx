@@ -32,7 +32,7 @@ function InboxRow({ title, at, words, unread, onPress, children }: RowProps) {
     <ListLine onPress={onPress}>
       <Column grow gap="xs">
         <Inline style={styles.top}>
-          <Text step="row" numberOfLines={2}>
+          <Text step="row" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           <Text step="caption" tone="secondary" style={styles.time}>
@@ -146,6 +146,7 @@ export function Inbox() {
 }
 
 const styles = StyleSheet.create({
-  top: { justifyContent: 'space-between', alignItems: 'baseline' },
+  top: { alignItems: 'baseline' },
+  title: { flex: 1, minWidth: 0 },
   time: { flexShrink: 0 },
 });

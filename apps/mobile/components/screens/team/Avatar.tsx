@@ -13,9 +13,9 @@ const initialsOf = (name: string) =>
 export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
   const initials = initialsOf(name);
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
+    <View aria-hidden style={[styles.disc, { minWidth: size, minHeight: size }]}>
       {initials ? (
-        <Text step={size > 48 ? 'title' : 'label'} color={colors.main} allowFontScaling={false}>
+        <Text step="label" color={colors.main} allowFontScaling={false}>
           {initials}
         </Text>
       ) : (
