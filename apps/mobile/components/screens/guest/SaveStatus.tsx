@@ -38,7 +38,7 @@ export function SaveBadge() {
   if (preview) return null;
   if (!online) return <Pill tone="attention" icon="cloud-offline-outline" label="No signal" />;
   if (status === 'saved') return <Pill tone="good" icon="checkmark-circle" label="Works offline" />;
-  if (status in troubles) return <Pill tone="attention" icon="alert-circle-outline" label="Needs signal" />;
+  if (status in troubles) return <Pill tone="attention" icon="alert-circle-outline" label="Online only" />;
   return status === 'saving' && <Pill icon="cloud-download-outline" label="Saving…" />;
 }
 

@@ -10,7 +10,7 @@ import { useLook } from '@/components/ui/look';
 import { Notice } from '@/components/ui/Notice';
 import { Column, Inline } from '@/components/ui/Stack';
 import { Thumbnails } from '@/components/ui/Thumbnails';
-import { corners, sizes } from '@/constants/tokens';
+import { corners, sizes, space } from '@/constants/tokens';
 import type { Picked } from '@/lib/device/picker';
 import { usePhotoDraft } from '@/lib/hooks/photoDraft';
 import { useDraft } from '@/lib/hooks/useDraft';
@@ -83,7 +83,7 @@ export function Composer({ owner, name, withCategory, onSend }: Props) {
       {failure && <Notice tone="bad" title={failure} />}
       {tooLong && <Notice tone="bad" title={tooLong} />}
       {photos.length > 0 && (
-        <ScrollView horizontal keyboardShouldPersistTaps="handled">
+        <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.photos}>
           <Thumbnails photos={attached.thumbnails} />
         </ScrollView>
       )}
@@ -134,6 +134,7 @@ export function Composer({ owner, name, withCategory, onSend }: Props) {
 }
 
 const styles = StyleSheet.create({
+  photos: { marginRight: -space.lg },
   row: { alignItems: 'flex-end' },
   first: { marginLeft: -10 },
   input: { minHeight: 44, maxHeight: 140 },

@@ -32,6 +32,7 @@ code.large { font-size: 1.7em; line-height: 1.2 }
 .body a { color: var(--accent) }
 .photos { display: flex; flex-wrap: wrap; gap: 8px; margin-top: 1em }
 .photos img { width: auto; max-width: 100%; height: 52mm; border-radius: 8px; object-fit: contain; break-inside: avoid }
+.checkout_list { break-inside: avoid; }
 .tasks { padding: 0; list-style: none }
 .tasks li { display: flex; gap: 0.7em; padding: 0.3em 0; break-inside: avoid }
 .tasks li::before { content: ""; flex: none; width: 1em; height: 1em; margin-top: 0.2em; border: 1.5px solid var(--accent); border-radius: 3px }

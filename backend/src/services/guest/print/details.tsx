@@ -52,7 +52,7 @@ export function WifiDetail({ label, network }: { label: string; network: Network
       )}
       {wifiName && (
         <p>
-          Network: <b>{wifiName}</b>
+          Network: <bdi>{wifiName}</bdi>
         </p>
       )}
       {wifiPassword ? (

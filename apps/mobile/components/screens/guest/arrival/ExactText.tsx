@@ -15,7 +15,7 @@ export function LookAlikes({ of }: { of: string }) {
     <Inline wrap gap="md" style={styles.notes}>
       {notes.map(({ char, name }) => (
         <Inline key={name} gap="xs">
-          <NativeText style={styles.key}>{char ?? '\u00a0'}</NativeText>
+          <NativeText style={styles.key}>{char ?? '␣'}</NativeText>
           <Text step="caption" tone="secondary">
             {name}
           </Text>
