@@ -18,7 +18,7 @@ import { useOwnProperties, type OwnProperty } from './useOwnProperties';
 const settingsOf = ({ propertyIds, ...rest }: MemberValues) =>
   memberFields.parse({ ...rest, propertyIds: [...propertyIds].sort() });
 
-function RemoveButton({ member }: { member: TeamMember }) {
+function RemoveButton({ member, onRemoved }: { member: TeamMember; onRemoved(): void }) {
   const removal = useRemoveMember();
   const words =
     member.status === 'invited'
@@ -41,6 +41,7 @@ function RemoveButton({ member }: { member: TeamMember }) {
   async function remove() {
     if (!(await confirm({ ...words.question, danger: true }))) return;
     await removal.mutateAsync(member.id);
+    onRemoved();
     toast(words.done);
     goBack('/team');
   }
@@ -62,7 +63,7 @@ function MemberForm({ member, properties }: { member: TeamMember; properties: Ow
     },
   });
   const { isDirty } = form.formState;
-  useDraftReminder(isDirty && !form.saving);
+  const leaving = useDraftReminder(isDirty && !form.saving);
 
   return (
     <Screen
@@ -74,7 +75,7 @@ function MemberForm({ member, properties }: { member: TeamMember; properties: Ow
     >
       <InvitationCard member={member} quiet={isDirty} />
       <MemberFields form={form} properties={properties} withName={member.status === 'invited'} />
-      <RemoveButton member={member} />
+      <RemoveButton member={member} onRemoved={leaving} />
     </Screen>
   );
 }
