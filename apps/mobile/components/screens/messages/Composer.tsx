@@ -134,7 +134,7 @@ export function Composer({ owner, name, withCategory, onSend }: Props) {
 }
 
 const styles = StyleSheet.create({
-  photos: { marginRight: -space.lg },
+  photos: { flexGrow: 0, marginRight: -space.lg },
   row: { alignItems: 'flex-end' },
   first: { marginLeft: -10 },
   input: { minHeight: 44, maxHeight: 140 },
