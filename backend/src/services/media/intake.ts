@@ -1,4 +1,4 @@
-import { createHash, randomUUID, subtle, type Hash } from 'node:crypto';
+import { createHash, hash, randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import { limits, megabytes } from '@guestbook/domain/limits';
 import { badInput, tooLarge, unsupportedFile } from '../../core/errors';
@@ -26,9 +26,6 @@ const SNIFF_BYTES = 4100;
 const loadFileTypes = lazily(() => import('file-type'));
 const loadImages = lazily(() => import('./images'));
 
-/** Off the main thread. */
-const hashed = async (content: Buffer) => Buffer.from(await subtle.digest('SHA-256', content)).toString('hex');
-
 async function* chunksOf(upload: Readable): AsyncGenerator<Buffer, void> {
   try {
     // Left open on a refusal: destroying it would close the socket before the answer is sent.
@@ -50,13 +47,14 @@ export async function receiveFile(files: FileStore, upload: Readable, tinted: bo
   const { fileTypeFromBuffer } = await loadFileTypes();
   const mime = (await fileTypeFromBuffer(head).catch(() => undefined))?.mime ?? '';
 
+  const sent = createHash('sha256');
   let bytes = 0;
-  async function* whole(most: number, thing: string, seen?: Hash) {
+  async function* whole(most: number, thing: string) {
     for (const source of [[head], chunks]) {
       for await (const chunk of source) {
         bytes += chunk.length;
         if (bytes > most) throw tooLarge(`This ${thing} is over the ${megabytes(most)} limit.`);
-        seen?.update(chunk);
+        sent.update(chunk);
         yield chunk;
       }
     }
@@ -68,11 +66,9 @@ export async function receiveFile(files: FileStore, upload: Readable, tinted: bo
     for await (const chunk of whole(limits.imageBytes, 'photo')) parts.push(chunk);
     const original = Buffer.concat(parts);
     const { prepareImage } = await loadImages();
-    const [{ content, ...facts }, sentSha256] = await Promise.all([
-      prepareImage(original, mime, tinted),
-      hashed(original),
-    ]);
-    const sha256 = content === original ? sentSha256 : await hashed(content);
+    const { content, ...facts } = await prepareImage(original, mime, tinted);
+    const sentSha256 = sent.digest('hex');
+    const sha256 = content === original ? sentSha256 : hash('sha256', content);
     await files.add(storageKey, content);
     return {
       sentSha256,
@@ -81,8 +77,7 @@ export async function receiveFile(files: FileStore, upload: Readable, tinted: bo
   }
 
   if (VIDEOS.test(mime)) {
-    const sent = createHash('sha256');
-    await files.add(storageKey, whole(limits.videoBytes, 'video', sent));
+    await files.add(storageKey, whole(limits.videoBytes, 'video'));
     const { inspectVideo } = await import('./videos');
     const facts = await inspectVideo(files, storageKey, bytes).catch(async (error: unknown) => {
       await files.remove(storageKey);
