@@ -11,9 +11,11 @@ export function useFieldActions(propertyId: string): FieldActions {
 /** A task's tick. It shows first and is saved straight after that frame; if it cannot be saved, it is taken back. */
 export function useTick(propertyId: string, itemId: string) {
   const { tick } = useFieldActions(propertyId);
-  const saved = useFromWorkspace(({ views }) => views.property(propertyId)?.turnover.checkedItemIds.includes(itemId));
+  const saved = useFromWorkspace(
+    ({ views }) => views.property(propertyId)?.turnover.checkedItemIds.includes(itemId) ?? false,
+  );
   const [unsaved, setUnsaved] = useState<{ checked: boolean }>();
-  const checked = unsaved?.checked ?? saved ?? false;
+  const checked = unsaved?.checked ?? saved;
 
   async function toggle() {
     const change = { checked: !checked };
@@ -21,5 +23,5 @@ export function useTick(propertyId: string, itemId: string) {
     await new Promise((resolve) => setTimeout(resolve));
     await tick(itemId, change.checked).finally(() => setUnsaved((latest) => (latest === change ? undefined : latest)));
   }
-  return { checked, toggle };
+  return { checked, saved, toggle };
 }
