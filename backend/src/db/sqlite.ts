@@ -60,7 +60,7 @@ export function openSqlite(path: string): Store {
   // A checkpoint writes each changed page once, so rarer ones write less. Commits are flushed all the same.
   native.pragma('wal_autocheckpoint = 16000');
   // In kB. The system caches the file too, so a larger cache gains little.
-  native.pragma('cache_size = -10000');
+  native.pragma('cache_size = -4000');
   const prepare = statementsOf(native);
   const database: SqliteDatabase = { prepare, close: () => native.close() };
   const runDirectly = (text: string, parameters: unknown[]) => prepare(text).all(parameters);
