@@ -27,8 +27,11 @@ test('a guest and the host open the whole guidebook as a page to print', async (
   expect(await sheet.evaluate(() => document.documentElement.scrollWidth)).toBe(390);
   await expectAccessible(sheet);
 
+  await sheet.evaluate(() => (window.print = () => (document.title = 'Asked to print')));
+  await press(sheet, 'Print or save as PDF');
+  await expect(sheet).toHaveTitle('Asked to print');
   await sheet.emulateMedia({ media: 'print' });
-  await expect(shown(sheet, 'Choose Print')).toHaveCount(0);
+  await expect(shown(sheet, 'Print or save')).toHaveCount(0);
   const qr = sharp(
     await sheet
       .getByAltText(/joins the WiFi/)

@@ -7,13 +7,12 @@ import { signFonts, signStyles } from './signTokens';
 
 const LONG_NAME = 30;
 
-/** One printable page with a property's QR code. */
+/** One page with a property's QR code, which fits A4 and Letter. */
 export async function signPage({ name, themeFont, themeColor, guestCode = '', guestUrl = '' }: Property) {
   const qr = await qrImage(guestUrl);
   const theme = { '--color': themeColor, fontFamily: signFonts[themeFont] } as CSSProperties;
-  const hint = "Choose Print in your browser's menu. The sign fits A4 and Letter.";
   return printPage(
-    { title: `${name}: sign`, styles: signStyles, hint },
+    { title: `${name}: sign`, styles: signStyles },
     <main style={theme}>
       <article>
         <header>

@@ -11,7 +11,6 @@ export const signStyles = `
 @page { margin: 12mm }
 * { box-sizing: border-box; margin: 0; print-color-adjust: exact; -webkit-print-color-adjust: exact }
 body { padding: 16px; background: #F1F5F9; color: #0F172A; text-align: center }
-aside { margin-bottom: 16px; color: #475569; font: 14px/20px system-ui, sans-serif }
 main { container-type: inline-size; max-width: 176mm; margin: auto; background: #FFFFFF }
 article {
   display: flex; flex-direction: column; align-items: center; justify-content: space-between; gap: 3cqw;
@@ -28,5 +27,5 @@ section p { margin-top: 1cqw }
 footer { width: 100%; padding-top: 3.5cqw; border-top: 0.2cqw solid #E2E8F0 }
 footer b { color: #0F172A }
 footer .code { color: #0F172A; font: 700 5.6cqw/1.5 ui-monospace, Menlo, Consolas, monospace; letter-spacing: 0.12em }
-@media print { body { padding: 0; background: none } aside { display: none } }
+@media print { body { padding: 0; background: none } }
 `;

@@ -2,7 +2,6 @@ export const reportStyles = `
 @page { margin: 14mm }
 * { box-sizing: border-box; margin: 0 }
 body { padding: 16px; background: #F1F5F9; color: #0F172A; font: 14px/1.45 system-ui, "Segoe UI", Helvetica, Arial, sans-serif }
-aside { margin-bottom: 16px; color: #475569; text-align: center }
 main { max-width: 200mm; margin: auto; padding: clamp(16px, 5vw, 40px); background: #FFFFFF; overflow-wrap: anywhere }
 header { padding-bottom: 12px; border-bottom: 2px solid #0F172A }
 h1 { font-size: 26px; line-height: 1.2; letter-spacing: -0.3px }
@@ -30,5 +29,5 @@ figcaption b { color: #0F172A }
 code { font: 9.5px/1.4 ui-monospace, Menlo, Consolas, monospace; word-break: break-all }
 footer { margin-top: 28px; padding-top: 8px; border-top: 1px solid #CBD5E1; font-size: 11px; break-inside: avoid }
 @media screen and (max-width: 420px) { dl { display: block } dd { margin-bottom: 6px } }
-@media print { body, main { max-width: none; padding: 0; background: none } aside, figcaption a { display: none } }
+@media print { body, main { max-width: none; padding: 0; background: none } figcaption a { display: none } }
 `;

@@ -3,7 +3,6 @@ export const bookletStyles = `
 @page { margin: 16mm; @bottom-center { content: counter(page); color: #475569; font: 9pt system-ui, sans-serif } }
 * { box-sizing: border-box; margin: 0; print-color-adjust: exact; -webkit-print-color-adjust: exact }
 body { padding: 12px; background: #F1F5F9; color: #0F172A; font-size: 16px; line-height: 1.5; overflow-wrap: anywhere }
-aside { margin-bottom: 12px; color: #475569; font: 14px/20px system-ui, sans-serif; text-align: center }
 main { max-width: 200mm; margin: auto; padding: clamp(16px, 5vw, 12mm); background: #FFFFFF }
 header { overflow: hidden; border-radius: 12px; background: var(--main); color: var(--onMain) }
 header img { display: block; width: 100%; height: auto; aspect-ratio: 3; object-fit: cover }
@@ -38,7 +37,6 @@ code.large { font-size: 1.7em; line-height: 1.2 }
 .tasks li::before { content: ""; flex: none; width: 1em; height: 1em; margin-top: 0.2em; border: 1.5px solid var(--accent); border-radius: 3px }
 @media print {
   body { padding: 0; background: none; font-size: 11pt }
-  aside { display: none }
   main { max-width: none; padding: 0 }
   .arrival:not(:last-child) { break-after: page }
   .body a[href^="http"]::after { content: " (" attr(href) ")"; color: #475569; font-size: 0.8em }
