@@ -69,6 +69,16 @@ describe('messages', () => {
     expect([await open(other, photo), (await attach(other, 'message', message.id)).status]).toEqual([404, 404]);
   });
 
+  test('a thread says when its guest is locked out by a new code, until they enter it', async () => {
+    const { host, guest, stayId, params } = await stay();
+    const lockedOut = async () => (await host.call('GET /messages', { query: { stayId } })).stay.lockedOut;
+    expect(await lockedOut()).toBe(false);
+    const replaced = await host.call('POST /properties/:id/code', { params });
+    expect(await lockedOut()).toBe(true);
+    await addGuest(server.url, replaced, { deviceId: guest.deviceId });
+    expect(await lockedOut()).toBe(false);
+  });
+
   test('a maintenance message opens one issue, whose photo a cleaner sees without the thread', async () => {
     const { host, property, guest, stayId } = await stay();
     const cleaner = await addMember(host, { propertyIds: [property.id] });

@@ -14,8 +14,13 @@ type Talking = Context<Staff | Guest>;
 export async function listMessages(ctx: Talking, { stayId }: ThreadGrant, { cursor, limit }: QueryOf<'GET /messages'>) {
   const { db } = ctx;
   if (cursor && !/^\d{1,9}$/.test(cursor)) throw badInput('Load this conversation again from the start.', 'cursor');
-  const stay = await stayFacts(db).where('stays.id', '=', stayId).executeTakeFirst();
-  if (!stay) throw notFound('conversation');
+  const found = await stayFacts(db)
+    .select(['stays.codeVersion as entered', 'properties.codeVersion as current'])
+    .where('stays.id', '=', stayId)
+    .executeTakeFirst();
+  if (!found) throw notFound('conversation');
+  const { entered, current, ...facts } = found;
+  const stay = { ...facts, lockedOut: entered < current };
   const rows = await db
     .selectFrom('messages')
     .leftJoin('users', 'users.id', 'messages.senderId')

@@ -39,7 +39,11 @@ export const messageEndpoints = {
   'GET /messages': {
     summary: "The latest messages of a stay's thread, oldest first; `next` leads to earlier ones",
     query: paging().extend({ stayId }),
-    response: listOf(message).extend({ stay: stayFacts }),
+    response: listOf(message).extend({
+      stay: stayFacts.extend({
+        lockedOut: z.boolean().describe('The guest code was replaced, and this guest has not entered the new one'),
+      }),
+    }),
   },
   'POST /messages': {
     summary: "Send a message; a guest's maintenance message also opens an issue",
