@@ -50,7 +50,7 @@ test('check 7: a cleaner starts, checks every item and submits, and the host see
   await press(phone, 'Undo start');
   await press(phone, 'Start turnover');
   await tick(phone, 'Put away the dishes');
-  await expect(shown(desk, 'Cleo Cleaner is cleaning')).toBeVisible();
+  await expect(shown(desk, 'Started by Cleo Cleaner')).toBeVisible();
   await expect(shown(desk, '1 of 3 done')).toBeVisible();
   await expectAccessible(phone);
 

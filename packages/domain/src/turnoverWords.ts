@@ -1,6 +1,7 @@
 import type { TurnoverHead } from './contract/turnovers';
 import { momentLabel } from './times';
 import { phaseOf } from './turnoverRules';
+import { capitalized } from './words';
 
 /** "45 min", "2 h 5 min". Phones' clocks can disagree, so a span that runs backwards has no label. */
 export function durationLabel(from: string | null, to: string | null): string | undefined {
@@ -15,10 +16,14 @@ export function durationLabel(from: string | null, to: string | null): string | 
 export function whoLine(turnover: TurnoverHead, userId: string): string {
   const { assigneeId, assigneeName, startedById, startedByName, submittedAt, submittedByName } = turnover;
   if (submittedAt) return `Cleaned by ${submittedByName}`;
-  if (phaseOf(turnover) === 'running')
-    return startedById === userId ? 'You are cleaning' : `${startedByName} is cleaning`;
-  if (assigneeId === userId) return 'Assigned to you';
-  return assigneeName ? `Assigned to ${assigneeName}` : 'Not assigned';
+  const holder = assigneeId === userId ? 'you' : assigneeName;
+  const assignment = holder ? `assigned to ${holder}` : 'not assigned';
+  if (phaseOf(turnover) !== 'running') return capitalized(assignment);
+  if (startedById === userId)
+    return (assigneeId ?? userId) === userId ? 'You are cleaning' : `Started by you, ${assignment}`;
+  // Whoever started may have left the team, or handed the job on.
+  const stillTheirs = assigneeId !== null && assigneeId === startedById;
+  return stillTheirs ? `${startedByName} is cleaning` : `Started by ${startedByName}, ${assignment}`;
 }
 
 export const openingCause = ({ openedBy, openedByName }: TurnoverHead) =>

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { durationLabel } from '../src/turnoverWords';
+import { durationLabel, whoLine } from '../src/turnoverWords';
 import { byUrgency } from '../src/urgency';
 
 const NOW = Date.parse('2030-03-03T12:00:00Z');
@@ -50,4 +50,21 @@ test('properties come out the urgent first, whatever order they went in', () => 
 test('a duration is rounded to minutes, and absent when the clocks disagree', () => {
   const spans = [0.001, 0.75, 2, 2.1, -1].map((span) => durationLabel(hours(0), hours(span)));
   expect(spans).toEqual(['1 min', '45 min', '2 h', '2 h 6 min', undefined]);
+});
+
+test('a job in progress names someone as cleaning only while it is theirs', () => {
+  const started = { status: 'in_progress', startedAt: hours(-1), startedById: 'maria', startedByName: 'Maria' };
+  const lines = (assigneeId, assigneeName) =>
+    ['host', 'maria', 'dev'].map((reader) => whoLine({ ...started, assigneeId, assigneeName }, reader));
+  expect(lines('maria', 'Maria')).toEqual(['Maria is cleaning', 'You are cleaning', 'Maria is cleaning']);
+  expect(lines(null, null)).toEqual([
+    'Started by Maria, not assigned',
+    'You are cleaning',
+    'Started by Maria, not assigned',
+  ]);
+  expect(lines('dev', 'Dev')).toEqual([
+    'Started by Maria, assigned to Dev',
+    'Started by you, assigned to Dev',
+    'Started by Maria, assigned to you',
+  ]);
 });
