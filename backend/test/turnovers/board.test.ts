@@ -131,6 +131,25 @@ test('a reset keeps the old turnover, and gives the usual cleaner the new one wi
   expect(kinds(await heardBy(ben, site)).sort()).toEqual(['job_assigned', 'turnover_reset']);
 });
 
+test('with no usual cleaner, a redo or an unfinished job stays with whoever had it, while they can work there', async () => {
+  const { ana } = crew;
+  const dee = await addCleaner(ana, 'Dee');
+  const site = await crew.site({ members: [dee] });
+  const assigneeAfterReset = async (body) =>
+    (await step(ana, 'reset', (await site.current()).id, body)).body.assigneeName;
+
+  await site.clean(dee);
+  expect(await assigneeAfterReset({ note: 'Redo the shower' })).toBe('Dee');
+  await step(dee, 'start', (await site.current()).id);
+  expect(await assigneeAfterReset()).toBe('Dee');
+  await site.clean(dee);
+  expect(await assigneeAfterReset()).toBe(null);
+
+  await site.clean(dee);
+  await ana.call('DELETE /team/:id', { params: dee.member });
+  expect(await assigneeAfterReset({ note: 'Redo the oven' })).toBe(null);
+});
+
 test('only someone who can work there is assigned, and losing access frees their jobs but not their name', async () => {
   const { ana } = crew;
   const dee = await addCleaner(ana, 'Dee');

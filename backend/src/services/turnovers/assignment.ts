@@ -9,13 +9,21 @@ import { boardOf, changeBoard, workChanged } from './board';
 import { requireStep } from './conflicts';
 import { changeTurnover, currentTurnover, type TurnoverRow } from './records';
 
-async function nameOfCleaner({ db }: Context, propertyId: string, userId: string, field: string): Promise<string> {
-  const access = await accessTo(db, userId, propertyId);
-  if (!access || !may(access, 'runTurnovers')) {
-    throw badInput('Choose someone who can run turnovers at this property.', field);
-  }
-  const user = await db.selectFrom('users').select('displayName').where('id', '=', userId).executeTakeFirstOrThrow();
-  return user.displayName;
+/** The fields that give a turnover to this user, if they can run turnovers there. */
+export async function assignedTo({ db }: Context, propertyId: string, userId: string | null) {
+  const access = userId && (await accessTo(db, userId, propertyId));
+  if (!access || !may(access, 'runTurnovers')) return undefined;
+  return db
+    .selectFrom('users')
+    .select(['id as assigneeId', 'displayName as assigneeName'])
+    .where('id', '=', userId)
+    .executeTakeFirst();
+}
+
+async function nameOfCleaner(ctx: Context, propertyId: string, userId: string, field: string): Promise<string> {
+  const assigned = await assignedTo(ctx, propertyId, userId);
+  if (!assigned) throw badInput('Choose someone who can run turnovers at this property.', field);
+  return assigned.assigneeName;
 }
 
 export async function planTurnover(

@@ -8,6 +8,7 @@ import type { Context, Staff } from '../context';
 import type { Doing } from '../doing';
 import { appendNote, notesBySubject } from '../notes';
 import { notify } from '../notifications/notify';
+import { assignedTo } from './assignment';
 import { requireStep, statusConflict } from './conflicts';
 import { addTurnoverNote } from './notes';
 import { openNextTurnover } from './opening';
@@ -106,10 +107,15 @@ export async function confirmTurnover(ctx: Context<Staff>, turnover: TurnoverRow
   await changeTurnover(ctx, turnover, { status: 'ready', confirmedAt: ctx.now, confirmedById, confirmedByName });
 }
 
-/** A due time still ahead carries over, because the next guest is still coming. */
+/**
+ * A due time still ahead carries over, because the next guest is still coming. With no usual cleaner, work that is
+ * unfinished or to be redone stays with whoever had it.
+ */
 export async function resetTurnover(ctx: Context<Staff>, turnover: TurnoverRow, note?: string): Promise<TurnoverRow> {
   await requireStep(ctx, turnover, 'reset');
+  const sameJob = Boolean(note) || phaseOf(turnover) !== 'ready';
   const next = await openNextTurnover(ctx, turnover, {
+    ...(sameJob && (await assignedTo(ctx, turnover.propertyId, turnover.assigneeId ?? turnover.startedById))),
     openedBy: 'reset',
     openedById: ctx.caller.userId,
     openedByName: ctx.caller.displayName,

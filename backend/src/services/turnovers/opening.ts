@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { allows } from '@guestbook/domain/turnoverRules';
 import { lockProperty } from '../access';
 import type { Context } from '../context';
+import { assignedTo } from './assignment';
 import { boardOf, changeBoard, workChanged } from './board';
 import { changeTurnover, currentTurnover, editionIdOf, photosOf, tracked, type TurnoverRow } from './records';
 
@@ -41,14 +42,8 @@ export async function openNextTurnover(ctx: Context, current: TurnoverRow, field
     editionId: editionIdOf(current, board),
     timelyPhotoIds: current.timelyPhotoIds ?? JSON.stringify((await photosOf(db, [current.id])).map(({ id }) => id)),
   });
-  const cleaner = board.usualCleanerId
-    ? await db
-        .selectFrom('users')
-        .select(['id as assigneeId', 'displayName as assigneeName'])
-        .where('id', '=', board.usualCleanerId)
-        .executeTakeFirst()
-    : undefined;
-  const next = await insertTurnover(ctx, { ...cleaner, ...fields, propertyId, sequence: current.sequence + 1 });
+  const cleaner = await assignedTo(ctx, propertyId, board.usualCleanerId);
+  const next = await insertTurnover(ctx, { ...fields, ...cleaner, propertyId, sequence: current.sequence + 1 });
   await changeBoard(ctx, board, { turnoverId: next.id });
   return next;
 }
