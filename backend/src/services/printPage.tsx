@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
-import { printButton, printButtonStyles } from './printButton';
+import { printButton } from './printButton';
+import { printButtonStyles } from './printTokens';
 
 interface Head {
   title: string;
