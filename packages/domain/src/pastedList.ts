@@ -19,8 +19,6 @@ interface Line {
 const MARKER =
   /^(?:[•◦▪▫■●○‣⁃·►▸➤→☐☑☒□▢❏◻⬜✓✔✅\uF000-\uF0FF]\uFE0F?|\[[\sxX✓]?\]|\(\s?\)|[-–—](?![\d-])|[*+>](?=\s)|\*(?=[^*]+$)|\(?\d{1,3}[.)](?!\d)|\d{1,3}(?=\t|\s[-–]\s\D)|\(?[a-z][.)](?=\s)|o(?=\t| {2})|(?:TRUE|FALSE)(?=\t))\s*/u;
 const MOST_MARKERS = 4;
-/** Spreadsheets put quotes around a cell that holds a line break. */
-const QUOTED_CELL = /(^|\t)"([^"]*(?:""[^"]*)*)"(?=\t|$)/gm;
 /** A rule, a code fence or nothing. */
 const NO_WORDS = /^(?:[-–—_=*\s]*|```\w*)$/;
 
@@ -32,14 +30,45 @@ const columnsOf = (row: string) =>
     cellsOf(row).findIndex((cell) => title.test(cell)),
   );
 
-/** The lines of the text. Under a row of column titles, each is put in the order room, then task with its remarks. */
+const LINE_BREAK = /\r\n|[\n\r\v\u2028\u2029]/;
+/** Rows with no column titles are a table only from this many on. */
+const FEWEST_UNTITLED_ROWS = 2;
+
+/** The same text with tabs between its cells, and without the quotes that spreadsheets put around some. */
+function withTabs(text: string, separator: string): string {
+  const quotedOrSeparator = new RegExp(
+    `(^|${separator}) *"([^"]*(?:""[^"]*)*)" *(?=${separator}|$)|${separator}`,
+    'gm',
+  );
+  return text.replace(quotedOrSeparator, (_all, before?: string, cell?: string) =>
+    cell === undefined ? '\t' : (before && '\t') + tidy(cell.replaceAll('""', '"')),
+  );
+}
+
+/**
+ * Commas and semicolons are also punctuation. They part columns only under column titles, or when every line has a room
+ * before one: a room that comes again, or a separator with no space after it, as in an exported file.
+ */
+function isTable(rows: string[]): boolean {
+  const filled = rows.filter((row) => row.trim());
+  if (filled.some((row) => !columnsOf(row).includes(-1))) return true;
+  const rooms = filled.map((row) => row.slice(0, Math.max(0, row.indexOf('\t')))).filter(Boolean);
+  if (filled.length < FEWEST_UNTITLED_ROWS || filled.some((row) => !row.includes('\t') || MARKER.test(row)))
+    return false;
+  return filled.every((row) => /^[^\t]*\t[^\s\d]/.test(row)) || new Set(rooms).size < rooms.length;
+}
+
+/** The lines of the text, with a tab between the cells of a spreadsheet or a CSV file. */
+function linesOf(text: string): string[] {
+  const split = (separator: string) => withTabs(text, separator).split(LINE_BREAK);
+  if (text.includes('\t')) return split('\t');
+  return [';', ','].map(split).find(isTable) ?? text.split(LINE_BREAK);
+}
+
+/** Under a row of column titles, each line is put in the order room, then task with its remarks. */
 function rowsOf(text: string): string[] {
-  const unquoted = text.includes('\t')
-    ? text.replace(QUOTED_CELL, (_all, before: string, cell: string) => before + tidy(cell.replaceAll('""', '"')))
-    : text;
-  const rows = unquoted.split(/\r\n|[\n\r\v\u2028\u2029]/);
   let [room, task] = [-1, -1];
-  return rows.map((row) => {
+  return linesOf(text).map((row) => {
     const [roomTitle = -1, taskTitle = -1] = columnsOf(row);
     if (roomTitle >= 0 && taskTitle >= 0) {
       [room, task] = [roomTitle, taskTitle];

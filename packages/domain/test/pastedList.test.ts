@@ -23,6 +23,13 @@ describe('a pasted list', () => {
         'Room\tTask\nKitchen\tWipe the counters\n\tEmpty the fridge\n\t\nBathroom\tFresh towels\t',
       'columns in another order, with numbers, boxes and a quoted cell':
         '#\t Task \tDone\tRoom\n1\t"Wipe the\ncounters"\tTRUE\tKitchen\n2\tEmpty the fridge\tFALSE\t\n3\tFresh towels\t\tBathroom',
+      'a CSV file': 'Room,Task\r\nKitchen,Wipe the counters\r\n,Empty the fridge\r\nBathroom,Fresh towels\r\n',
+      'a quoted CSV file with semicolons, task first':
+        '"Task";"Room"\n"Wipe the\ncounters";"Kitchen"\n"Empty the fridge";"Kitchen"\n"Fresh towels";"Bathroom"',
+      'CSV with no column titles': 'Kitchen,Wipe the counters\n,Empty the fridge\nBathroom,Fresh towels',
+      'rooms and tasks typed with commas':
+        'Kitchen, Wipe the counters\nKitchen, Empty the fridge\nBathroom, Fresh towels',
+      'tabs with no column titles': 'Kitchen\tWipe the counters\nKitchen\tEmpty the fridge\nBathroom\tFresh towels',
       'a code fence': '```text\nKitchen:\nWipe the counters\nEmpty the fridge\nBathroom:\nFresh towels\n```',
       'spreadsheet tick boxes':
         'Kitchen:\nFALSE\tWipe the counters\nTRUE\tEmpty the fridge\nBathroom:\nFALSE\tFresh towels',
@@ -53,6 +60,22 @@ describe('a pasted list', () => {
       { section: 'Porch', text: 'Sweep' },
       { section: 'Porch', text: 'Mop, Twice' },
     ]);
+  });
+
+  test("keeps the commas and quotes in a CSV file's task", () => {
+    expect(readPastedList('Room,Task\nPorch,"Sweep, then mop the 12"" step"\nPorch,Dust, wipe')).toEqual([
+      { section: 'Porch', text: 'Sweep, then mop the 12" step' },
+      { section: 'Porch', text: 'Dust, wipe' },
+    ]);
+  });
+
+  test.each([
+    ['Sweep, then mop'],
+    ['Sweep, then mop', 'Restock soap, shampoo; check towels'],
+    ['Dust, wipe', 'Dust, polish', 'Lock up'],
+    ['Leave 1,5 liters', 'Count 1,000 beans'],
+  ])('takes the commas in %s for punctuation', (...lines) => {
+    expect(readPastedList(lines.join('\n'))).toEqual(lines.map((text) => ({ section: '', text })));
   });
 
   test('with no headings has no rooms', () => {
