@@ -4,7 +4,7 @@ import { matching } from '@guestbook/domain/search/matching';
 import { byUrgency, type UrgencyGroup } from '@guestbook/domain/urgency';
 import type { TurnoverStatus } from '@guestbook/domain/vocabulary';
 import { ADD_BUTTON_CLEARANCE } from '@/components/ui/Button';
-import { Field } from '@/components/ui/Field';
+import { SEARCH_FROM, SearchField } from '@/components/ui/SearchField';
 import { Column } from '@/components/ui/Stack';
 import { Empty } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
@@ -17,7 +17,6 @@ import { PropertyCard } from './PropertyCard';
 import { StatusCounts, statusOf } from './StatusCounts';
 
 const COUNTS_FROM = 4;
-const SEARCH_FROM = 8;
 
 const groupTitles: Record<UrgencyGroup, string> = {
   mine: 'Your jobs',
@@ -72,15 +71,7 @@ export function PropertyList({ properties, refresh, footer }: Props) {
             <StatusCounts statuses={properties.map(statusOf)} only={only} onChange={setOnly} />
           )}
           {properties.length >= SEARCH_FROM && (
-            <Field
-              label="Search properties"
-              hideLabel
-              placeholder="Search by name, address or cleaner"
-              inputMode="search"
-              autoCorrect={false}
-              value={typed}
-              onChangeText={setTyped}
-            />
+            <SearchField label="Search by name, address or cleaner" value={typed} onChange={setTyped} />
           )}
         </Column>
       }
@@ -97,7 +88,6 @@ export function PropertyList({ properties, refresh, footer }: Props) {
         setRefreshing(true);
         void refresh().finally(() => setRefreshing(false));
       }}
-
       contentContainerStyle={styles.content}
       initialNumToRender={8}
       windowSize={7}

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { matching } from '@guestbook/domain/search/matching';
 import { byName } from '@guestbook/domain/urgency';
-import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
+import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
 import type { PropertyRow } from '@/lib/hooks/workspace';
 
@@ -15,15 +15,7 @@ export function PropertyPicker({ properties, onPick }: { properties: PropertyRow
   const found = [...matching(properties, search, ({ name, address }) => [name, address])].sort(byName);
   return (
     <>
-      {properties.length > SHOWN && (
-        <Field
-          label="Search properties"
-          inputMode="search"
-          autoCorrect={false}
-          value={search}
-          onChangeText={setSearch}
-        />
-      )}
+      {properties.length > SHOWN && <SearchField label="Search properties" value={search} onChange={setSearch} />}
       <View>
         {found.slice(0, SHOWN).map(({ id, name, address }) => (
           <Row key={id} title={name} detail={address} onPress={() => onPick(id)} />
