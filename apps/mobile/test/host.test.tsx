@@ -5,7 +5,9 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Share } from 'react-native';
 import Svg from 'react-native-svg';
+import { files } from '@/lib/device/files';
 import { WebFieldFrame } from '@/lib/device/keyboard';
+import { queryClient } from '@/lib/hooks/queryClient';
 import { addGuest, addMember, signUp } from '../../../backend/test/support/client';
 import { openGuidebook } from '../../../backend/test/support/guidebooks';
 import { jpeg } from '../../../backend/test/support/pictures';
@@ -53,19 +55,27 @@ function cached(name, bytes) {
 
 const willPick = (asset) => launchImageLibraryAsync.mockResolvedValueOnce({ canceled: false, assets: [asset] });
 
-test('a cover picked for a new property is shrunk, and uploaded once the property exists', async () => {
+test('a cover picked for a new property is shrunk, survives a restart, and is uploaded once the property exists', async () => {
   const host = await signUp(serverUrl);
   cached('cover.large', Buffer.alloc(2_200_000));
   cached('cover.small', await jpeg());
   willPick({ uri: cached('cover', 'unreadable'), exif: {} });
-  openApp('/properties/new', host);
+  const firstRun = openApp('/properties/new', host);
   await type('Name', 'Lake Cabin');
   await press('Add a cover photo');
+  await screen.findByText('Change cover');
+
+  firstRun.unmount();
+  queryClient.clear();
+  new File(Paths.cache, 'cover.small').delete();
+  openApp('/properties/new', host);
   await screen.findByText('Change cover');
   await press('Save');
 
   expect(await screen.findByText('Add the door code')).toBeTruthy();
   await waitFor(async () => expect((await host.call('GET /properties')).items[0].cover?.kind).toBe('image'));
+  expect(screen.queryByText(/Kept as a draft/)).toBeNull();
+  await waitFor(async () => expect(await files.list(`drafts/${host.user.id}`)).toEqual([]));
 });
 
 test('a page keeps its text through a failed save, and leaves a newer title alone', async () => {

@@ -20,7 +20,7 @@ async function change(owner: string, form: string, edit: (kept: Kept[]) => Kept[
 }
 
 /**
- * The photos of a report, message or checkout that is still being written.
+ * The photos of a form that is still being written.
  * They are durable files, so they survive a restart.
  */
 export const draftPhotos = {
@@ -32,8 +32,10 @@ export const draftPhotos = {
     }
   },
 
-  async remove(owner: string, form: string, paths: string[]): Promise<void> {
+  /** The form loses them at once. Their files stay until `unused` resolves. */
+  async remove(owner: string, form: string, paths: string[], unused?: Promise<void>): Promise<void> {
     await change(owner, form, (kept) => kept.filter(({ path }) => !paths.includes(path)));
+    await unused;
     await Promise.all(paths.map(files.remove));
   },
 };

@@ -64,6 +64,18 @@ export function discardUpload(id: string): void {
   change((uploads) => uploads.filter((upload) => upload.id !== id));
 }
 
+/** Resolves once no upload needs these files: each has arrived or been discarded. */
+export const uploadsEnded = (picked: Picked[]) =>
+  new Promise<void>((resolve) => {
+    const stop = useAll.subscribe(check);
+    function check() {
+      if (useAll.getState().some((upload) => picked.some(({ uri }) => uri === upload.uri))) return;
+      stop();
+      resolve();
+    }
+    check();
+  });
+
 useSession.subscribe((now, before) => {
   if (now.session?.user.id !== before.session?.user.id) for (const { id } of useAll.getState()) discardUpload(id);
 });

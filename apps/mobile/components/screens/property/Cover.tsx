@@ -20,7 +20,7 @@ export function CoverUploads({ propertyId }: { propertyId: string }) {
   );
 }
 
-export function CoverButtons({ onPicked, onRemove }: { onPicked(photos: Picked[]): void; onRemove?(): unknown }) {
+export function CoverButtons({ onPicked, onRemove }: { onPicked(photos: Picked[]): unknown; onRemove?(): unknown }) {
   const { pick, busy } = usePhotoPicker({ room: 1, onPicked });
   return (
     <Inline wrap>
