@@ -147,3 +147,22 @@ test('a host writes a checklist and assigns its turnover', async () => {
   ]);
   expect([assigneeId, new Date(dueAt).getDate(), new Date(dueAt).getHours()]).toEqual([cleaner.user.id, 15, 15]);
 });
+
+test('a long checklist is reordered by position, with only its first rows drawn', async () => {
+  const tasks = Array.from({ length: 500 }, (_, index) => ({ text: `Task ${index + 1}` }));
+  const { id, host, current } = await cabinWithCrew(serverUrl, tasks);
+  openApp(`/properties/${id}/checklist`, host);
+  await press('Reorder');
+  await press('Move Task 2, position 2');
+  expect(screen.queryByText('Task 400')).toBeNull();
+  await type('Move to position', '501');
+  await press('Move');
+  await see('Enter a number from 1 to 500.');
+  await type('Move to position', '400');
+  await press('Move');
+  await see('Task 2 is now 400 of 500');
+  await press('Save');
+  await see('Checklist saved');
+  const order = (await current()).items.map(({ text }) => text);
+  expect([order[1], order[399], order.length]).toEqual(['Task 3', 'Task 2', 500]);
+});

@@ -1,9 +1,12 @@
 import { lazy, Suspense, useRef, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, FlatList, StyleSheet, View } from 'react-native';
 import { colors, corners, space } from '@/constants/tokens';
-import { Button, IconButton } from './Button';
+import { IconButton } from './Button';
 import type { default as DragList, DragProps } from './DragList';
-import { Inline } from './Stack';
+import { MoveSteps } from './MoveSteps';
+import { toast } from './Overlays';
+import { Tap } from './Tap';
+import { Text } from './Text';
 
 interface Props<Item> {
   items: Item[];
@@ -17,9 +20,12 @@ interface Props<Item> {
   footer?: ReactNode;
 }
 
+/** Dragging needs every row mounted, which blocks the screen on a longer list. */
+const MOST_DRAGGED = 60;
+
 const Gap = () => <View style={styles.gap} />;
 
-/** The same rows without dragging, while its large script is on the way or when that cannot be fetched. */
+/** The same rows without dragging: for a long list, and while the large script is on the way or cannot be fetched. */
 function StillList<Item extends { id: string }>(props: DragProps<Item> & { onScrolled?(y: number): void }) {
   const { items, renderRow, header, footer, onScrolled } = props;
   return (
@@ -27,6 +33,8 @@ function StillList<Item extends { id: string }>(props: DragProps<Item> & { onScr
       data={items}
       renderItem={({ item, index }) => renderRow(item, index, (handle) => handle)}
       initialNumToRender={12}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={header ? <View style={styles.above}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.below}>{footer}</View> : null}
@@ -40,11 +48,13 @@ const Dragging = lazy(() => import('./DragList').catch(() => ({ default: StillLi
 
 /**
  * Rows that are reordered by dragging their handle, or by pressing it and then Move up or Move down.
+ * A long list shows each row's position in place of a handle, and takes a typed one.
  * It scrolls by itself, so use it in a `Screen` with `scroll={false}`.
  */
 export function SortableList<Item extends { id: string }>(props: Props<Item>) {
   const { items, labelOf, renderItem, onReorder, header, footer } = props;
   const [moving, setMoving] = useState<string>();
+  const long = items.length > MOST_DRAGGED;
   const scrolled = useRef(0);
   // A browser ends a drag with a click on the handle.
   const dragged = useRef(false);
@@ -54,7 +64,12 @@ export function SortableList<Item extends { id: string }>(props: Props<Item>) {
     const order = items.filter(({ id }) => id !== item.id);
     order.splice(to, 0, item);
     onReorder(order);
-    AccessibilityInfo.announceForAccessibility(`${labelOf(item)} is now ${to + 1} of ${items.length}`);
+    const moved = `${labelOf(item)} is now ${to + 1} of ${items.length}`;
+    // After a jump the row is out of sight.
+    if (Math.abs(to - items.indexOf(item)) > 1) {
+      setMoving(undefined);
+      toast(moved);
+    } else AccessibilityInfo.announceForAccessibility(moved);
   }
 
   const list: DragProps<Item> = {
@@ -76,28 +91,37 @@ export function SortableList<Item extends { id: string }>(props: Props<Item>) {
     renderRow: (item, index, grip) => (
       <View style={styles.item}>
         <View style={styles.row}>
-          {grip(
-            <IconButton
-              icon="reorder-two"
-              label={`Move ${labelOf(item)}`}
-              color={colors.secondary}
+          {long ? (
+            <Tap
+              aria-label={`Move ${labelOf(item)}, position ${index + 1}`}
               onPress={() => offerSteps(item.id)}
-              style={styles.handle}
-            />,
+              style={[styles.handle, styles.position]}
+            >
+              <Text step="label" color={colors.link} center>
+                {index + 1}
+              </Text>
+            </Tap>
+          ) : (
+            grip(
+              <IconButton
+                icon="reorder-two"
+                label={`Move ${labelOf(item)}`}
+                color={colors.secondary}
+                onPress={() => offerSteps(item.id)}
+                style={styles.handle}
+              />,
+            )
           )}
           <View style={styles.content}>{renderItem(item)}</View>
         </View>
         {moving === item.id && (
-          <Inline wrap style={styles.steps}>
-            <Button label="Move up" disabled={index === 0} onPress={() => step(item, index - 1)} style={styles.step} />
-            <Button
-              label="Move down"
-              disabled={index === items.length - 1}
-              onPress={() => step(item, index + 1)}
-              style={styles.step}
-            />
-            <Button kind="link" label="Done" onPress={() => setMoving(undefined)} />
-          </Inline>
+          <MoveSteps
+            index={index}
+            count={items.length}
+            byPosition={long}
+            onMove={(to) => step(item, to)}
+            onDone={() => setMoving(undefined)}
+          />
         )}
       </View>
     ),
@@ -105,9 +129,13 @@ export function SortableList<Item extends { id: string }>(props: Props<Item>) {
 
   return (
     <View style={styles.fill}>
-      <Suspense fallback={<StillList {...list} onScrolled={(y) => (scrolled.current = y)} />}>
-        <Dragging {...list} />
-      </Suspense>
+      {long ? (
+        <StillList {...list} />
+      ) : (
+        <Suspense fallback={<StillList {...list} onScrolled={(y) => (scrolled.current = y)} />}>
+          <Dragging {...list} />
+        </Suspense>
+      )}
     </View>
   );
 }
@@ -122,7 +150,6 @@ const styles = StyleSheet.create({
   item: { borderRadius: corners.card, borderWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
   row: { flexDirection: 'row', alignItems: 'center' },
   handle: { minHeight: 52 },
+  position: { paddingHorizontal: space.sm },
   content: { flex: 1 },
-  steps: { padding: space.sm, borderTopWidth: 1, borderColor: colors.line },
-  step: { flexGrow: 1, paddingHorizontal: space.sm },
 });
