@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { may } from '@guestbook/domain/permissions';
 import { allows, phaseOf } from '@guestbook/domain/turnoverRules';
 import { durationLabel, openingLine } from '@guestbook/domain/turnoverWords';
@@ -10,26 +10,36 @@ import { ListLine } from '@/components/ui/ListLine';
 import { Column } from '@/components/ui/Stack';
 import { Empty } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
-import { colors, space } from '@/constants/tokens';
+import { colors, space, tones } from '@/constants/tokens';
 import { useUser } from '@/lib/hooks/session';
 import { useNow } from '@/lib/hooks/useNow';
+import { issueCount } from '../issues/issueCount';
 import { KnownIssues } from '../issues/KnownIssues';
 import { Fact, WhoAndWhen } from '../turnover/Standing';
 import { BoardNotices } from './BoardNotices';
-import { useBoard, type BoardSheet } from './boardState';
+import { useBoard } from './boardState';
 
 /** Door details this short are a code, and are shown large. */
 const CODE_LENGTH = 16;
+
+/** On a lower screen, the full summary would push the first task out of view. */
+const ROOMY_HEIGHT = 760;
+
+function useBrief() {
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < ROOMY_HEIGHT;
+}
 
 function Job() {
   const { work, open, editable } = useBoard();
   const { turnover, summary } = work;
   const now = useNow();
+  const brief = useBrief();
   // The same before and after the start, since a first tick must not move the list under the thumb.
   const ongoing = allows(turnover, 'change');
   const took = durationLabel(turnover.startedAt, turnover.submittedAt);
   return (
-    <ListLine centered style={styles.line}>
+    <ListLine centered style={brief ? styles.briefLine : styles.line}>
       <Column grow gap="hair">
         <WhoAndWhen turnover={turnover} now={now} />
         {took && <Fact icon="timer-outline" text={`Took ${took}`} />}
@@ -58,25 +68,47 @@ interface GlanceProps {
   label: string;
   text: string;
   large?: boolean;
-  sheet: BoardSheet;
+  color?: string;
+  onPress(): void;
 }
 
-/** The start of what a sheet holds in full. */
-function Glance({ icon, label, text, large, sheet }: GlanceProps) {
-  const { open } = useBoard();
+/** The start of what a sheet or another screen holds in full. In brief, its icon stands for its label. */
+function Glance({ icon, label, text, large, color, onPress }: GlanceProps) {
+  const brief = useBrief();
   return (
-    <ListLine centered onPress={() => open(sheet)} style={styles.line}>
-      <Icon name={icon} />
+    <ListLine
+      centered
+      spoken={brief ? `${label}: ${text}` : undefined}
+      onPress={onPress}
+      style={brief ? styles.briefLine : styles.line}
+    >
+      <Icon name={icon} color={color} />
       <Column grow gap="hair">
-        <Text step="caption" tone="secondary">
-          {label}
-        </Text>
-        <Text step={large ? 'section' : 'body'} numberOfLines={3}>
+        {!brief && (
+          <Text step="caption" tone="secondary">
+            {label}
+          </Text>
+        )}
+        <Text step={large ? 'section' : 'body'} color={color} numberOfLines={brief && !large ? 1 : 3}>
           {text}
         </Text>
       </Column>
       <Icon name="chevron-forward" size={18} color={colors.secondary} />
     </ListLine>
+  );
+}
+
+function IssueCount() {
+  const { id, openIssues, urgentIssues: urgent } = useBoard().work.summary;
+  if (openIssues === 0) return null;
+  return (
+    <Glance
+      icon={urgent ? 'warning' : 'construct-outline'}
+      color={urgent ? tones.bad.text : undefined}
+      label="Already reported"
+      text={issueCount(openIssues, urgent)}
+      onPress={() => router.push(`/properties/${id}/issues`)}
+    />
   );
 }
 
@@ -100,7 +132,8 @@ function NoChecklist() {
 
 /** What to know before the first task: what has happened, whose job it is, and what is already broken. */
 export function BoardSummary() {
-  const { work } = useBoard();
+  const { work, open } = useBoard();
+  const brief = useBrief();
   const { turnover, accessDetails } = work;
   const userId = useUser().id;
   const door = allows(turnover, 'change') ? accessDetails?.doorAccess : undefined;
@@ -112,13 +145,25 @@ export function BoardSummary() {
       <Card rows>
         <Job />
         {door ? (
-          <Glance icon="key-outline" label="Getting in" text={door} large={door.length <= CODE_LENGTH} sheet="access" />
+          <Glance
+            icon="key-outline"
+            label="Getting in"
+            text={door}
+            large={door.length <= CODE_LENGTH}
+            onPress={() => open('access')}
+          />
         ) : null}
         {note && (
-          <Glance icon="chatbubble-outline" label={`Note from ${note.authorName}`} text={note.text} sheet="notes" />
+          <Glance
+            icon="chatbubble-outline"
+            label={`Note from ${note.authorName}`}
+            text={note.text}
+            onPress={() => open('notes')}
+          />
         )}
+        {brief && <IssueCount />}
       </Card>
-      <KnownIssues work={work} />
+      {!brief && <KnownIssues work={work} />}
       {turnover.items.length === 0 && <NoChecklist />}
     </Column>
   );
@@ -127,4 +172,5 @@ export function BoardSummary() {
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: space.lg, paddingTop: space.md },
   line: { paddingVertical: 10 },
+  briefLine: { paddingVertical: space.xs },
 });

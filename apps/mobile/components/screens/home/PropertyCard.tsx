@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { colors, corners, space } from '@/constants/tokens';
 import { useWorkPicture } from '@/lib/hooks/workPhotos';
 import type { PropertyRow } from '@/lib/hooks/workspace';
+import { issueCount } from '../issues/issueCount';
 import { Fact, StatusPills, TaskProgress, WhoAndWhen } from '../turnover/Standing';
 
 function Cover({ cover }: Pick<PropertyRow, 'cover'>) {
@@ -21,11 +22,6 @@ function Cover({ cover }: Pick<PropertyRow, 'cover'>) {
       <Icon name="home-outline" size={26} color={colors.secondary} />
     </View>
   );
-}
-
-function issueCount(open: number, urgent: number) {
-  if (urgent === open) return plural(urgent, 'urgent issue');
-  return plural(open, 'open issue') + (urgent ? `, ${urgent} urgent` : '');
 }
 
 export const PropertyCard = memo(function PropertyCard({ property, now }: { property: PropertyRow; now: number }) {

@@ -6,12 +6,13 @@ export function useSteadyWork(work: PropertyWork) {
   const turnover = useShallow(({ ticks: _ticks, checkedItemIds: _ids, ...rest }: PropertyWork['turnover']) => rest)(
     work.turnover,
   );
-  const summary = useShallow(({ id, name, address, access, openIssues }: PropertyWork['summary']) => ({
+  const summary = useShallow(({ id, name, address, access, openIssues, urgentIssues }: PropertyWork['summary']) => ({
     id,
     name,
     address,
     access,
     openIssues,
+    urgentIssues,
   }))(work.summary);
   return useShallow(({ version: _version, ...rest }: PropertyWork) => ({ ...rest, turnover, summary }))(work);
 }
