@@ -3,6 +3,7 @@ import { accountsApi } from '@/lib/api/accounts';
 import { dropSession } from '@/lib/api/session';
 import { forgetUser } from './fieldSync';
 
+export { signIn, signUp } from '@/lib/api/accounts';
 export const { requestReset, finishReset, changeProfile, changePassword } = accountsApi;
 
 export const useServerOptions = () => useQuery({ queryKey: ['server options'], queryFn: accountsApi.options });

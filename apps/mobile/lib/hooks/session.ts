@@ -1,7 +1,6 @@
 import { createContext, useContext } from 'react';
 import type { User } from '@guestbook/domain/contract/accounts';
 
-export { signIn, signUp } from '@/lib/api/accounts';
 export { useConnection } from '@/lib/api/connection';
 export { useSession } from '@/lib/api/session';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { signInInput } from '@guestbook/domain/contract/accounts';
 import { Button } from '@/components/ui/Button';
-import { signIn } from '@/lib/hooks/session';
+import { signIn } from '@/lib/hooks/account';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { EmailField } from './EmailField';
 import { PasswordField } from './PasswordField';

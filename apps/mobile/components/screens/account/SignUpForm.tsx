@@ -1,5 +1,5 @@
 import { signUpInput } from '@guestbook/domain/contract/accounts';
-import { signUp } from '@/lib/hooks/session';
+import { signUp } from '@/lib/hooks/account';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { EmailField } from './EmailField';
 import { NameField } from './NameField';
