@@ -96,9 +96,8 @@ test('the camera turns down a foreign QR code and opens ours; denied, it leaves 
   await expect(shown(guest, /camera is turned off/)).toBeVisible();
   await expect(field(guest, 'Guest code')).toBeEditable();
 
-  await guest.reload();
   await pointAt(`https://menu.example/g/${property.guestCode}`);
-  await press(guest, 'Scan the QR code');
+  await press(guest, 'Try again');
   await expect(shown(guest, /isn't for one of our guidebooks/)).toBeVisible();
   await pointAt(property.guestUrl);
   await expect(shown(guest, '0042#')).toBeVisible();

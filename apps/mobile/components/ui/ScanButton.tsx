@@ -28,6 +28,7 @@ export function ScanButton({ onScan }: Props) {
 
   async function start() {
     setOpen('loading');
+    setTrouble(undefined);
     setRefusal(undefined);
     try {
       const { Scanner, askForCamera } = await import('./Scanner');
@@ -51,7 +52,8 @@ export function ScanButton({ onScan }: Props) {
     return !words;
   }
 
-  if (trouble) return <Notice tone="plain" icon="camera-outline" {...troubles[trouble]} />;
+  const again = trouble === 'denied' ? { label: 'Try again', onPress: start } : undefined;
+  if (trouble) return <Notice tone="plain" icon="camera-outline" {...troubles[trouble]} action={again} />;
   return (
     <>
       <Button icon="qr-code-outline" label="Scan the QR code" busy={open === 'loading'} onPress={start} />
