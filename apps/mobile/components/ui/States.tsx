@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, corners, space } from '@/constants/tokens';
 import { Button } from './Button';
@@ -7,11 +7,24 @@ import { Notice } from './Notice';
 import { Column } from './Stack';
 import { Text } from './Text';
 
+const SLOW_MS = 4000;
+
+/** A request gives up only after many seconds, so a long wait says what is going on. */
 export function Loading() {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setSlow, SLOW_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
   return (
-    <View style={styles.centre}>
+    <Column style={styles.center}>
       <ActivityIndicator aria-label="Loading" size="large" color={colors.secondary} />
-    </View>
+      {slow && (
+        <Text role="status" tone="secondary" center>
+          The connection is slow. Still trying.
+        </Text>
+      )}
+    </Column>
   );
 }
 
@@ -25,7 +38,7 @@ interface EmptyProps {
 /** One sentence and one action, in place of content. */
 export function Empty({ icon, title, detail, action }: EmptyProps) {
   return (
-    <Column style={styles.centre}>
+    <Column style={styles.center}>
       <View style={styles.disc}>
         <Icon name={icon} size={28} color={colors.secondaryOnFill} />
       </View>
@@ -56,9 +69,12 @@ export function Loaded<Data>({ query, children }: { query: Source<Data>; childre
   const retry = { label: 'Try again', onPress: () => query.refetch() };
   // Once the server has said no, what was loaded before must not stay on screen.
   const refused = error && 'passing' in error && !error.passing;
+  const offline = error && 'status' in error && error.status === 0;
+  const icon = refused ? 'lock-closed-outline' : offline ? 'cloud-offline-outline' : 'alert-circle-outline';
   if (error && (data === undefined || refused)) {
-    const icon = refused ? 'lock-closed-outline' : 'cloud-offline-outline';
-    return <Empty icon={icon} title={error.message} action={{ ...retry, kind: 'outline' }} />;
+    const title = refused ? 'Not available' : offline ? "Can't connect" : "Couldn't load this";
+    const detail = offline ? 'This needs a connection.' : error.message;
+    return <Empty icon={icon} title={title} detail={detail} action={{ ...retry, kind: 'outline' }} />;
   }
   if (data === undefined) return <Loading />;
   return (
@@ -66,8 +82,8 @@ export function Loaded<Data>({ query, children }: { query: Source<Data>; childre
       {error && (
         <Notice
           tone="attention"
-          icon="cloud-offline-outline"
-          title="Offline. This may be out of date."
+          icon={icon}
+          title={`${offline ? 'Offline' : "Couldn't refresh"}. This may be out of date.`}
           action={retry}
         />
       )}
@@ -77,7 +93,7 @@ export function Loaded<Data>({ query, children }: { query: Source<Data>; childre
 }
 
 const styles = StyleSheet.create({
-  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xxl },
+  center: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xxl },
   words: { width: '100%', maxWidth: 320 },
   action: { minWidth: 160, marginTop: space.xs },
   disc: { padding: space.lg, borderRadius: corners.round, backgroundColor: colors.quiet },

@@ -14,15 +14,14 @@ const dayLabel = (day: string | undefined) => dayjs(day).format('MMM D');
 export function ViewsChart({ days }: { days: Analytics['pageViewsByDay'] }) {
   const peak = days.reduce((best, day) => (day.views > best.views ? day : best), { day: '', views: 0 });
   const total = days.reduce((sum, { views }) => sum + views, 0);
+  if (total === 0) return <Text tone="secondary">No pages were viewed in this period.</Text>;
   const week = days.length <= 7;
   const spoken = days.filter(({ views }) => views > 0).map(({ day, views }) => `${dayLabel(day)}: ${views}`);
   const gap = week ? space.sm : days.length <= 30 ? space.hair : 1;
   return (
     <Column gap="sm">
       <Text tone="secondary">
-        {total === 0
-          ? 'No pages were viewed in this period.'
-          : `${plural(total, 'view')} in all. The busiest day was ${dayLabel(peak.day)}, with ${peak.views.toLocaleString('en-US')}.`}
+        {`${plural(total, 'view')} in all. The busiest day was ${dayLabel(peak.day)}, with ${peak.views.toLocaleString('en-US')}.`}
       </Text>
       <View accessible role="img" aria-label={`Page views by day. ${spoken.join(', ')}`} style={[styles.bars, { gap }]}>
         {days.map(({ day, views }) => (
