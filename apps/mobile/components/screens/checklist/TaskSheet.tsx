@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { checklistItemInput, type ChecklistItem } from '@guestbook/domain/contract/checklists';
 import { Button } from '@/components/ui/Button';
-import { Chips } from '@/components/ui/Choices';
 import { Field, Labelled } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { confirm } from '@/components/ui/Overlays';
 import { SwitchRow } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
-import { Column, Inline } from '@/components/ui/Stack';
+import { Inline } from '@/components/ui/Stack';
 import { Thumbnails } from '@/components/ui/Thumbnails';
 import { uploadReferencePhoto } from '@/lib/hooks/checklists';
 import { useWorkPicture } from '@/lib/hooks/workPhotos';
 import { AddPhoto } from '../media/AddPhoto';
+import { RoomField } from '../turnover/RoomField';
 
 interface Props {
   propertyId: string;
@@ -83,23 +83,13 @@ export function TaskSheet({ propertyId, task: opened, rooms, onDone, onRemove, o
       />
       {rooms && (
         <>
-          <Column gap="hair">
-            <Field
-              label="Room"
-              value={task.section}
-              onChangeText={(section) => set({ section })}
-              error={errorIn('section')}
-            />
-            {rooms.length > 0 && (
-              <Chips
-                scroll
-                label="Rooms"
-                options={rooms.map((room) => ({ value: room, label: room }))}
-                value={task.section}
-                onChange={(section) => set({ section })}
-              />
-            )}
-          </Column>
+          <RoomField
+            label="Room"
+            rooms={rooms}
+            value={task.section}
+            error={errorIn('section')}
+            onChange={(section) => set({ section })}
+          />
           <Field
             label="Instruction (optional)"
             multiline

@@ -5,6 +5,7 @@ import { AddButton, Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { Empty, Loaded, Loading } from '@/components/ui/States';
+import { UnderHeader } from '@/components/ui/UnderHeader';
 import { space } from '@/constants/tokens';
 import { useMemberships } from '@/lib/hooks/team';
 import { useHeldWhileCovered } from '@/lib/hooks/useHeldWhileCovered';
@@ -12,7 +13,6 @@ import { useWorkspace, type PropertyRow } from '@/lib/hooks/workspace';
 import { AlertsOffer } from '../notifications/AlertsOffer';
 import { Bell } from '../notifications/Bell';
 import { SyncLine } from '../unsent/SyncLine';
-import { UnderHeader } from '@/components/ui/UnderHeader';
 import { PropertyList } from './PropertyList';
 import { statusOf } from './StatusCounts';
 

@@ -8,7 +8,6 @@ import { may } from '@guestbook/domain/permissions';
 import { roomNames } from '@guestbook/domain/rooms';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Chips } from '@/components/ui/Choices';
 import { Field, Labelled } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { confirm, toast } from '@/components/ui/Overlays';
@@ -23,6 +22,7 @@ import { useConnection, useUser } from '@/lib/hooks/session';
 import { useDraft } from '@/lib/hooks/useDraft';
 import { usePropertyWork, type PropertyWork } from '@/lib/hooks/workspace';
 import { AddPhoto } from '../media/AddPhoto';
+import { RoomField } from '../turnover/RoomField';
 import { KindChoice } from './KindChoice';
 import { KnownIssues } from './KnownIssues';
 
@@ -108,23 +108,13 @@ function ReportForm({ work }: { work: PropertyWork }) {
         <Thumbnails photos={attached.thumbnails} />
         <AddPhoto {...attached.picker} />
       </Column>
-      <Column gap="hair">
-        <Field
-          label="Room (optional)"
-          value={report.room}
-          onChangeText={(room) => set({ ...report, room })}
-          error={errorIn('room')}
-        />
-        {rooms.length > 0 && (
-          <Chips
-            scroll
-            label="Rooms"
-            options={rooms.map((room) => ({ value: room, label: room }))}
-            value={report.room}
-            onChange={(room) => set({ ...report, room: room === report.room ? '' : room })}
-          />
-        )}
-      </Column>
+      <RoomField
+        label="Room (optional)"
+        rooms={rooms}
+        value={report.room}
+        error={errorIn('room')}
+        onChange={(room) => set({ ...report, room })}
+      />
       <Card rows>
         <SwitchRow
           title="Urgent"

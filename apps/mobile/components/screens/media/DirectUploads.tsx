@@ -2,8 +2,15 @@ import type { Picture } from '@guestbook/domain/contract/media';
 import { confirm, toastError } from '@/components/ui/Overlays';
 import { Column } from '@/components/ui/Stack';
 import { Thumbnails } from '@/components/ui/Thumbnails';
-import { discardUpload, mediaUrl, retryUpload, startUploads } from '@/lib/hooks/uploads';
-import { useRemoveMedia, useUploads, type UploadTarget } from '@/lib/hooks/uploads';
+import {
+  discardUpload,
+  mediaUrl,
+  retryUpload,
+  startUploads,
+  useRemoveMedia,
+  useUploads,
+  type UploadTarget,
+} from '@/lib/hooks/uploads';
 import { AddPhoto } from './AddPhoto';
 import { UploadFailures } from './UploadFailures';
 

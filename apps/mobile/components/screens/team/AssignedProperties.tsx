@@ -4,8 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { CheckRow } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
 import { SEARCH_FROM, SearchField } from '@/components/ui/SearchField';
+import { Text } from '@/components/ui/Text';
 import type { OwnProperty } from './useOwnProperties';
 
 const FIRST_SHOWN = SEARCH_FROM - 1;

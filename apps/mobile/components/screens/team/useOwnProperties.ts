@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { byName } from '@guestbook/domain/urgency';
 import { useWorkspace } from '@/lib/hooks/workspace';
 
 export interface OwnProperty {
@@ -7,13 +8,11 @@ export interface OwnProperty {
   address: string;
 }
 
-const alphabet = new Intl.Collator(undefined, { numeric: true });
-
 /** The properties that this host can assign, by name. */
 export function useOwnProperties() {
   const { data, error, refetch } = useWorkspace();
   const own: OwnProperty[] | undefined = useMemo(
-    () => data?.filter(({ access }) => access.isOwner).sort((a, b) => alphabet.compare(a.name, b.name)),
+    () => data?.filter(({ access }) => access.isOwner).sort(byName),
     [data],
   );
   return { data: own, error, refetch };
