@@ -17,6 +17,10 @@ export const AboveBarContext = createContext(false);
 /** Goes back, or to `fallback` when the screen was opened by a link. */
 export const goBack = (fallback: Href) => (router.canGoBack() ? router.back() : router.replace(fallback));
 
+// A title is never cut. The header does not scroll away, so a long one is set smaller and large text grows less there.
+const LONG_TITLE = 32;
+const HEADER_GROWTH = 1.5;
+
 interface Props {
   title: string;
   subtitle?: string;
@@ -37,6 +41,7 @@ interface Props {
 export function Screen({ title, subtitle, back, actions, strip, footer, floating, scroll = true, children }: Props) {
   const insets = useSafeAreaInsets();
   const bottom = useContext(AboveBarContext) ? 0 : insets.bottom;
+  const step = title.length > LONG_TITLE ? 'row' : back ? 'section' : 'title';
   useFocusEffect(useCallback(() => setPageTitle(title), [title]));
   // After a link has started the app there is no history, and Android's button would close it.
   useFocusEffect(
@@ -57,11 +62,11 @@ export function Screen({ title, subtitle, back, actions, strip, footer, floating
         <Inline gap="xs" style={[styles.column, styles.titleRow, back ? styles.withBack : null]}>
           {back && <IconButton icon="chevron-back" label="Back" onPress={() => goBack(back)} />}
           <View style={styles.fill}>
-            <Text step={back ? 'section' : 'title'} heading={1} numberOfLines={2}>
+            <Text step={step} heading={1} maxFontSizeMultiplier={HEADER_GROWTH}>
               {title}
             </Text>
             {subtitle ? (
-              <Text step="caption" tone="secondary" numberOfLines={1}>
+              <Text step="caption" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={HEADER_GROWTH}>
                 {subtitle}
               </Text>
             ) : null}

@@ -48,5 +48,5 @@ export function BoardStatus() {
 }
 
 const styles = StyleSheet.create({
-  progress: { flexGrow: 1, flexBasis: 130 },
+  progress: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -12,6 +12,7 @@ import { Column } from '@/components/ui/Stack';
 import { Empty, Loaded } from '@/components/ui/States';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
+import { UnderHeader } from '@/components/ui/UnderHeader';
 import { colors, space } from '@/constants/tokens';
 import { useIssueList } from '@/lib/hooks/issues';
 import { useConnection } from '@/lib/hooks/session';
@@ -58,7 +59,13 @@ export function Issues() {
       title="Issues"
       subtitle={params.id && property?.name}
       back={params.id ? '/home' : undefined}
-      scroll={false}
+      scroll={!query.data?.length}
+      strip={
+        <Column gap="xs" style={styles.filters}>
+          <SubTabs label="Status" options={statuses} value={status} onChange={setStatus} />
+          <Chips scroll label="Kind" options={kinds} value={kind} onChange={setKind} />
+        </Column>
+      }
       actions={
         !params.id &&
         (properties.length > 1 || propertyId) && (
@@ -72,11 +79,7 @@ export function Issues() {
       }
       floating={reportable.length > 0 && <AddButton label="Report an issue" onPress={startReport} />}
     >
-      <Column gap="xs" style={styles.filters}>
-        <SubTabs label="Status" options={statuses} value={status} onChange={setStatus} />
-        <Chips scroll label="Kind" options={kinds} value={kind} onChange={setKind} />
-        {!online && <SyncLine />}
-      </Column>
+      {!online && <SyncLine />}
       <Loaded query={query}>
         {(issues) =>
           issues.length === 0 ? (
@@ -90,14 +93,16 @@ export function Issues() {
               }
             />
           ) : (
-            <FlatList
-              data={issues}
-              keyExtractor={({ id }) => id}
-              renderItem={({ item }) => <IssueRow issue={item} withProperty={!propertyId} />}
-              ListFooterComponent={<MoreRows query={query} />}
-              contentContainerStyle={styles.content}
-              windowSize={7}
-            />
+            <UnderHeader>
+              <FlatList
+                data={issues}
+                keyExtractor={({ id }) => id}
+                renderItem={({ item }) => <IssueRow issue={item} withProperty={!propertyId} />}
+                ListFooterComponent={<MoreRows query={query} />}
+                contentContainerStyle={styles.content}
+                windowSize={7}
+              />
+            </UnderHeader>
           )
         }
       </Loaded>
@@ -116,6 +121,6 @@ export function Issues() {
 
 const styles = StyleSheet.create({
   filter: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '60%', marginRight: space.sm },
-  filters: { marginTop: -space.sm, marginBottom: -space.sm },
+  filters: { marginTop: -space.sm, paddingBottom: space.xs },
   content: { paddingBottom: ADD_BUTTON_CLEARANCE },
 });

@@ -7,11 +7,11 @@ import { plural } from '@guestbook/domain/words';
 import { ADD_BUTTON_CLEARANCE, AddButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
+import { SEARCH_FROM, SearchField } from '@/components/ui/SearchField';
 import { Empty, Loaded } from '@/components/ui/States';
 import { useMembers } from '@/lib/hooks/team';
 import { Bell } from '../notifications/Bell';
 import { Avatar } from './Avatar';
-import { SEARCH_FROM, SearchField } from '@/components/ui/SearchField';
 import { nameOf, Status } from './memberStatus';
 import { useOwnProperties, type OwnProperty } from './useOwnProperties';
 
@@ -64,7 +64,7 @@ export function Team() {
   return (
     <Screen
       title="Team"
-      scroll={false}
+      scroll={!query.data?.length}
       actions={<Bell />}
       floating={query.data?.length ? <AddButton label="Invite someone" onPress={invite} /> : undefined}
     >

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import type { TurnoverHead } from '@guestbook/domain/contract/turnovers';
 import { momentLabel } from '@guestbook/domain/times';
 import { allows, phaseOf, type TurnoverPhase } from '@guestbook/domain/turnoverRules';
@@ -46,7 +47,7 @@ export function StatusPills({ turnover, unsent }: { turnover: TurnoverHead; unse
 export function Fact({ icon, text, tone }: { icon: IconName; text: string; tone?: Tone }) {
   const color = tone ? tones[tone].text : colors.secondary;
   return (
-    <Inline gap="xs" style={shrink}>
+    <Inline gap="xs" style={styles.fact}>
       <Icon name={icon} size={16} color={color} />
       <Text step={tone ? 'label' : 'body'} color={color}>
         {text}
@@ -54,8 +55,6 @@ export function Fact({ icon, text, tone }: { icon: IconName; text: string; tone?
     </Inline>
   );
 }
-
-const shrink = { flexShrink: 1, maxWidth: '100%' } as const;
 
 export function WhoAndWhen({ turnover, now }: { turnover: TurnoverHead; now: number }) {
   const late = isOverdue(turnover, now);
@@ -78,10 +77,15 @@ export function TaskProgress({ done, of }: { done: number; of: number }) {
   if (of === 0) return null;
   return (
     <Inline>
-      <Column grow>
+      <Column grow style={styles.bar}>
         <Progress done={done} of={of} label="Tasks done" color={done === of ? tones.good.text : undefined} />
       </Column>
       <Text step="caption" tone="secondary">{`${done} of ${of} done`}</Text>
     </Inline>
   );
 }
+
+const styles = StyleSheet.create({
+  fact: { flexShrink: 1, maxWidth: '100%' },
+  bar: { minWidth: 48 },
+});

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { may } from '@guestbook/domain/permissions';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -28,14 +29,14 @@ export function TurnoverCard({ propertyId }: { propertyId: string }) {
         return (
           <Column gap="sm">
             <Card onPress={() => router.push(`/properties/${propertyId}/turnover`)}>
-              <Inline>
-                <Inline grow wrap gap="xs">
-                  <StatusPills turnover={turnover} unsent={work.submitUnsent} />
+              <Inline wrap gap="xs">
+                <StatusPills turnover={turnover} unsent={work.submitUnsent} />
+                <Inline style={styles.link}>
+                  <Text step="label" color={colors.link}>
+                    Open turnover
+                  </Text>
+                  <Icon name="chevron-forward" size={18} color={colors.link} />
                 </Inline>
-                <Text step="label" color={colors.link}>
-                  Open turnover
-                </Text>
-                <Icon name="chevron-forward" size={18} color={colors.link} />
               </Inline>
               <WhoAndWhen turnover={turnover} now={now} />
               {turnover.startedAt && <TaskProgress done={turnover.checkedItemIds.length} of={turnover.items.length} />}
@@ -54,3 +55,5 @@ export function TurnoverCard({ propertyId }: { propertyId: string }) {
     </Loaded>
   );
 }
+
+const styles = StyleSheet.create({ link: { marginLeft: 'auto' } });
