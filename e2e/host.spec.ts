@@ -229,3 +229,19 @@ test('a list pasted as plain text gets real bullets', async ({ server, device })
     .poll(async () => (await book.page('rules')).bodyHtml)
     .toBe('<p>Please:</p><ul><li>No &lt;fires&gt;</li><li>Quiet by 10</li></ul><p>-5 at night</p>');
 });
+
+test("a new property's cover survives a reload, and uploads on saving", async ({ server, device }) => {
+  const client = await signUp(server.url);
+  const host = await device(client);
+  await host.goto('/properties/new');
+  await field(host, 'Name').fill('Dune House');
+  await choosePhotos(host, 'Add a cover photo', [await jpeg()]);
+  await expect(shown(host, 'Change cover')).toBeVisible();
+  await host.reload();
+  await expect(shown(host, 'Change cover')).toBeVisible();
+  await press(host, 'Save');
+  await expect(shown(host, 'Property added')).toBeVisible();
+  await expect.poll(async () => (await client.call('GET /properties')).items[0].cover?.kind).toBe('image');
+  await host.goto('/properties/new');
+  await expect(shown(host, 'Add a cover photo')).toBeVisible();
+});
