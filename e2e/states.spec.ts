@@ -1,6 +1,6 @@
 import { addProperty, signUp } from '../backend/test/support/client';
 import { cabinWithCrew } from '../backend/test/support/crew';
-import { expect, expectAccessible, press, shown, test } from './support/test';
+import { expect, expectAccessible, field, press, shown, test } from './support/test';
 
 const small = { viewport: { width: 320, height: 568 } };
 const LONG_NAME = 'The Old Boathouse at Whispering Pines Lakeside Retreat';
@@ -87,4 +87,22 @@ test('with doubled text, a title and a status stay whole, and a failed list scro
   await page.mouse.move(160, 400);
   await page.mouse.wheel(0, 1000);
   await expect(retry).toBeInViewport({ ratio: 1 });
+});
+
+test('many properties can be searched, and their counts stay whole with doubled text', async ({ device, server }) => {
+  const host = await signUp(server.url);
+  for (let number = 1; number <= 9; number++) await addProperty(host, { name: `House ${number}` });
+  const page = await device(host, small);
+  await page.goto('/home');
+  const search = field(page, 'Search by name, address or cleaner');
+  await search.fill('house 7');
+  await expect(shown(page, /^House/)).toHaveText(['House 7']);
+  await search.fill('barn');
+  await press(page, 'Show all');
+  await expect(search).toHaveValue('');
+
+  const label = shown(page, 'In Progress');
+  const oneLine = await label.evaluate((text) => parseFloat(getComputedStyle(text).lineHeight));
+  await doubleText(page);
+  expect((await label.boundingBox()).height / (2 * oneLine)).toBeLessThanOrEqual(2);
 });

@@ -7,7 +7,7 @@ import {
   type AnalyticsPeriod,
 } from '@guestbook/domain/contract/analytics';
 import { plural } from '@guestbook/domain/words';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Choices';
 import { Row } from '@/components/ui/Row';
@@ -91,7 +91,9 @@ export function Analytics() {
       subtitle={name}
       back="/home"
       actions={
-        own.length > 1 && <Button kind="link" icon="funnel-outline" label="Property" onPress={() => setPicking(true)} />
+        own.length > 1 && (
+          <IconButton icon="funnel-outline" label="Choose a property" onPress={() => setPicking(true)} />
+        )
       }
     >
       <Column style={styles.periods}>

@@ -20,7 +20,7 @@ interface Props {
 /** How many properties stand where. A tap shows only those; another shows all again. */
 export function StatusCounts({ statuses, only, onChange }: Props) {
   return (
-    <Inline role="group" aria-label="Show only" style={styles.row}>
+    <Inline wrap role="group" aria-label="Show only" style={styles.row}>
       {turnoverStatuses.map((status) => {
         const count = statuses.filter((each) => each === status).length;
         const { text, fill } = toneOf[status];
@@ -36,7 +36,7 @@ export function StatusCounts({ statuses, only, onChange }: Props) {
             <Text step="title" color={count ? text : colors.secondaryOnFill}>
               {count.toLocaleString('en-US')}
             </Text>
-            <Text step="caption" color={colors.secondaryOnFill}>
+            <Text step="caption" maxFontSizeMultiplier={1.5} color={colors.secondaryOnFill}>
               {turnoverStatusLabels[status]}
             </Text>
           </Tap>
@@ -50,8 +50,10 @@ const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
   tile: {
     flex: 1,
+    minWidth: 'auto',
     justifyContent: 'flex-start',
     paddingLeft: 10,
+    paddingRight: space.xs,
     paddingVertical: space.sm,
     backgroundColor: colors.card,
     borderRadius: corners.card,

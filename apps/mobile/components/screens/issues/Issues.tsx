@@ -120,7 +120,7 @@ export function Issues() {
 }
 
 const styles = StyleSheet.create({
-  filter: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '60%', marginRight: space.sm },
+  filter: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '50%', marginRight: space.sm },
   filters: { marginTop: -space.sm, paddingBottom: space.xs },
   content: { paddingBottom: ADD_BUTTON_CLEARANCE },
 });
