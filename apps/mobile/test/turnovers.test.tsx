@@ -103,10 +103,13 @@ test('a host confirms a cleaning in doubt, reads its record, prints it and resol
   await press('Yes, it is ready');
   await see('Ready for Guests');
 
-  await press('The tap drips');
+  // The test phone has doubled text, so the board's summary is brief.
+  await press('Already reported: 1 open issue');
+  await press(/^The tap drips/);
   await press('Resolve');
   await press('Mark resolved');
   await see(/^Resolved by Ana Host/);
+  await press('Back');
   await press('Back');
 
   await press('More');
