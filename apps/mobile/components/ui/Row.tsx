@@ -47,27 +47,18 @@ export function Row({ icon, leading, trailing, controls, onPress, ...words }: Ro
   );
 }
 
-interface OnOff {
+export interface OnOff {
   value: boolean;
   onChange(value: boolean): void;
   disabled?: boolean;
 }
 
-function SwitchMark({ on }: { on: boolean }) {
+export function SwitchMark({ on }: { on: boolean }) {
   const { accent } = useLook();
   return (
     <View style={[styles.track, on && { backgroundColor: accent, alignItems: 'flex-end' }]}>
       <View style={styles.knob} />
     </View>
-  );
-}
-
-/** A switch by itself, for the `controls` of a row. */
-export function Switch({ label, value, onChange, disabled }: OnOff & { label: string }) {
-  return (
-    <Tap role="switch" aria-label={label} aria-checked={value} disabled={disabled} onPress={() => onChange(!value)}>
-      <SwitchMark on={value} />
-    </Tap>
   );
 }
 

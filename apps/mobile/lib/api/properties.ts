@@ -1,4 +1,6 @@
 import type { RequestOf } from '@guestbook/domain/contract';
+import type { AnalyticsPeriod } from '@guestbook/domain/contract/analytics';
+import { timeZone } from './analytics';
 import { call } from './client';
 
 export const propertiesApi = {
@@ -9,4 +11,6 @@ export const propertiesApi = {
   remove: (id: string) => call('DELETE /properties/:id', { params: { id } }),
   sharing: (id: string) => call('GET /properties/:id/share', { params: { id } }),
   replaceCode: (id: string) => call('POST /properties/:id/code', { params: { id } }),
+  analytics: (days: AnalyticsPeriod, propertyId?: string) =>
+    call('GET /analytics', { query: { days, propertyId, timeZone: timeZone() } }),
 };

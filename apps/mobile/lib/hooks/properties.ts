@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import type { AnalyticsPeriod } from '@guestbook/domain/contract/analytics';
 import type { RequestOf } from '@guestbook/domain/contract';
 import type { Property } from '@guestbook/domain/contract/properties';
 import { reachableUrl } from '@/lib/api/media';
@@ -37,3 +38,6 @@ export const useSharing = (id: string) =>
 
 /** Asked for at the tap, because the link expires. */
 export const freshSignUrl = async (id: string) => reachableUrl((await propertiesApi.sharing(id)).signUrl);
+
+export const useAnalytics = (days: AnalyticsPeriod, propertyId: string | undefined) =>
+  useQuery({ queryKey: ['analytics', days, propertyId], queryFn: () => propertiesApi.analytics(days, propertyId) });

@@ -1,4 +1,5 @@
 import type { Media } from '@guestbook/domain/contract/media';
+import { timeZone } from '@/lib/api/analytics';
 import { useConnection } from '@/lib/api/connection';
 import { unreachable } from '@/lib/api/errors';
 import { issuesApi } from '@/lib/api/issues';
@@ -8,7 +9,7 @@ import { openUrl } from '@/lib/device/openUrl';
 
 /** The record is read again because the signature in a saved address may have expired. */
 function openReport(record: Promise<{ reportUrl: string }>) {
-  const zone = encodeURIComponent(Intl.DateTimeFormat().resolvedOptions().timeZone);
+  const zone = encodeURIComponent(timeZone());
   return openUrl(record.then(({ reportUrl }) => `${reachableUrl(reportUrl)}&tz=${zone}`));
 }
 

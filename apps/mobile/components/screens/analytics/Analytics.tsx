@@ -17,7 +17,7 @@ import { Column, Inline } from '@/components/ui/Stack';
 import { Loaded } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/tokens';
-import { useAnalytics } from '@/lib/hooks/analytics';
+import { useAnalytics } from '@/lib/hooks/properties';
 import { useWorkspace } from '@/lib/hooks/workspace';
 import { PropertyPicker } from '../home/PropertyPicker';
 import { ViewsChart } from './ViewsChart';
