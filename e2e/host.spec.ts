@@ -139,10 +139,14 @@ test('a host reorders pages, pastes and formats text, and retries a failed uploa
   await early.waitForElementState('hidden');
 
   const top = await handle('I just arrived').boundingBox();
-  await handle('WiFi').hover();
-  await host.mouse.down();
-  // A pointer that leaves before the row has lifted is a scroll, not a drag.
-  await expect.poll(async () => (await handle('WiFi').boundingBox()).x).toBeLessThan(top.x);
+  // A press just as the list takes over can be missed, and a pointer that leaves before the row has lifted scrolls.
+  await expect(async () => {
+    await host.mouse.move(0, 0);
+    await host.mouse.up();
+    await handle('WiFi').hover();
+    await host.mouse.down();
+    await expect.poll(async () => (await handle('WiFi').boundingBox()).x, { timeout: 2000 }).toBeLessThan(top.x);
+  }).toPass();
   await expect(async () => {
     await host.mouse.move(top.x + 20, top.y + 20, { steps: 10 });
     await host.mouse.move(top.x + 20, top.y, { steps: 2 });
