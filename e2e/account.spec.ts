@@ -33,3 +33,17 @@ test('a wrong password and an unreachable server each say so', async ({ device, 
   await expect(shown(page, "Can't connect, try again")).toBeVisible();
   await expect(field(page, 'Email')).toHaveValue(user.email);
 });
+
+test.describe('on a server for invited people', () => {
+  test.use({ serverSettings: { SIGNUP: 'invited' } });
+
+  test('sign-up leads to the invitation code once the first account exists', async ({ device, server }) => {
+    await signUp(server.url);
+    const page = await device();
+    await page.goto('/sign-up');
+    await expect(shown(page, 'You need an invitation')).toBeVisible();
+    await expectAccessible(page);
+    await press(page, 'Enter an invitation code');
+    await expect(field(page, 'Invitation code')).toBeVisible();
+  });
+});

@@ -139,10 +139,14 @@ test('a host reorders pages, pastes and formats text, and retries a failed uploa
   await early.waitForElementState('hidden');
 
   const top = await handle('I just arrived').boundingBox();
-  await handle('WiFi').hover();
-  await host.mouse.down();
-  // A pointer that leaves before the row has lifted is a scroll, not a drag.
-  await expect.poll(async () => (await handle('WiFi').boundingBox()).x).toBeLessThan(top.x);
+  // A press just as the list takes over can be missed, and a pointer that leaves before the row has lifted scrolls.
+  await expect(async () => {
+    await host.mouse.move(0, 0);
+    await host.mouse.up();
+    await handle('WiFi').hover();
+    await host.mouse.down();
+    await expect.poll(async () => (await handle('WiFi').boundingBox()).x, { timeout: 2000 }).toBeLessThan(top.x);
+  }).toPass();
   await expect(async () => {
     await host.mouse.move(top.x + 20, top.y + 20, { steps: 10 });
     await host.mouse.move(top.x + 20, top.y, { steps: 2 });
@@ -228,4 +232,20 @@ test('a list pasted as plain text gets real bullets', async ({ server, device })
   await expect
     .poll(async () => (await book.page('rules')).bodyHtml)
     .toBe('<p>Please:</p><ul><li>No &lt;fires&gt;</li><li>Quiet by 10</li></ul><p>-5 at night</p>');
+});
+
+test("a new property's cover survives a reload, and uploads on saving", async ({ server, device }) => {
+  const client = await signUp(server.url);
+  const host = await device(client);
+  await host.goto('/properties/new');
+  await field(host, 'Name').fill('Dune House');
+  await choosePhotos(host, 'Add a cover photo', [await jpeg()]);
+  await expect(shown(host, 'Change cover')).toBeVisible();
+  await host.reload();
+  await expect(shown(host, 'Change cover')).toBeVisible();
+  await press(host, 'Save');
+  await expect(shown(host, 'Property added')).toBeVisible();
+  await expect.poll(async () => (await client.call('GET /properties')).items[0].cover?.kind).toBe('image');
+  await host.goto('/properties/new');
+  await expect(shown(host, 'Add a cover photo')).toBeVisible();
 });

@@ -7,7 +7,7 @@ import {
   type AnalyticsPeriod,
 } from '@guestbook/domain/contract/analytics';
 import { plural } from '@guestbook/domain/words';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Choices';
 import { Row } from '@/components/ui/Row';
@@ -17,7 +17,7 @@ import { Column, Inline } from '@/components/ui/Stack';
 import { Loaded } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/tokens';
-import { useAnalytics } from '@/lib/hooks/analytics';
+import { useAnalytics } from '@/lib/hooks/properties';
 import { useWorkspace } from '@/lib/hooks/workspace';
 import { PropertyPicker } from '../home/PropertyPicker';
 import { ViewsChart } from './ViewsChart';
@@ -91,7 +91,9 @@ export function Analytics() {
       subtitle={name}
       back="/home"
       actions={
-        own.length > 1 && <Button kind="link" icon="funnel-outline" label="Property" onPress={() => setPicking(true)} />
+        own.length > 1 && (
+          <IconButton icon="funnel-outline" label="Choose a property" onPress={() => setPicking(true)} />
+        )
       }
     >
       <Column style={styles.periods}>
