@@ -55,7 +55,18 @@ test('a guest types and pastes codes, switches between guidebooks, and clears th
   await expect(shown(guest, "I'm a guest")).toBeVisible();
   await expect(shown(otherTab, "I'm a guest")).toBeVisible();
   expect([await devices(cabin), await devices(beach)]).toEqual([0, 0]);
-  await expect.poll(() => storesOf(guest)).toMatchObject({ files: [], text: '[{},{}]' });
+  const empty = { files: [], text: '[{},{"cleared":"1"}]' };
+  await expect.poll(() => storesOf(guest)).toMatchObject(empty);
+
+  // Back leads to the link twice: within this page, and then as a page of its own.
+  await guest.goBack();
+  await expect(shown(guest, 'You cleared your stay data.')).toBeVisible();
+  await guest.goto('/code');
+  expect(await (await guest.goBack()).text()).not.toContain('0042#');
+  await expect(shown(guest, 'You cleared your stay data.')).toBeVisible();
+  expect([await devices(cabin), await storesOf(guest)]).toMatchObject([0, empty]);
+  await enter(guest, cabin.code);
+  await isOpen(cabin);
 });
 
 test('each opening of the QR link is a scan, and a reload is not', async ({ server, device }) => {

@@ -24,6 +24,8 @@ async function page(request: Request, path: string): Promise<Response> {
   const code = normalizeCode(typed ?? '');
   if (section === 'g' && codes.includes(code)) return screen ? shell : withSavedHome(shell, code).catch(() => shell);
   if (section !== 'g' && (staff || path === '/' || path === '/code')) return shell;
+  // Back must not draw the door code of a guidebook that the guest has cleared.
+  if (section === 'g' && 'isHistoryNavigation' in request && request.isHistoryNavigation) return shell;
   // The device lacks what this address shows, so the server's own page is the quicker one.
   const fromServer = fetch(request).then(
     (response) => (response.status < 500 ? response : shell),

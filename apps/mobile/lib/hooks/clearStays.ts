@@ -5,6 +5,7 @@ import { declineFirstPage } from '@/lib/device/firstPage';
 import { forgetDeviceId } from '@/lib/offline/guidebook/deviceId';
 import { parkedStays, unparkStay } from '@/lib/offline/guidebook/parked';
 import { readShelf } from '@/lib/offline/guidebook/shelf';
+import { CLEARED } from '@/lib/offline/guidebook/visit';
 import { isPhoto, type Entry } from '@/lib/offline/queue/entry';
 import { outboxOf } from './stayDelivery';
 import { forgetStay, sharedVisit, visits, type Visit } from './visits';
@@ -77,7 +78,7 @@ export async function clearStays(openCode: string, onServer: boolean): Promise<n
     visits.delete(visit.code);
     declineFirstPage(visit.code, false);
     // A guidebook may still be open further back in the history.
-    visit.end('You cleared your stay data.');
+    visit.end(CLEARED);
   }
   return (await answers).filter((deleted) => !deleted).length;
 }

@@ -1,3 +1,4 @@
+import { noteCleared, onThawAfterClearing } from '@/lib/device/clearedTab';
 import { newId } from '@/lib/device/ids';
 import { secrets } from '@/lib/device/secrets';
 import { tabs } from '@/lib/device/tabs';
@@ -17,13 +18,18 @@ export async function deviceId(): Promise<string> {
 
 export async function forgetDeviceId(): Promise<void> {
   unsaved = undefined;
+  noteCleared();
   await secrets.remove(SECRET);
 }
 
-/** Calls `listener` when another tab has cleared the stay data. Returns the way to stop. */
-export const onClearedElsewhere = (listener: () => unknown) =>
-  tabs.onStorageChange(SECRET, async () => {
+/** Calls `listener` when another tab, or a later page of this one, has cleared the stay data. Returns the way to stop. */
+export function onClearedElsewhere(listener: () => unknown): () => void {
+  async function check() {
     if (await secrets.read(SECRET)) return;
     unsaved = undefined;
+    noteCleared();
     listener();
-  });
+  }
+  const stops = [tabs.onStorageChange(SECRET, check), onThawAfterClearing(check)];
+  return () => stops.forEach((stop) => stop());
+}

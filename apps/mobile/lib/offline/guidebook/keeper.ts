@@ -102,6 +102,8 @@ export function createKeeper(code: string, store: VisitStore) {
       return done;
     },
     hurry: (imageId: string) => void urgent.add(imageId),
+    /** Runs another write to this guidebook's folder, never at the same time as an erase. */
+    writeTurn: turn,
     erase() {
       stop();
       return turn(() => eraseCopy(code));

@@ -2,6 +2,7 @@ import { codeNotFoundMessage, isCode } from '@guestbook/domain/codes';
 import type { ShownGuidebook } from '@guestbook/domain/guidebook';
 import { ApiError, unreachable } from '@/lib/api/errors';
 import { lookUpCode, syncGuidebook, type Synced, type Via } from '@/lib/api/guest';
+import { cameBackAfterClearing } from '@/lib/device/clearedTab';
 import { keepAppOffline } from '@/lib/device/offlineApp';
 import { isComplete, readCopy, savedImages, type Copy } from './copy';
 import { deviceId } from './deviceId';
@@ -12,6 +13,7 @@ import { createVisitStore } from './visitState';
 /** With no answer for this long, the guest is told that what they see is the saved copy. */
 const SLOW_MS = 3000;
 const ENDINGS = ['code_changed', 'property_deleted'];
+export const CLEARED = 'You cleared your stay data.';
 
 interface Options {
   /** What the page's own HTML held; it shows until the server answers. */
@@ -32,6 +34,7 @@ export function createVisit(code: string, { first, onEnded }: Options) {
 
   async function load() {
     const entry = (await readShelf()).find((one) => one.code === code);
+    if (!entry && !uncounted && cameBackAfterClearing()) return end(CLEARED);
     if (!entry) return void (uncounted ??= 'code');
     const [saved, images] = await Promise.all([readCopy(code), savedImages(code)]);
     copy = saved;
@@ -145,6 +148,7 @@ export function createVisit(code: string, { first, onEnded }: Options) {
     loaded,
     refresh,
     hurry: keeper.hurry,
+    writeTurn: keeper.writeTurn,
     end,
     stayIds,
     /** Counts a scan or a code entry, now or when the server is next reached. */
