@@ -2,7 +2,7 @@ import { signUp } from '../backend/test/support/client';
 import { furnishedGuidebook } from '../backend/test/support/guidebooks';
 import { faults, openHotspot } from './support/hotspot';
 import { evictFiles, storesOf } from './support/stores';
-import { test as base, expect, expectAccessible, press, shown } from './support/test';
+import { test as base, expect, expectAccessible, field, press, shown } from './support/test';
 
 const test = base.extend({
   book: async ({ server }, use) => use(await furnishedGuidebook(await signUp(server.url))),
@@ -35,8 +35,10 @@ test('check 4: with the network off and the server stopped, a reload shows the d
   book,
 }) => {
   const guest = await device();
+  await guest.addInitScript(() => (navigator.storage.persist = async () => (window.askedToPersist = true)));
   await guest.goto(book.property.guestUrl);
   await expect(saved(guest)).toBeVisible();
+  expect(await guest.evaluate(() => window.askedToPersist)).toBe(true);
 
   const { text, files, cached } = await storesOf(guest);
   expect(files.filter((path) => path.endsWith('.jpg'))).toEqual([
@@ -68,6 +70,7 @@ test('check 4: with the network off and the server stopped, a reload shows the d
 test('a sign-in page, a proxy error or hanging requests show the saved copy and leave it alone', async ({
   guest,
   hotspot,
+  book,
 }) => {
   const before = (await storesOf(guest)).files;
   for (const fault of [faults.signInPage, faults.jsonPortal, ...[502, 401, 404, 410].map(faults.status), faults.hang]) {
@@ -83,6 +86,11 @@ test('a sign-in page, a proxy error or hanging requests show the saved copy and 
   await press(guest, 'Try again');
   await expect(saved(guest)).toBeVisible();
   expect(hotspot.log.filter((line) => line.includes('/guest/'))).toEqual(['304 /api/v1/guest/sync?urls=unsigned']);
+
+  // The hotspot carries no live events, so only the return to the foreground brings this change.
+  await book.editArrival({ doorAccess: '7781' });
+  await guest.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(shown(guest, '7781')).toBeVisible();
 });
 
 test('a refresh cut halfway keeps the last complete copy, then fetches only what is new', async ({
@@ -171,20 +179,37 @@ test('evicted or full storage is told as it is, and saving resumes', async ({ gu
   await expect(banner(guest)).toBeVisible();
 });
 
-test('a new code or a deleted property erases the copy from every store, and says why', async ({ guest, book }) => {
+test('a new code or a deleted property erases the copy from every store, and says why', async ({
+  guest,
+  hotspot,
+  book,
+}) => {
   async function expectErased(why, code) {
     await guest.reload();
     await expect(shown(guest, why)).toBeVisible();
     const { text, files } = await storesOf(guest);
     expect(files).toEqual([]);
-    expect(text).not.toMatch(new RegExp(`0042#|Lake Cabin|${code}`));
+    expect(text).not.toMatch(new RegExp(`0042#|Lake Cabin|grill|${code}`));
   }
 
+  const threadIsSaved = () => expect.poll(async () => (await storesOf(guest)).files.join()).toContain('thread');
+  await press(guest, 'Messages', 'tab');
+  await field(guest, 'Message').fill('Is there a grill?');
+  await press(guest, 'Send');
+  await expect(shown(guest, /· Sent$/)).toBeVisible();
+  await threadIsSaved();
+  hotspot.fault = () => faults.cut;
+  await guest.reload();
+  await expect(shown(guest, 'Is there a grill?')).toBeVisible();
+
   const { guestCode } = await book.host.call('POST /properties/:id/code', { params: book.params });
+  hotspot.fault = undefined;
   await expectErased(/host has changed the code/, book.code);
   await guest.getByLabel('Guest code').fill(guestCode);
   await press(guest, 'Open guidebook');
   await expect(saved(guest)).toBeVisible();
+  await press(guest, 'Messages', 'tab');
+  await threadIsSaved();
 
   await book.host.call('DELETE /properties/:id', { params: book.params });
   await expectErased(/host has removed this guidebook/, guestCode);

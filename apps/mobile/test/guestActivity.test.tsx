@@ -1,7 +1,10 @@
 import { afterEach, beforeAll, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
+import { Directory, Paths } from 'expo-file-system';
+import { router } from 'expo-router';
 import { Linking, Platform, Share } from 'react-native';
+import { queryClient } from '@/lib/hooks/queryClient';
 import { addGuest, addProperty, signUp } from '../../../backend/test/support/client';
 import { press, type } from './support/acts';
 import { openApp, serverUrl } from './support/app';
@@ -92,7 +95,7 @@ test('a guest gets the map where it can run, hearts at once, and shares a plan',
   expect(screen.getByText('Drip')).toBeTruthy();
 });
 
-test('a checkout and a message written with no signal wait, then arrive', async () => {
+test('a checkout and a message written with no signal wait, arrive, and are kept until cleared', async () => {
   const { host, home } = await cabin();
   openApp(`${home}/checkout`);
   await type('Notes for the host', 'Keys are in the box');
@@ -111,6 +114,20 @@ test('a checkout and a message written with no signal wait, then arrive', async 
   expect((await host.call('GET /checkouts')).items).toMatchObject([{ notes: 'Keys are in the box' }]);
   await press('Checkout', 'tab');
   expect(await screen.findByText('You are checked out')).toBeTruthy();
+
+  screen.unmount();
+  queryClient.clear();
+  network.disconnect();
+  openApp(`${home}/messages`);
+  expect(await screen.findByText('I left a charger')).toBeTruthy();
+  expect(screen.getByText(/· Sent$/)).toBeTruthy();
+
+  act(() => router.navigate(`${home}/settings`));
+  await press('Clear my stay data');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Clear data' })).toBeEnabled());
+  await press('Clear data');
+  await screen.findByText("I'm a guest");
+  expect(new Directory(Paths.document, 'guidebooks').list()).toEqual([]);
 });
 
 test('a host reads the inbox, answers once through a lost reply, and opens the checkout and analytics', async () => {

@@ -5,6 +5,7 @@ import { Camera } from 'expo-camera';
 import { File, Paths } from 'expo-file-system';
 import { router } from 'expo-router';
 import fc from 'fast-check';
+import { AppState } from 'react-native';
 import { imagesToSave } from '@guestbook/domain/savedGuidebook';
 import { files } from '@/lib/device/files';
 import { eraseCopy, isComplete, readCopy, saveCopy, savedImages } from '@/lib/offline/guidebook/copy';
@@ -57,6 +58,32 @@ test('check 4: a typed code is saved, reopens in airplane mode, and is erased on
     new Set(),
     [],
   ]);
+});
+
+test('a WiFi sign-in page or a failing server leaves the copy, and a return to the foreground refreshes it', async () => {
+  const book = await cabin();
+  const foreground = () =>
+    act(async () =>
+      AppState.addEventListener.mock.calls.forEach(([type, tell]) => type === 'change' && tell('active')),
+    );
+  const answerWith = (status, data) => network.intercept(async (config) => ({ status, data, headers: {}, config }));
+  AppState.addEventListener.mockClear();
+  openApp(`/g/${book.code}`);
+  await saved();
+
+  answerWith(200, '<h1>Accept the terms</h1>');
+  await foreground();
+  await offline();
+  answerWith(500, { error: { code: 'internal', message: 'Something went wrong.' } });
+  await foreground();
+  await screen.findByText("Can't update right now. Showing the saved copy.");
+  expect((await readCopy(book.code)).guidebook.arrival.doorAccess).toBe('0042#');
+
+  await book.editArrival({ doorAccess: '7781' });
+  network.restore();
+  await foreground();
+  await screen.findByText('7781');
+  await saved();
 });
 
 test('the camera: denied it leaves a note, a foreign QR code sends nothing, and ours is a scan', async () => {

@@ -13,7 +13,8 @@ import { savedImageUri } from '@/lib/offline/guidebook/copy';
 import type { Visit } from '@/lib/offline/guidebook/visit';
 import { createVisitStore, type VisitState } from '@/lib/offline/guidebook/visitState';
 
-interface Source extends Pick<Visit, 'code' | 'store'>, Partial<Pick<Visit, 'refresh' | 'hurry' | 'loadEveryPage'>> {
+interface Source
+  extends Pick<Visit, 'code' | 'store'>, Partial<Pick<Visit, 'refresh' | 'hurry' | 'loadEveryPage' | 'writeTurn'>> {
   preview?: true;
 }
 
@@ -49,14 +50,16 @@ export function useStay(): Stay {
   return stay;
 }
 
+export const useWriteTurn = () => useSource().writeTurn;
+
 export const useSaveState = () => useVisitState(({ save }) => save);
 
-const needsConnection = () =>
-  new ApiError(0, { code: 'unreachable', message: 'This page is not saved for offline. It needs a connection.' });
+/** True when the server itself failed the last refresh, so that the guest's signal is not blamed. */
+export const useServerFailing = () => useVisitState(({ error }) => (error?.status ?? 0) >= 500);
 
 /** One page with its content, in the shape that `Loaded` takes. */
 export function useGuidePage(id: string): { data: ShownPage | undefined; error: Error | null; refetch(): unknown } {
-  const { guidebook, stay, online, refresh } = useGuidebook();
+  const { guidebook, stay, refresh } = useGuidebook();
   const listed = guidebook.pages.find((page) => page.id === id);
   const query = useQuery({
     queryKey: ['guidePage', stay?.stayId, id],
@@ -66,8 +69,7 @@ export function useGuidePage(id: string): { data: ShownPage | undefined; error: 
   if (!listed?.partial) return { data: listed, error: null, refetch: refresh };
 
   const refused = query.error instanceof ApiError && !query.error.passing;
-  const unreachable = !query.data && (query.error !== null || !online);
-  const error = refused ? query.error : unreachable ? needsConnection() : null;
+  const error = refused || !query.data ? query.error : null;
   return { data: query.data ?? undefined, error, refetch: () => Promise.all([refresh(), query.refetch()]) };
 }
 

@@ -3,12 +3,12 @@ import { Loaded } from '@/components/ui/States';
 import { useGuidebook } from '@/lib/hooks/guidebook';
 import { NeedsConnection } from './Waiting';
 
-/** `Loaded`, for what a guest's device does not save. It says so at once, and tries again on reconnect. */
-export function LoadedOnline<Data>({ what, ...props }: ComponentProps<typeof Loaded<Data>> & { what: string }) {
+/** `Loaded`, for what a guest's device does not save. It shows `offline` at once, and tries again on reconnect. */
+export function LoadedOnline<Data>({ offline, ...props }: ComponentProps<typeof Loaded<Data>> & { offline: string }) {
   const { online, refresh } = useGuidebook();
   const { data, error, refetch } = props.query;
   const catchUp = useEffectEvent(() => error && refetch());
   useEffect(() => void (online && catchUp()), [online]);
   if (online || data !== undefined) return <Loaded {...props} />;
-  return <NeedsConnection title={`${what} need a connection`} onRetry={() => Promise.all([refresh(), refetch()])} />;
+  return <NeedsConnection title={offline} onRetry={() => Promise.all([refresh(), refetch()])} />;
 }

@@ -7,7 +7,7 @@ import { Column, Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { colors, tones } from '@/constants/tokens';
 import { dropsIdleData } from '@/lib/device/offlineApp';
-import { useGuidebook, useSaveState } from '@/lib/hooks/guidebook';
+import { useGuidebook, useSaveState, useServerFailing } from '@/lib/hooks/guidebook';
 
 const troubles = {
   interrupted: ['Not fully saved for offline', 'Saving goes on as soon as it can.'],
@@ -35,8 +35,10 @@ function Line({ saved, children }: { saved: boolean; children: string }) {
 export function SaveBadge() {
   const { online, preview } = useGuidebook();
   const { status } = useSaveState();
+  const failing = useServerFailing();
   if (preview) return null;
-  if (!online) return <Pill tone="attention" icon="cloud-offline-outline" label="No signal" />;
+  if (!online)
+    return <Pill tone="attention" icon="cloud-offline-outline" label={failing ? "Can't update" : 'No signal'} />;
   if (status === 'saved') return <Pill tone="good" icon="checkmark-circle" label="Works offline" />;
   if (status in troubles) return <Pill tone="attention" icon="alert-circle-outline" label="Online only" />;
   return status === 'saving' && <Pill icon="cloud-download-outline" label="Saving…" />;
@@ -46,6 +48,7 @@ export function SaveBadge() {
 export function SaveStatus() {
   const { online, preview, refresh } = useGuidebook();
   const { status, done, total, updatedAt } = useSaveState();
+  const failing = useServerFailing();
   if (preview) return null;
 
   const updated = updatedAt && `Last updated ${momentLabel(updatedAt)}`;
@@ -56,7 +59,8 @@ export function SaveStatus() {
     const detail = [trouble?.[0] ?? (updated ? undefined : 'Not saved for offline yet'), updated]
       .filter(Boolean)
       .join('. ');
-    const title = updated && !trouble ? 'Offline. Showing the saved copy.' : 'Offline';
+    const cause = failing ? "Can't update right now" : 'Offline';
+    const title = updated && !trouble ? `${cause}. Showing the saved copy.` : cause;
     return <Notice tone="attention" icon="cloud-offline-outline" title={title} detail={detail} action={retry} />;
   }
   if (trouble) {

@@ -1,13 +1,14 @@
 import { Screen } from '@/components/ui/Screen';
 import { Empty, Loading } from '@/components/ui/States';
-import { useGuidebook } from '@/lib/hooks/guidebook';
+import { useGuidebook, useServerFailing } from '@/lib/hooks/guidebook';
 
 export function NeedsConnection({ title, onRetry }: { title: string; onRetry(): unknown }) {
+  const failing = useServerFailing();
   return (
     <Empty
-      icon="cloud-offline-outline"
-      title={title}
-      detail="This opens by itself when you are back online. The door code and WiFi are under Guide."
+      icon={failing ? 'alert-circle-outline' : 'cloud-offline-outline'}
+      title={failing ? 'Something went wrong on our side' : title}
+      detail={`This opens by itself when ${failing ? 'it is fixed' : 'you are back online'}. The door code and WiFi are under Guide.`}
       action={{ label: 'Try again', kind: 'outline', onPress: onRetry }}
     />
   );

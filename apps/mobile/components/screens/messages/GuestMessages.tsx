@@ -1,12 +1,14 @@
+import { plural } from '@guestbook/domain/words';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { confirm, toastError } from '@/components/ui/Overlays';
+import { Pill } from '@/components/ui/Pill';
 import { Inline } from '@/components/ui/Stack';
 import { Empty, Loading } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { newId } from '@/lib/device/ids';
+import { useGuestThread } from '@/lib/hooks/guestThread';
 import { useGuidebook, useStay } from '@/lib/hooks/guidebook';
-import { useThread } from '@/lib/hooks/messages';
 import { useOutbox, useOutboxPhotos, type Entry } from '@/lib/hooks/outbox';
 import { GuestScreen } from '../guest/GuestScreen';
 import { Bubble, type Said } from './Bubble';
@@ -19,6 +21,8 @@ interface Shown {
   message: Said;
   /** Set while only this device has the message. */
   entry?: Entry;
+  /** The photos of a saved message, which the device does not hold. */
+  unsavedPhotos?: number;
 }
 
 function queued(entry: Entry): Shown[] {
@@ -52,7 +56,7 @@ function Refused({ entry }: { entry: Entry }) {
   );
 }
 
-function GuestBubble({ message, entry }: Shown) {
+function GuestBubble({ message, entry, unsavedPhotos = 0 }: Shown) {
   const sending = useOutboxPhotos(useStay(), message.id);
   const refused = entry?.state === 'refused';
   return (
@@ -62,6 +66,9 @@ function GuestBubble({ message, entry }: Shown) {
       photos={thumbnailsOf(message.media, sending)}
       status={refused ? 'Not sent' : entry?.state === 'waiting' ? 'Waiting to send' : undefined}
     >
+      {unsavedPhotos > sending.length && (
+        <Pill icon="images-outline" label={`${plural(unsavedPhotos, 'photo')}, shown when online`} />
+      )}
       {refused ? <Refused entry={entry} /> : <RefusedPhotos photos={sending} />}
     </Bubble>
   );
@@ -70,14 +77,14 @@ function GuestBubble({ message, entry }: Shown) {
 export function GuestMessages() {
   const { online } = useGuidebook();
   const stay = useStay();
-  const thread = useThread(stay);
+  const { thread, saved } = useGuestThread();
   const outbox = useOutbox(stay);
 
-  const delivered = thread.data?.messages ?? [];
-  const shown: Shown[] = [
-    ...delivered.map((message) => ({ message })),
-    ...outbox.entries.flatMap(queued).filter(({ message }) => !delivered.some(({ id }) => id === message.id)),
-  ];
+  const delivered: Shown[] =
+    thread.data?.messages.map((message) => ({ message })) ??
+    saved.map(({ photoCount, ...message }) => ({ message: { ...message, media: [] }, unsavedPhotos: photoCount }));
+  const known = new Set(delivered.map(({ message }) => message.id));
+  const shown = [...delivered, ...outbox.entries.flatMap(queued).filter(({ message }) => !known.has(message.id))];
 
   function send({ text, category, photos }: Written) {
     const id = newId();
@@ -97,12 +104,7 @@ export function GuestMessages() {
       footer={<Composer owner={stay.stayId} name="message" withCategory onSend={send} />}
     >
       <ThreadScroll query={thread} newest={shown.at(-1)?.message.id}>
-        {thread.isPending && online && <Loading />}
-        {!thread.data && !online && (
-          <Text step="caption" tone="secondary" center>
-            Earlier messages show when you are back online.
-          </Text>
-        )}
+        {thread.isPending && online && saved.length === 0 && <Loading />}
         {thread.isSuccess && shown.length === 0 && (
           <Empty
             icon="chatbubbles-outline"
@@ -118,7 +120,7 @@ export function GuestMessages() {
             tone="attention"
             icon="cloud-offline-outline"
             title="Can't reach the host right now"
-            detail="What you send is kept, and goes when this guidebook is open with signal."
+            detail="What you send goes once it can, with this guidebook open."
             action={online ? { label: 'Try again', onPress: () => thread.refetch() } : undefined}
           />
         )}

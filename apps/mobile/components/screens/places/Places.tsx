@@ -53,7 +53,7 @@ export function Places() {
       back={fromPlan ? `/g/${code}/plans/${fromPlan}` : undefined}
       scroll={false}
     >
-      <LoadedOnline what="Places" query={places}>
+      <LoadedOnline offline="Places need a connection" query={places}>
         {(all) =>
           all.length === 0 ? (
             <Empty

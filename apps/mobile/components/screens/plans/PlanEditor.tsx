@@ -68,10 +68,14 @@ export function PlanEditor() {
         )
       }
     >
-      <LoadedOnline what="Plans" query={query}>
+      <LoadedOnline offline="Plans need a connection" query={query}>
         {() =>
           !plan ? (
-            <Empty icon="calendar-outline" title="This plan was deleted" />
+            <Empty
+              icon="calendar-outline"
+              title="This plan was deleted"
+              action={{ label: 'See my plans', onPress: () => goBack(allPlans) }}
+            />
           ) : plan.items.length === 0 ? (
             <Empty
               icon="calendar-outline"

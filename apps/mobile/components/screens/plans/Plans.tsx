@@ -28,7 +28,7 @@ export function Plans() {
       title="My plans"
       footer={query.data && <Button kind="main" icon="add" label="New plan" onPress={() => setStarting(true)} />}
     >
-      <LoadedOnline what="Plans" query={query}>
+      <LoadedOnline offline="Plans need a connection" query={query}>
         {(plans) =>
           plans.length === 0 ? (
             <Empty

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { goBack } from '@/components/ui/Screen';
-import { Empty, Loaded } from '@/components/ui/States';
+import { Empty } from '@/components/ui/States';
 import { usePageView } from '@/lib/hooks/analytics';
 import { useGuidebook, useGuidePage } from '@/lib/hooks/guidebook';
 import { GuestScreen } from '../GuestScreen';
@@ -14,6 +14,7 @@ import { Details } from '../arrival/Details';
 import { hasNetwork, WifiDetail } from '../arrival/Essentials';
 import { WifiQr } from '../arrival/WifiQr';
 import { GuidePhoto, GuideVideos } from '../GuidePictures';
+import { LoadedOnline } from '../LoadedOnline';
 import { pathOfPage } from '../paths';
 import { copyWithToast, useGuestNavigation } from '../useGuestActions';
 import { RichText } from './RichText';
@@ -52,13 +53,13 @@ export function PageScreen({ pageId }: { pageId: string }) {
       {!listed ? (
         <Empty
           icon="book-outline"
-          title="This page is no longer in the guidebook."
+          title="This page is no longer in the guidebook"
           action={{ label: 'Back to the guide', onPress: () => goBack(home) }}
         />
       ) : hasOwnParts ? (
         query.data && <Content page={query.data} />
       ) : (
-        <Loaded query={query}>
+        <LoadedOnline offline="This page needs a connection" query={query}>
           {(page) =>
             page.blocks.length + page.images.length + page.videos.length > 0 ? (
               <Content page={page} />
@@ -66,7 +67,7 @@ export function PageScreen({ pageId }: { pageId: string }) {
               <Empty icon={pageIcons[page.type]} title="Your host has not written this page yet" />
             )
           }
-        </Loaded>
+        </LoadedOnline>
       )}
       {next && (
         <View style={{ marginTop: 'auto' }}>

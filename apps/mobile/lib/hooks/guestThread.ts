@@ -1,0 +1,27 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { readThread, saveThread } from '@/lib/offline/guidebook/thread';
+import { useGuidebook, useStay, useWriteTurn } from './guidebook';
+import { useThread } from './messages';
+
+/** The guest's thread. Until the server answers, `saved` is what this device last showed of it. */
+export function useGuestThread() {
+  const { code } = useGuidebook();
+  const stay = useStay();
+  const writeTurn = useWriteTurn();
+  const thread = useThread(stay);
+  const messages = thread.data?.messages;
+  const stored = useQuery({
+    queryKey: ['savedThread', stay.stayId],
+    queryFn: () => readThread(code, stay.stayId),
+    enabled: !messages,
+    gcTime: 0,
+  });
+
+  useEffect(() => {
+    // With storage full the thread still shows; only its copy for a restart is missing.
+    if (messages?.length) writeTurn?.(() => saveThread(code, messages)).catch(() => undefined);
+  }, [code, messages, writeTurn]);
+
+  return { thread, saved: (!messages && stored.data) || [] };
+}
