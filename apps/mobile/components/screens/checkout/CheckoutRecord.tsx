@@ -21,7 +21,8 @@ function Submission({ checkout }: { checkout: Checkout }) {
     <>
       <Column gap="sm">
         <Text step="title">{`Checked out ${momentLabel(submittedAt)}`}</Text>
-        <TasksPill checkout={checkout} />
+        {items.length > 0 && <TasksPill checkout={checkout} />}
+        {!notes && media.length === 0 && <Text tone="secondary">The guest left no notes or photos.</Text>}
       </Column>
       {issueId && (
         <Notice

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { Message } from '@guestbook/domain/contract/messages';
 import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Empty, Loaded } from '@/components/ui/States';
 import { useThread } from '@/lib/hooks/messages';
@@ -36,11 +37,6 @@ export function Conversation() {
       subtitle={stay && stayLabel(stay)}
       back="/inbox"
       scroll={false}
-      actions={
-        checkoutId && (
-          <Button kind="link" label="See checkout" onPress={() => router.push(`/checkouts/${checkoutId}`)} />
-        )
-      }
       footer={stay && <Composer owner={user.id} name={`property/${stay.propertyId}/reply/${stayId}`} onSend={reply} />}
     >
       <ThreadScroll query={thread} newest={thread.data?.messages.at(-1)?.id}>
@@ -57,6 +53,12 @@ export function Conversation() {
             )
           }
         </Loaded>
+        {checkoutId && (
+          <Notice
+            title="This guest has checked out"
+            action={{ label: 'See checkout', onPress: () => router.push(`/checkouts/${checkoutId}`) }}
+          />
+        )}
       </ThreadScroll>
     </Screen>
   );

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { CODE_LENGTH, codeNotFoundMessage, guestCodeInQr, isCode, normalizeCode } from '@guestbook/domain/codes';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
 import { ScanButton } from '@/components/ui/ScanButton';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
@@ -32,18 +33,22 @@ export function CodeForm({ initial = '', refusal, notice }: Props) {
   useLayoutEffect(() => takeOverFirstPage(), []);
   const [typed, setTyped] = useState(initial);
   const [problem, setProblem] = useState(refusal);
+  /** A failure that says nothing about the code. */
+  const [trouble, setTrouble] = useState<string>();
   const [busy, setBusy] = useState(false);
 
   async function open(code: string, via: 'qr' | 'code') {
     if (!isCode(code)) return setProblem(whyNoCode(code));
     if (busy) return;
     setProblem(undefined);
+    setTrouble(undefined);
     setBusy(true);
     try {
       await enterCode(code, via);
       router.replace(`/g/${code}`);
     } catch (error) {
-      setProblem((error as Error).message);
+      const { message, passing } = error as Error & { passing?: boolean };
+      (passing ? setTrouble : setProblem)(message);
     } finally {
       setBusy(false);
     }
@@ -77,6 +82,7 @@ export function CodeForm({ initial = '', refusal, notice }: Props) {
           onSubmitEditing={submit}
           style={typed.length <= CODE_LENGTH + 3 ? styles.code : styles.link}
         />
+        {trouble && <Notice tone="attention" icon="cloud-offline-outline" title={trouble} />}
         <Button kind="main" label="Open guidebook" busy={busy} onPress={submit} />
         <Text tone="secondary" center>
           or

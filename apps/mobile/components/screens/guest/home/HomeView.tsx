@@ -4,6 +4,7 @@ import type { ShownGuidebook } from '@guestbook/domain/guidebook';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useLook } from '@/components/ui/look';
 import { Column, Inline } from '@/components/ui/Stack';
+import { Empty } from '@/components/ui/States';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { colors, corners, sizes, space } from '@/constants/tokens';
@@ -89,9 +90,11 @@ export const HomeView = memo(function HomeView(props: Props) {
           </Column>
         )}
         {guidebook.pages.length === 0 && (
-          <Text step="reading" tone="secondary">
-            Your host is still writing this guidebook. You can message them below.
-          </Text>
+          <Empty
+            icon="book-outline"
+            title="Your host is still writing this guidebook"
+            action={{ label: 'Message your host', onPress: () => onOpen?.('messages') }}
+          />
         )}
       </Column>
     </ScrollView>

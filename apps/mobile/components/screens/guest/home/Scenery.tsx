@@ -4,15 +4,16 @@ import { colors, corners } from '@/constants/tokens';
 
 /** Hills and a sun in the host's color, in place of a cover. The nearest hill runs into the band below. */
 export function Scenery() {
-  const { main, tint } = useLook();
-  const hill = { backgroundColor: main };
+  const { main, accent, tint } = useLook();
+  // A pale color would be lost against its own sky, so the far hills take its darker shade.
+  const hill = { backgroundColor: accent };
   return (
     <View aria-hidden style={[styles.sky, { backgroundColor: tint }]}>
       <View style={styles.sun} />
       <View style={[styles.peak, hill, { left: '14%', bottom: -150, opacity: 0.25 }]} />
       <View style={[styles.peak, hill, { left: '46%', bottom: -178, opacity: 0.35 }]} />
       <View style={[styles.hill, hill, { right: -190, bottom: -548, opacity: 0.55 }]} />
-      <View style={[styles.hill, hill, { left: -230, bottom: -562 }]} />
+      <View style={[styles.hill, { left: -230, bottom: -562, backgroundColor: main }]} />
     </View>
   );
 }

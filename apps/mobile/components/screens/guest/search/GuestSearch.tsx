@@ -36,7 +36,7 @@ export function GuestSearch() {
       <Field
         label="Search the guidebook"
         hideLabel
-        placeholder="What are you looking for?"
+        placeholder="WiFi, parking…"
         hint={unsaved ? `Offline: ${plural(unsaved, 'page')} can be found only by title.` : undefined}
         exact
         autoFocus
@@ -47,7 +47,9 @@ export function GuestSearch() {
         onChangeText={setTyped}
       />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.results}>
-        {!found ? (
+        {!found && suggestions.length === 0 ? (
+          <Empty icon="search" title="Search every page" detail="Results appear as you type." />
+        ) : !found ? (
           <Inline wrap>
             {suggestions.map((word) => (
               <Button key={word} label={word} onPress={() => setTyped(word)} />
