@@ -24,9 +24,12 @@ test('check 9: two favorite places go into a plan whose link shows them, read on
   await field(editor, 'Map pin').fill('https://www.google.com/maps/@39.1,-120.05,15z');
   await choosePhotos(editor, 'Add photo', [await jpeg()]);
   await expect(editor.getByRole('button', { name: 'Open photo 1' })).toBeVisible();
+  await editor.reload();
+  await expect(editor.getByRole('button', { name: 'Open photo 1' })).toBeVisible();
   await expectAccessible(editor);
   await press(editor, 'Save');
   await expect(shown(editor, 'Pinned on the map')).toBeVisible();
+  await expect(editor.locator('img[src*="/media/"]')).toBeVisible();
   await expectAccessible(editor);
 
   const guest = await device(undefined, { timezoneId: 'Pacific/Auckland' });

@@ -3,6 +3,8 @@ import { decodableVideo } from './support/video';
 import { scanScreen } from './support/qr';
 import { expect, expectAccessible, field, press, shown, test } from './support/test';
 
+const WALKTHROUGH = 'המפתח בדלת 🔑 Crème 湖の家';
+
 const overflowing = (page) =>
   page.evaluate(() =>
     [...document.querySelectorAll('#root [dir]')]
@@ -14,6 +16,7 @@ test('a guest gets in, joins the WiFi, reads, watches and searches', async ({ se
   const book = await lakeCabin(server.url);
   const guest = await device(undefined, { viewport: { width: 320, height: 640 } });
   await book.upload('arrival', await decodableVideo());
+  await book.editArrival({ walkthrough: WALKTHROUGH });
   await guest.goto(`/g/${book.property.guestCode}`);
   await expect(shown(guest, 'Saved for offline')).toBeVisible();
   await expect(shown(guest, '0042#')).toBeInViewport();
@@ -26,8 +29,11 @@ test('a guest gets in, joins the WiFi, reads, watches and searches', async ({ se
   await press(guest, /^I just arrived/);
   expect(await scanScreen(guest)).toBe('WIFI:T:WPA;S:Pine\\:5G\\, \\"up\\";P:lake\\;house\\\\1 ;;');
   await expect(guest.getByRole('link', { name: 'Open in maps' })).toHaveAttribute('href', /14%20Heron%20Point/);
+  for (const words of [cabinArrival.thermostat, 'ends with a space']) await expect(shown(guest, words)).toBeVisible();
+  await expect(shown(guest, WALKTHROUGH)).toHaveCSS('direction', 'rtl');
   await expectAccessible(guest);
-  await press(guest, /^Play/);
+  const [film] = await Promise.all([guest.waitForResponse((answer) => answer.status() === 206), press(guest, /^Play/)]);
+  expect(film.headers()['cache-control']).toContain('no-store');
   const video = guest.locator('video');
   await expect.poll(() => video.evaluate(({ currentTime }) => currentTime)).toBeGreaterThan(0);
   await video.evaluate((element) => void (element.currentTime = 50));
@@ -38,6 +44,8 @@ test('a guest gets in, joins the WiFi, reads, watches and searches', async ({ se
   await expect(guest.getByRole('link', { name: 'the map' })).toHaveAttribute('href', 'https://example.com/map');
   expect(await overflowing(guest)).toEqual([]);
   await expectAccessible(guest);
+  const frame = await guest.getByRole('button', { name: 'Open photo 1 of 1' }).boundingBox();
+  expect(frame).toMatchObject({ width: 288, height: 216 });
   await press(guest, 'Open photo 1 of 1');
   await expect(guest.getByRole('dialog').locator('img')).toBeVisible();
   await press(guest, /^Close/);
@@ -48,6 +56,8 @@ test('a guest gets in, joins the WiFi, reads, watches and searches', async ({ se
   await expect(guest.getByRole('button', { name: /^Amenities The Wi-Fi reaches/ })).toBeVisible();
   await expectAccessible(guest);
   await guest.context().setOffline(true);
+  await field(guest, 'Search the guidebook').fill('creme');
+  await expect(guest.getByRole('button', { name: /Crème/ })).toBeVisible();
   await field(guest, 'Search the guidebook').fill('QUIET');
   await press(guest, /^House rules .*Quiet after/);
   await expect(guest.getByRole('heading', { name: 'Neighbors' })).toBeVisible();
