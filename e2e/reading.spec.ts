@@ -25,6 +25,10 @@ test('a guest gets in, joins the WiFi, reads, watches and searches', async ({ se
   await press(guest, /^Copy password/);
   await expect(shown(guest, 'Password copied')).toBeVisible();
   expect(await guest.evaluate(() => navigator.clipboard.readText())).toBe(cabinArrival.wifiPassword);
+  // As on a plain-HTTP address, which has no such call.
+  await guest.evaluate(() => navigator.clipboard.writeText('').then(() => delete Clipboard.prototype.writeText));
+  await press(guest, /^Copy password/);
+  await expect.poll(() => guest.evaluate(() => navigator.clipboard.readText())).toBe(cabinArrival.wifiPassword);
 
   await press(guest, /^I just arrived/);
   expect(await scanScreen(guest)).toBe('WIFI:T:WPA;S:Pine\\:5G\\, \\"up\\";P:lake\\;house\\\\1 ;;');

@@ -5,6 +5,7 @@ import type { Via } from '@/lib/api/guest';
 import { files } from '@/lib/device/files';
 import { takeFirstGuidebook } from '@/lib/device/firstGuidebook';
 import { declineFirstPage } from '@/lib/device/firstPage';
+import { takeFirstScan } from '@/lib/device/firstScan';
 import { offerHomeScreenIcon } from '@/lib/device/offlineApp';
 import { drafts } from '@/lib/offline/drafts';
 import { onClearedElsewhere } from '@/lib/offline/guidebook/deviceId';
@@ -60,7 +61,7 @@ export function useVisit(code: string, scanned: boolean) {
 
   // Before the first paint, so that the answer travels while the screen is drawn.
   useLayoutEffect(() => {
-    if (scanned) void visit.enter('qr');
+    if (scanned || takeFirstScan(visit.code)) void visit.enter('qr');
   }, [visit, scanned]);
   useLayoutEffect(() => holdOpen(shared), [shared]);
   useFocusEffect(
