@@ -6,10 +6,18 @@ import { router } from 'expo-router';
 import { Linking, Platform, Share } from 'react-native';
 import { queryClient } from '@/lib/hooks/queryClient';
 import { addGuest, addProperty, signUp } from '../../../backend/test/support/client';
+import { jpeg } from '../../../backend/test/support/pictures';
+import { mov } from '../../../backend/test/support/videos';
 import { press, type } from './support/acts';
 import { openApp, serverUrl } from './support/app';
+import { camera } from './support/camera';
 import { network } from './support/network';
 
+jest.mock('expo-image-picker', () => ({
+  ...require('./support/camera').imagePicker,
+  UIImagePickerPreferredAssetRepresentationMode: {},
+}));
+jest.mock('expo-image-manipulator', () => require('./support/camera').imageManipulator);
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
   return {
@@ -25,7 +33,10 @@ beforeAll(() => {
   require('@/components/screens/guestExtras');
 });
 
-afterEach(() => void (Constants.expoConfig.extra = {}));
+afterEach(() => {
+  Constants.expoConfig.extra = {};
+  camera.reset();
+});
 
 async function cabin() {
   const host = await signUp(serverUrl);
@@ -99,6 +110,14 @@ test('a checkout and a message written with no signal wait, arrive, and are kept
   const { host, home } = await cabin();
   openApp(`${home}/checkout`);
   await type('Notes for the host', 'Keys are in the box');
+  // Android may close the app while the camera is open.
+  Object.assign(camera, { next: [await jpeg()], closesApp: true });
+  await press('Take photo');
+  await waitFor(() => expect(camera.pending).not.toBeNull());
+  await screen.unmountAsync();
+  openApp(`${home}/checkout`);
+  await screen.findByLabelText('Open photo 1');
+  await screen.findByDisplayValue('Keys are in the box');
   act(network.disconnect);
   await press('Submit checkout');
   await press('Check out');
@@ -128,6 +147,29 @@ test('a checkout and a message written with no signal wait, arrive, and are kept
   await press('Clear data');
   await screen.findByText("I'm a guest");
   expect(new Directory(Paths.document, 'guidebooks').list()).toEqual([]);
+});
+
+test("a host sees a video's progress, and is told that a new guest code needs new signs", async () => {
+  const { host, property, params } = await cabin();
+  await addGuest(serverUrl, property);
+  await host.call('PATCH /properties/:id/arrival', { params, body: { doorAccess: '1111' } });
+  const held = {};
+  network.intercept(async (config, pass) => {
+    if (config.url !== '/media') return pass();
+    config.onUploadProgress({ progress: 0.4 });
+    await new Promise((resolve) => (held.release = resolve));
+    return pass();
+  });
+  openApp(`/properties/${params.id}/arrival`, host);
+  camera.next = [await mov(20)];
+  await press('Add video');
+  await screen.findByText(/^Uploading .*, 40%$/);
+  held.release();
+  await screen.findByText('Remove video 1');
+
+  await type('Door access', '2222');
+  await press('Save');
+  expect(await screen.findByText(/Printed signs need replacing/)).toBeTruthy();
 });
 
 test('a host reads the inbox, answers once through a lost reply, and opens the checkout and analytics', async () => {
