@@ -201,6 +201,7 @@ test('a new code or a deleted property erases the copy from every store, and say
   hotspot.fault = () => faults.cut;
   await guest.reload();
   await expect(shown(guest, 'Is there a grill?')).toBeVisible();
+  await expect(shown(guest, "Can't reach the host")).toBeVisible();
 
   const { guestCode } = await book.host.call('POST /properties/:id/code', { params: book.params });
   hotspot.fault = undefined;

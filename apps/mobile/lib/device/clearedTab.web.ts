@@ -7,9 +7,9 @@ let returnedTo = load?.type === 'back_forward' ? location.pathname : undefined;
 addEventListener('popstate', () => (returnedTo = location.pathname));
 
 /** A browser with storage turned off throws, and has saved no guidebook either. */
-function inSession<Result>(use: (storage: Storage) => Result): Result | undefined {
+function inSession<Result>(work: (storage: Storage) => Result): Result | undefined {
   try {
-    return use(sessionStorage);
+    return work(sessionStorage);
   } catch {
     return undefined;
   }

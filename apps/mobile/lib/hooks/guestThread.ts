@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { readThread, saveThread } from '@/lib/offline/guidebook/thread';
 import { useGuidebook, useStay, useWriteTurn } from './guidebook';
 import { useThread } from './messages';
+import { useCatchUp } from './useCatchUp';
 
 /** The guest's thread. Until the server answers, `saved` is what this device last showed of it. */
 export function useGuestThread() {
@@ -10,6 +11,7 @@ export function useGuestThread() {
   const stay = useStay();
   const writeTurn = useWriteTurn();
   const thread = useThread(stay);
+  useCatchUp(thread);
   const messages = thread.data?.messages;
   const stored = useQuery({
     queryKey: ['savedThread', stay.stayId],

@@ -119,8 +119,8 @@ export function GuestMessages() {
           <Notice
             tone="attention"
             icon="cloud-offline-outline"
-            title="Can't reach the host right now"
-            detail="What you send goes once it can, with this guidebook open."
+            title="Can't reach the host"
+            detail="Messages wait here until they can go."
             action={online ? { label: 'Try again', onPress: () => thread.refetch() } : undefined}
           />
         )}

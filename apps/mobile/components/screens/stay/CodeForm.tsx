@@ -82,7 +82,7 @@ export function CodeForm({ initial = '', refusal, notice }: Props) {
           onSubmitEditing={submit}
           style={typed.length <= CODE_LENGTH + 3 ? styles.code : styles.link}
         />
-        {trouble && <Notice tone="attention" icon="cloud-offline-outline" title={trouble} />}
+        {trouble && <Notice tone="attention" icon="alert-circle-outline" title={trouble} />}
         <Button kind="main" label="Open guidebook" busy={busy} onPress={submit} />
         <Text tone="secondary" center>
           or
