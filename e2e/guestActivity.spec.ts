@@ -55,6 +55,41 @@ test('check 8: a checkout with an issue and a photo reaches the host and reopens
   await expect(shown(guest, 'You are checked out')).toBeVisible();
 });
 
+test('when a new code comes before a waiting checkout, both sides are told, and that code then delivers it', async ({
+  device,
+  server,
+}) => {
+  const { host, property, params } = await cabin(server);
+  const guest = await device();
+  await guest.goto(`/g/${property.guestCode}/messages`);
+  await field(guest, 'Message').fill('Is there a plunger?');
+  await press(guest, 'Send');
+  await expect.poll(async () => (await host.call('GET /inbox')).items.length).toBe(1);
+  await guest.goto(`/g/${property.guestCode}/checkout`);
+  await press(guest, /^Report an issue/, 'switch');
+  await guest.context().setOffline(true);
+  await field(guest, 'What is wrong?').fill('A pipe leaks under the sink');
+  await press(guest, 'Submit checkout');
+  await press(guest, 'Check out');
+  const { guestCode } = await host.call('POST /properties/:id/code', { params });
+  await guest.context().setOffline(false);
+  await expect(shown(guest, '1 checkout has not been sent')).toBeVisible();
+  await press(guest, 'Copy what I wrote');
+  expect(await guest.evaluate(() => navigator.clipboard.readText())).toBe('A pipe leaks under the sink');
+  await expectAccessible(guest);
+
+  const desk = await device(host);
+  await desk.goto('/inbox');
+  await press(desk, /plunger/);
+  await expect(shown(desk, "This guest can't read replies")).toBeVisible();
+
+  await field(guest, 'Guest code').fill(guestCode);
+  await press(guest, 'Open guidebook');
+  await expect(shown(desk, 'This guest has checked out')).toBeVisible();
+  await expect(shown(desk, "This guest can't read replies")).toHaveCount(0);
+  expect((await host.call('GET /issues')).items).toMatchObject([{ description: 'A pipe leaks under the sink' }]);
+});
+
 test('check 10: a maintenance message written offline arrives once, unread, with an open issue', async ({
   device,
   server,

@@ -141,6 +141,8 @@ test('clearing names unsent messages, even under a replaced code, and leaves not
   await first.host.call('POST /properties/:id/code', { params: first.params });
   act(() => network.connect());
   await screen.findByText(/host has changed the code/);
+  await screen.findByText('1 message has not been sent');
+  await screen.findByText('We are locked out');
 
   restart(`/g/${second.code}/settings`);
   await saved();

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 import { ApiError } from '@/lib/api/errors';
 import { deleteStay } from '@/lib/api/guest';
 import { declineFirstPage } from '@/lib/device/firstPage';
@@ -6,8 +6,7 @@ import { forgetDeviceId } from '@/lib/offline/guidebook/deviceId';
 import { parkedStays, unparkStay } from '@/lib/offline/guidebook/parked';
 import { readShelf } from '@/lib/offline/guidebook/shelf';
 import { CLEARED } from '@/lib/offline/guidebook/visit';
-import { isPhoto, type Entry } from '@/lib/offline/queue/entry';
-import { outboxOf } from './stayDelivery';
+import { useUnsentOf } from './guestUnsent';
 import { forgetStay, sharedVisit, visits, type Visit } from './visits';
 
 /** Every guest's stay on this device. The open guidebook may be missing from the shelf, if storage is full. */
@@ -22,31 +21,9 @@ async function staysHere(openCode: string) {
   return { codes: [...codes], stayIds: [...stayIds] };
 }
 
-/** What the hosts have not received from this device. Undefined until storage has been read. */
-export function useUnsentByGuest(openCode: string) {
-  const [entries, setEntries] = useState<Entry[]>();
-  useEffect(() => {
-    const watching = staysHere(openCode).then(({ stayIds }) => {
-      const queues = stayIds.map(outboxOf);
-      // Each queue says so when it has read what is stored.
-      const read = () =>
-        queues.every((queue) => queue.loaded() || queue.troubled()) &&
-        setEntries(queues.flatMap((queue) => queue.entries()));
-      read();
-      return queues.map((queue) => queue.subscribe(read));
-    });
-    return () => void watching.then((stops) => stops.forEach((stop) => stop()));
-  }, [openCode]);
-
-  const unsent = entries?.filter(({ state }) => state !== 'delivered');
-  return (
-    unsent && {
-      messages: unsent.filter(({ route }) => route === 'POST /messages').length,
-      checkouts: unsent.filter(({ route }) => route === 'POST /guest/checkout').length,
-      photos: unsent.filter(isPhoto).length,
-    }
-  );
-}
+/** What the hosts have not received from this device. */
+export const useUnsentByGuest = (openCode: string) =>
+  useUnsentOf(useCallback(async () => (await staysHere(openCode)).stayIds, [openCode]));
 
 /** Resolves to false if the stay is out of reach, because its host has replaced the code. */
 async function deleteOnServer({ store }: Visit): Promise<boolean> {

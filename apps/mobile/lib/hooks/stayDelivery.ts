@@ -42,9 +42,11 @@ export function useStayDelivery(stay: StayAccess | undefined): void {
   }, [stayId, token]);
 }
 
+/** Keeps a stay's unsent work, and sends none of it until the stay has a token again. */
+export const pauseOutbox = (stayId: string) => void tokens.delete(stayId);
+
 /** Removes a stay's unsent work from this device. */
 export async function forgetOutbox(stayId: string): Promise<void> {
-  tokens.delete(stayId);
   await outboxOf(stayId).erase();
   open.get(stayId)?.stop();
   open.delete(stayId);

@@ -15,7 +15,7 @@ import { noteOpened, readShelf, type ShelfEntry } from '@/lib/offline/guidebook/
 import { createVisit, type Visit } from '@/lib/offline/guidebook/visit';
 import { useLive } from './live';
 import { queryClient } from './queryClient';
-import { forgetOutbox, useStayDelivery } from './stayDelivery';
+import { forgetOutbox, pauseOutbox, useStayDelivery } from './stayDelivery';
 
 export type { Visit };
 
@@ -23,6 +23,7 @@ export const visits = new Map<string, { visit: Visit; screens: number }>();
 
 export async function forgetStay(stayId: string, forGood: boolean) {
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(stayId) });
+  pauseOutbox(stayId);
   if (!forGood) return parkStay(stayId);
   await Promise.all([forgetOutbox(stayId), drafts.removeAll(stayId), files.removeFolder(`drafts/${stayId}`)]);
 }

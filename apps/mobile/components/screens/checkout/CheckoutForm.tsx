@@ -57,6 +57,7 @@ export function CheckoutForm() {
         route: 'POST /guest/checkout',
         body: { id, checkedItemIds, notes, issue: reporting ? { kind, description } : undefined },
         label: 'Checkout',
+        text: [reporting && description, notes].filter(Boolean).join('\n'),
         photos: { ownerType: 'checkout', ownerId: id, picked: attached.photos },
       });
       await attached.clear();

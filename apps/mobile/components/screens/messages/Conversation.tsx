@@ -59,6 +59,14 @@ export function Conversation() {
             action={{ label: 'See checkout', onPress: () => router.push(`/checkouts/${checkoutId}`) }}
           />
         )}
+        {stay?.lockedOut && (
+          <Notice
+            tone="attention"
+            icon="key-outline"
+            title="This guest can't read replies"
+            detail="The guest code was replaced. They see this conversation again if they enter the new one."
+          />
+        )}
       </ThreadScroll>
     </Screen>
   );

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { plural } from '@guestbook/domain/words';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -13,16 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { clearStays, useUnsentByGuest } from '@/lib/hooks/clearStays';
 import { useGuidebook } from '@/lib/hooks/guidebook';
 import { useSavedGuidebooks } from '@/lib/hooks/visits';
-
-function unsentWords({ messages, checkouts, photos }: NonNullable<ReturnType<typeof useUnsentByGuest>>) {
-  const parts = [
-    messages > 0 && plural(messages, 'message'),
-    checkouts > 0 && plural(checkouts, 'checkout'),
-    photos > 0 && plural(photos, 'photo'),
-  ].filter(Boolean);
-  if (parts.length === 0) return undefined;
-  return `${parts.join(' and ')} ${messages + checkouts + photos === 1 ? 'has' : 'have'} not been sent`;
-}
+import { unsentWords } from './unsentWords';
 
 export function ClearStaySheet({ onClose }: { onClose(): void }) {
   const { code, guidebook } = useGuidebook();

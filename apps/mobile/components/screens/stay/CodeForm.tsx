@@ -14,6 +14,7 @@ import { serverUrl } from '@/lib/device/serverUrl';
 import { enterCode } from '@/lib/hooks/visits';
 import { takeOverFirstPage } from '@/lib/device/firstPage';
 import { SavedGuidebooks } from './SavedGuidebooks';
+import { StrandedWork } from './StrandedWork';
 
 interface Props {
   initial?: string;
@@ -65,6 +66,7 @@ export function CodeForm({ initial = '', refusal, notice }: Props) {
   return (
     <Screen title="Open your guidebook" back="/">
       {notice}
+      <StrandedWork />
       <Column>
         <Field
           label="Guest code"

@@ -6,7 +6,7 @@ import { CodeForm } from './CodeForm';
 function whyNotOffline({ evicted, newerFormat }: ReturnType<typeof useVisitTrouble>) {
   if (newerFormat) return 'A newer version of Guestbook saved this guidebook. Update the app, or connect to open it.';
   if (evicted) return 'This device removed the saved copy to free up space. It saves again as soon as you connect.';
-  return 'This guidebook is not saved on this device yet. It opens by itself as soon as you have a signal.';
+  return 'This guidebook is not saved on this device. If its code is still in use, it opens by itself as soon as you have a signal.';
 }
 
 /** Stands in for a guidebook that has not come: why not, and the field for another code. */
