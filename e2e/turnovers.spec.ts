@@ -50,7 +50,7 @@ test('check 7: a cleaner starts, checks every item and submits, and the host see
   await press(phone, 'Undo start');
   await press(phone, 'Start turnover');
   await tick(phone, 'Put away the dishes');
-  await expect(shown(desk, 'Started by Cleo Cleaner')).toBeVisible();
+  await expect(shown(desk, 'Cleo Cleaner is cleaning')).toBeVisible();
   await expect(shown(desk, '1 of 3 done')).toBeVisible();
   await expectAccessible(phone);
 
@@ -232,6 +232,27 @@ test('a checkout in mid-clean reaches the cleaner, and the host confirms from th
   await press(phone, 'Start a new cleaning');
   await press(phone, 'Start cleaning');
   await expect(task(phone, 'Sweep')).not.toBeChecked();
+});
+
+test('a job given for today in the evening is not overdue at once, and its time opens in view', async ({
+  device,
+  server,
+}) => {
+  const { id, host, current } = await cabinWithCrew(server.url);
+  const desk = await device(host, { viewport: { width: 390, height: 640 }, timezoneId: 'UTC' });
+  await desk.clock.setFixedTime('2040-03-03T16:49:00Z');
+  await desk.goto(`/properties/${id}`);
+  await press(desk, /^(Assign|Cleaner and due time)/);
+  await press(desk, 'Tomorrow', 'radio');
+  await expect(shown(desk, '3:00 PM')).toBeVisible();
+  await press(desk, 'Today', 'radio');
+  await press(desk, 'Due time: 7:00 PM');
+  await expect(desk.getByRole('radio', { name: 'AM' })).toBeInViewport();
+  await press(desk, 'AM', 'radio');
+  await expect(shown(desk, 'This time has passed')).toBeVisible();
+  await press(desk, 'PM', 'radio');
+  await press(desk, 'Save');
+  await expect.poll(async () => (await current()).dueAt).toBe('2040-03-03T19:00:00.000Z');
 });
 
 test('a host builds a checklist by pasting, editing, reordering and copying', async ({ device, server }) => {

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { afterEach, expect, jest, test } from '@jest/globals';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Appearance, Platform, ScrollView, Share, Text, TextInput, View } from 'react-native';
-import { FormScroll, WebFieldFrame } from '@/lib/device/keyboard';
+import { FormScroll, Unfolded, WebFieldFrame } from '@/lib/device/keyboard';
 import { Modal, modalGone } from '@/lib/device/modal';
 import { shareText } from '@/lib/device/share';
 
@@ -82,6 +82,19 @@ test("a web view's field is scrolled to and fits above the keyboard while it has
 
   screen.rerender(form(false));
   expect(screen.getByTestId('editor')).not.toHaveStyle({ maxHeight: 220 });
+});
+
+test('a picker that unfolds below the edge of its form is scrolled into view', () => {
+  render(
+    <FormScroll testID="form">
+      <Unfolded testID="picker" />
+    </FormScroll>,
+  );
+  const { scrollTo } = screen.UNSAFE_getByType(ScrollView).instance;
+  jest.spyOn(View.prototype, 'measureLayout').mockImplementation((_within, found) => found(0, 480, 300, 260));
+  fireEvent(screen.getByTestId('form'), 'layout', { nativeEvent: { layout: { height: 500 } } });
+  fireEvent(screen.getByTestId('picker'), 'layout');
+  expect(scrollTo).toHaveBeenLastCalledWith({ y: 272 });
 });
 
 test('the app starts in its light look, whatever the phone is set to', () => {

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, corners, space } from '@/constants/tokens';
+import { Unfolded } from '@/lib/device/keyboard';
 import { Button, IconButton } from './Button';
 import { Chips } from './Choices';
 import { Labelled } from './Field';
@@ -53,7 +54,7 @@ function Fold({ icon, shown, empty, onClear, children, ...labels }: FoldProps) {
           <IconButton icon="close" label={`Clear ${labels.label.toLowerCase()}`} onPress={onClear} />
         )}
       </Inline>
-      {open && children(() => setOpen(false))}
+      {open && <Unfolded>{children(() => setOpen(false))}</Unfolded>}
     </Labelled>
   );
 }

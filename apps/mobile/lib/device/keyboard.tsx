@@ -65,6 +65,13 @@ export function FormScroll({ children, ...props }: ScrollViewProps) {
   );
 }
 
+/** Scrolls itself into its form's view as it appears or grows. */
+export function Unfolded(view: ViewProps) {
+  const field = useRef<View>(null);
+  const follow = useContext(FollowContext);
+  return <View ref={field} onLayout={() => follow?.({ field, fit: () => undefined })()} {...view} />;
+}
+
 /** Holds a field in a web view, whose focus React Native cannot see. While `focused`, it fits above the keyboard. */
 export function WebFieldFrame({ focused, style, ...view }: ViewProps & { focused: boolean }) {
   const field = useRef<View>(null);

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
 
 export { Fragment as KeyboardRoot } from 'react';
@@ -10,6 +11,11 @@ export function AboveKeyboard({ inset: _inset, ...view }: ViewProps & { inset: n
 /** Focusable, so that a keyboard can scroll it when it holds only text. */
 export function FormScroll(props: ScrollViewProps) {
   return <ScrollView tabIndex={0} {...props} />;
+}
+
+export function Unfolded(view: ViewProps) {
+  const box = useRef<View & HTMLElement>(null);
+  return <View ref={box} onLayout={() => box.current?.scrollIntoView({ block: 'nearest' })} {...view} />;
 }
 
 export function WebFieldFrame({ focused: _focused, ...view }: ViewProps & { focused: boolean }) {

@@ -10,10 +10,19 @@ import { CheckRow, SwitchRow } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Loaded } from '@/components/ui/States';
 import { useAssignable, usePlanTurnover } from '@/lib/hooks/turnovers';
+import { useNow } from '@/lib/hooks/useNow';
 import type { SteadyWork } from './steadyWork';
 
 /** The usual hour of check-in. */
-const DEFAULT_TIME = '15:00';
+const CHECK_IN_HOUR = 15;
+const HOURS_TO_CLEAN = 3;
+
+/** Check-in time, or later if the job would be overdue from the start. */
+function defaultTimeOn(day: string): string {
+  const now = dayjs();
+  const hour = now.isSame(day, 'day') && now.hour() >= CHECK_IN_HOUR ? now.hour() + HOURS_TO_CLEAN : CHECK_IN_HOUR;
+  return hour < 24 ? `${hour}:00` : '23:55';
+}
 
 const ifChanged = <Value,>(value: Value, before: Value) => (value === before ? undefined : value);
 
@@ -26,7 +35,10 @@ export function AssignSheet({ work, onClose }: { work: SteadyWork; onClose(): vo
   const [usualId, setUsualId] = useState(usualCleanerId);
   const [dueAt, setDueAt] = useState(turnover.dueAt);
   const day = dueAt && dayjs(dueAt).format('YYYY-MM-DD');
-  const time = dueAt ? dayjs(dueAt).format('HH:mm') : DEFAULT_TIME;
+  // Until the time is set by hand, it follows the day.
+  const [chosenTime, setChosenTime] = useState(dueAt && dayjs(dueAt).format('HH:mm'));
+  const timeOn = (onDay: string) => chosenTime ?? defaultTimeOn(onDay);
+  const now = useNow();
   const setDue = (onDay: string, atTime: string) => setDueAt(dayjs(`${onDay}T${atTime}`).toISOString());
 
   const save = () =>
@@ -89,8 +101,18 @@ export function AssignSheet({ work, onClose }: { work: SteadyWork; onClose(): vo
           );
         }}
       </Loaded>
-      <DayField label="Due day" value={day} onChange={(to) => setDue(to, time)} onClear={() => setDueAt(null)} />
-      {day && <TimeField label="Due time" value={time} onChange={(to) => setDue(day, to)} />}
+      <DayField label="Due day" value={day} onChange={(to) => setDue(to, timeOn(to))} onClear={() => setDueAt(null)} />
+      {day && (
+        <TimeField
+          label="Due time"
+          value={dayjs(dueAt).format('HH:mm')}
+          hint={dayjs(dueAt).isBefore(now) ? 'This time has passed, so the job shows as overdue.' : undefined}
+          onChange={(to) => {
+            setChosenTime(to);
+            setDue(day, to);
+          }}
+        />
+      )}
     </Sheet>
   );
 }
