@@ -49,9 +49,13 @@ test('check 6: a member assigned one of two properties sees only that one', asyn
     await press(host, 'Remove from team');
     await press(host, 'Remove');
     await expect(cleaner.getByText('City Loft')).toHaveCount(0);
+    await expect(shown(cleaner, "You are no longer on Ana Host's team")).toBeVisible();
+    await expect(tab(cleaner, 'Team')).toHaveCount(0);
     await expect(shown(host, 'Bring in your cleaners')).toBeVisible();
     await cleaner.goto(link);
     await expect(shown(cleaner, "This invitation can't be used")).toBeVisible();
+    await press(cleaner, 'Enter another code');
+    await expect(field(cleaner, 'Invitation code')).toBeVisible();
   });
 });
 

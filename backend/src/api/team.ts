@@ -9,7 +9,14 @@ import {
   renewInvitation,
 } from '../services/team/invitations';
 import { changeMember, removeMember, requireMember } from '../services/team/members';
-import { listAssignable, listMembers, listMemberships, readMember, readMembership } from '../services/team/views';
+import {
+  formerHostName,
+  listAssignable,
+  listMembers,
+  listMemberships,
+  readMember,
+  readMembership,
+} from '../services/team/views';
 import { anyCaller, route } from './pipeline/route';
 
 const hostsMember = (ctx: Context<Staff>, { params }: { params: { id: string } }) =>
@@ -65,7 +72,10 @@ export const teamRoutes = [
   route('GET /memberships', {
     caller: 'staff',
     authorize: anyCaller,
-    handle: (ctx, { query }) => listMemberships(ctx, query),
+    async handle(ctx, { query }) {
+      const page = await listMemberships(ctx, query);
+      return page.items.length > 0 || query.cursor ? page : { ...page, formerHostName: await formerHostName(ctx) };
+    },
   }),
 
   route('DELETE /memberships/:id', {

@@ -15,6 +15,8 @@ interface Question {
   detail: string;
   /** The verb on the button that goes ahead. */
   action: string;
+  /** For when "Cancel" could be read as going ahead. */
+  refusal?: string;
   danger?: boolean;
 }
 
@@ -115,7 +117,7 @@ export function Overlays() {
                 label={question.action}
                 onPress={() => question.answer(true)}
               />
-              <Button label="Cancel" onPress={() => question.answer(false)} />
+              <Button label={question.refusal ?? 'Cancel'} onPress={() => question.answer(false)} />
             </>
           }
         >

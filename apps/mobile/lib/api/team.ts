@@ -9,6 +9,6 @@ export const teamApi = {
   renew: (id: string) => call('POST /team/:id/renew', { params: { id } }),
   invitation: (code: string) => call('GET /invitations/:code', { params: { code } }),
   accept: (inviteCode: string) => call('POST /team/accept', { body: { inviteCode } }),
-  memberships: async () => (await call('GET /memberships')).items,
+  memberships: () => call('GET /memberships'),
   leave: (id: string) => call('DELETE /memberships/:id', { params: { id } }),
 };

@@ -12,7 +12,7 @@ const useMaySomewhere = (action: Action) =>
 export function useStaffBar() {
   const empty = useFromWorkspace(({ views }) => views.rows()?.length === 0);
   const { data: memberships } = useMemberships(empty);
-  const newHost = empty && memberships?.length === 0;
+  const newHost = empty && memberships?.items.length === 0 && memberships.formerHostName === undefined;
   return {
     openIssues: useTotal('openIssues'),
     unreadMessages: useTotal('unreadMessages'),

@@ -68,6 +68,19 @@ export async function listMemberships(ctx: Context<Staff>, selection: Selection)
   return { ...page, items };
 }
 
+export async function formerHostName({ db, caller }: Context<Staff>): Promise<string | undefined> {
+  const row = await db
+    .selectFrom('members')
+    .innerJoin('users', 'users.id', 'members.hostId')
+    .select('users.displayName')
+    .where('members.userId', '=', caller.userId)
+    .where('members.status', '=', 'removed')
+    .orderBy('members.createdAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row?.displayName;
+}
+
 export const readMember = async (ctx: Context<Staff>, id: string) =>
   (await listMembers(ctx, { id })).items[0] as TeamMember;
 

@@ -10,7 +10,7 @@ import { requireStep } from './conflicts';
 import { changeTurnover, currentTurnover, type TurnoverRow } from './records';
 
 /** The fields that give a turnover to this user, if they can run turnovers there. */
-export async function assignedTo({ db }: Context, propertyId: string, userId: string | null) {
+export async function assignmentFor({ db }: Context, propertyId: string, userId: string | null) {
   const access = userId && (await accessTo(db, userId, propertyId));
   if (!access || !may(access, 'runTurnovers')) return undefined;
   return db
@@ -21,7 +21,7 @@ export async function assignedTo({ db }: Context, propertyId: string, userId: st
 }
 
 async function nameOfCleaner(ctx: Context, propertyId: string, userId: string, field: string): Promise<string> {
-  const assigned = await assignedTo(ctx, propertyId, userId);
+  const assigned = await assignmentFor(ctx, propertyId, userId);
   if (!assigned) throw badInput('Choose someone who can run turnovers at this property.', field);
   return assigned.assigneeName;
 }

@@ -8,7 +8,7 @@ import type { Context, Staff } from '../context';
 import type { Doing } from '../doing';
 import { appendNote, notesBySubject } from '../notes';
 import { notify } from '../notifications/notify';
-import { assignedTo } from './assignment';
+import { assignmentFor } from './assignment';
 import { requireStep, statusConflict } from './conflicts';
 import { addTurnoverNote } from './notes';
 import { openNextTurnover } from './opening';
@@ -115,7 +115,7 @@ export async function resetTurnover(ctx: Context<Staff>, turnover: TurnoverRow, 
   await requireStep(ctx, turnover, 'reset');
   const sameJob = Boolean(note) || phaseOf(turnover) !== 'ready';
   const next = await openNextTurnover(ctx, turnover, {
-    ...(sameJob && (await assignedTo(ctx, turnover.propertyId, turnover.assigneeId ?? turnover.startedById))),
+    ...(sameJob && (await assignmentFor(ctx, turnover.propertyId, turnover.assigneeId ?? turnover.startedById))),
     openedBy: 'reset',
     openedById: ctx.caller.userId,
     openedByName: ctx.caller.displayName,

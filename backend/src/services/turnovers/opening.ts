@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { allows } from '@guestbook/domain/turnoverRules';
 import { lockProperty } from '../access';
 import type { Context } from '../context';
-import { assignedTo } from './assignment';
+import { assignmentFor } from './assignment';
 import { boardOf, changeBoard, workChanged } from './board';
 import { changeTurnover, currentTurnover, editionIdOf, photosOf, tracked, type TurnoverRow } from './records';
 
@@ -42,7 +42,7 @@ export async function openNextTurnover(ctx: Context, current: TurnoverRow, field
     editionId: editionIdOf(current, board),
     timelyPhotoIds: current.timelyPhotoIds ?? JSON.stringify((await photosOf(db, [current.id])).map(({ id }) => id)),
   });
-  const cleaner = await assignedTo(ctx, propertyId, board.usualCleanerId);
+  const cleaner = await assignmentFor(ctx, propertyId, board.usualCleanerId);
   const next = await insertTurnover(ctx, { ...fields, ...cleaner, propertyId, sequence: current.sequence + 1 });
   await changeBoard(ctx, board, { turnoverId: next.id });
   return next;

@@ -75,7 +75,16 @@ export const teamEndpoints = {
   'POST /team/:id/renew': { summary: 'Give an invitation a new code and a new week', response: teamMember },
   'GET /invitations/:code': { summary: 'What an invitation offers', response: invitation },
   'POST /team/accept': { summary: 'Join a team', body: acceptInput, response: membership },
-  'GET /memberships': { summary: 'The teams that the caller is on', query: paging(200), response: listOf(membership) },
+  'GET /memberships': {
+    summary: 'The teams that the caller is on',
+    query: paging(200),
+    response: listOf(membership).extend({
+      formerHostName: z
+        .string()
+        .optional()
+        .describe('For a caller who is on no team, the host of one that they were on'),
+    }),
+  },
   'DELETE /memberships/:id': { summary: 'Leave a team' },
   'GET /properties/:id/staff': {
     summary: "Who can be given this property's turnovers",

@@ -30,7 +30,10 @@ export function Welcome() {
         <Column>
           <Button kind="main" icon="qr-code-outline" label="I'm a guest" onPress={() => router.push('/code')} />
           <Button label="Host or team sign-in" onPress={() => router.push('/sign-in')} />
-          <Button kind="link" label="New host? Start here" onPress={() => router.push('/sign-up')} />
+          <Column gap="hair">
+            <Button kind="link" label="New host? Start here" onPress={() => router.push('/sign-up')} />
+            <Button kind="link" label="Invited to a team? Enter your code" onPress={() => router.push('/join')} />
+          </Column>
         </Column>
       </ScrollView>
     </SafeAreaView>

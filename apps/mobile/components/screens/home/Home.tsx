@@ -18,7 +18,7 @@ import { statusOf } from './StatusCounts';
 
 const addProperty = () => router.push('/properties/new');
 
-function OtherWaysIn({ onTeam }: { onTeam: boolean }) {
+function OtherWaysIn({ onTeam, worksForOthers = onTeam }: { onTeam: boolean; worksForOthers?: boolean }) {
   return (
     <Column gap="hair">
       <Button
@@ -26,7 +26,7 @@ function OtherWaysIn({ onTeam }: { onTeam: boolean }) {
         label={onTeam ? 'Join another team' : 'Enter an invitation code'}
         onPress={() => router.push('/join')}
       />
-      {onTeam && <Button kind="link" label="Add a property of your own" onPress={addProperty} />}
+      {worksForOthers && <Button kind="link" label="Add a property of your own" onPress={addProperty} />}
     </Column>
   );
 }
@@ -34,7 +34,8 @@ function OtherWaysIn({ onTeam }: { onTeam: boolean }) {
 function NoProperties() {
   const memberships = useMemberships();
   if (memberships.isPending) return <Loading />;
-  const onTeam = Boolean(memberships.data?.length);
+  const onTeam = Boolean(memberships.data?.items.length);
+  const formerHost = memberships.data?.formerHostName;
   return (
     <>
       {/* Someone taken off their last team may still hold work that was refused. */}
@@ -45,6 +46,12 @@ function NoProperties() {
           title="No properties assigned yet"
           detail="They appear here as soon as your host assigns them to you."
         />
+      ) : formerHost ? (
+        <Empty
+          icon="people-outline"
+          title={`You are no longer on ${formerHost}'s team`}
+          detail="Its properties were removed from this device. A new invitation brings you back."
+        />
       ) : (
         <Empty
           icon="home-outline"
@@ -53,7 +60,7 @@ function NoProperties() {
           action={{ label: 'Add property', onPress: addProperty }}
         />
       )}
-      <OtherWaysIn onTeam={onTeam} />
+      <OtherWaysIn onTeam={onTeam} worksForOthers={onTeam || Boolean(formerHost)} />
     </>
   );
 }

@@ -60,16 +60,19 @@ export function Join() {
   return (
     <Screen title="Join a team" back="/">
       {dead ? (
-        <Empty
-          icon="mail-open-outline"
-          title="This invitation can't be used"
-          detail={dead}
-          action={
-            session
-              ? { label: 'See my properties', onPress: () => router.dismissTo('/home') }
-              : { label: 'Sign in', onPress: () => router.replace('/sign-in') }
-          }
-        />
+        <>
+          <Empty
+            icon="mail-open-outline"
+            title="This invitation can't be used"
+            detail={dead}
+            action={{ label: 'Enter another code', onPress: () => router.replace('/join') }}
+          />
+          {session ? (
+            <Button kind="link" label="See my properties" onPress={() => router.dismissTo('/home')} />
+          ) : (
+            <Button kind="link" label="Already joined? Sign in" onPress={() => router.replace('/sign-in')} />
+          )}
+        </>
       ) : (
         <Loaded query={query}>
           {(invitation) => (

@@ -24,7 +24,12 @@ function RemoveButton({ member, onRemoved }: { member: TeamMember; onRemoved(): 
     member.status === 'invited'
       ? {
           label: 'Cancel invitation',
-          question: { title: 'Cancel this invitation?', detail: 'Its code stops working.', action: 'Yes, cancel it' },
+          question: {
+            title: 'Cancel this invitation?',
+            detail: 'Its code stops working.',
+            action: 'Yes, cancel it',
+            refusal: 'Keep it',
+          },
           done: 'Invitation canceled',
         }
       : {

@@ -41,7 +41,7 @@ export function Memberships() {
       footer={<Button kind="main" label="Join a team" onPress={() => router.push('/join')} />}
     >
       <Loaded query={query}>
-        {(memberships) =>
+        {({ items: memberships }) =>
           memberships.length === 0 ? (
             <Empty
               icon="people-outline"
