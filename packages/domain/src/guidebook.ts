@@ -14,6 +14,9 @@ export const pageOutline = (page: GuidePage): ShownPage => ({
   videos: [],
 });
 
+/** Checkout tasks are saved with every guidebook, so their page always opens. */
+export const needsConnection = ({ partial, type }: ShownPage) => partial === true && type !== 'checkout_list';
+
 /** Lays the app's own drawing of a guest's first screen over its shell, and answers with the whole page. */
 export interface FirstPageRenderer {
   home(shell: string, code: string, guidebook: ShownGuidebook): string;

@@ -18,11 +18,12 @@ export function Notice({ title, detail, tone = 'active', icon, action }: Props) 
   const { text, fill, line } = tones[tone];
   return (
     <Inline
+      wrap
       role={tone === 'bad' ? 'alert' : 'status'}
       style={[styles.box, { backgroundColor: fill, borderColor: line }]}
     >
       {icon && <Icon name={icon} color={text} />}
-      <Column gap="hair" grow style={styles.words}>
+      <Column gap="hair" style={styles.words}>
         <Text step="label" color={text}>
           {title}
         </Text>
@@ -40,8 +41,15 @@ export function Notice({ title, detail, tone = 'active', icon, action }: Props) 
 }
 
 const styles = StyleSheet.create({
-  box: { paddingHorizontal: space.md, borderRadius: corners.card, borderWidth: 1 },
-  words: { paddingVertical: 10 },
-  action: { maxWidth: '40%' },
+  box: {
+    rowGap: 0,
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.md,
+    borderRadius: corners.card,
+    borderWidth: 1,
+  },
+  // A wide action, as with large text, drops below the words.
+  words: { flexBasis: 150, flexGrow: 1, paddingVertical: 10 },
+  action: { maxWidth: '100%' },
   underlined: { textDecorationLine: 'underline' },
 });

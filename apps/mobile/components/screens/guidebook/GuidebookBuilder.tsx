@@ -63,7 +63,8 @@ interface RowProps {
 }
 
 const PageRow = memo(function PageRow({ page, onSwitch }: RowProps) {
-  const { id, propertyId, type, title, excerpt, empty, visible } = page;
+  const { id, propertyId, type, title, excerpt, empty, visible, offline } = page;
+  const remark = empty ? 'Empty' : !offline && type !== 'checkout_list' && 'Online only';
   const address = type === 'arrival' ? 'arrival' : (`pages/${id}` as const);
   return (
     <Inline style={styles.row}>
@@ -74,9 +75,9 @@ const PageRow = memo(function PageRow({ page, onSwitch }: RowProps) {
       >
         <Inline wrap style={styles.titleLine}>
           <Text step="row">{title}</Text>
-          {empty && (
+          {remark && (
             <View>
-              <Pill label="Empty" tone={visible ? 'attention' : 'plain'} />
+              <Pill label={remark} tone={empty && visible ? 'attention' : 'plain'} />
             </View>
           )}
         </Inline>

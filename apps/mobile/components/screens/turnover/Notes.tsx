@@ -23,7 +23,7 @@ export function NoteThread({ notes, unsent }: { notes: Note[]; unsent?: Readonly
   const userId = useUser().id;
   return (
     <Column gap="sm">
-      {notes.map(({ id, kind, text, authorId, authorName, createdAt, late }) => (
+      {notes.map(({ id, kind, text, authorId, authorName, createdAt, receivedAt, late }) => (
         <Column key={id} gap="xs" style={[styles.note, authorId === userId && styles.mine]}>
           <Inline wrap style={styles.byline}>
             <Text step="label">{authorName}</Text>
@@ -31,7 +31,7 @@ export function NoteThread({ notes, unsent }: { notes: Note[]; unsent?: Readonly
               {momentLabel(createdAt)}
             </Text>
             {kind !== 'note' && <Pill {...occasions[kind]} />}
-            {late && <Pill label="Late" />}
+            {late && <Pill label={`Late: arrived ${momentLabel(receivedAt)}`} />}
             {unsent?.has(id) && <Pill icon="cloud-upload-outline" label="Not sent yet" />}
           </Inline>
           {text ? (

@@ -15,7 +15,8 @@ export function ResetSheet({ turnoverId, onClose }: { turnoverId: string; onClos
       onClose={onClose}
     >
       <Text step="reading">
-        A fresh checklist opens and the team is told. This turnover stays in the history as it is.
+        A fresh checklist opens and the team is told. A redo goes to the usual cleaner, or else back to whoever had it.
+        This turnover stays in the history as it is.
       </Text>
     </NoteSheet>
   );

@@ -2,7 +2,7 @@ import { memo, type ComponentType, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type DimensionValue } from 'react-native';
 import type { GuidePage } from '@guestbook/domain/contract/guest';
 import type { Picture } from '@guestbook/domain/contract/media';
-import type { ShownPage } from '@guestbook/domain/guidebook';
+import { needsConnection, type ShownPage } from '@guestbook/domain/guidebook';
 import { pageIcons } from '@guestbook/domain/pageTypes';
 import type { ImageWidth, Layout } from '@guestbook/domain/vocabulary';
 import { Icon } from '@/components/ui/Icon';
@@ -104,7 +104,7 @@ interface Props {
 
 const PageLink = memo(function PageLink({ page, layout, offline, Fill, onOpen }: Props & { page: ShownPage }) {
   const Link = links[layout];
-  const shown = page.partial && offline ? { ...page, excerpt: 'Needs a connection' } : page;
+  const shown = offline && needsConnection(page) ? { ...page, excerpt: 'Needs a connection' } : page;
   return <Link page={shown} Fill={Fill} onPress={() => onOpen?.(pathOfPage(page))} />;
 });
 

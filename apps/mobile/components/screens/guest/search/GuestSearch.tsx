@@ -1,5 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, Text as NativeText, StyleSheet } from 'react-native';
+import { needsConnection } from '@guestbook/domain/guidebook';
 import type { Marked } from '@guestbook/domain/search/passage';
 import { QUERY_CHARS, search, type Result } from '@guestbook/domain/search/search';
 import { topicsOf } from '@guestbook/domain/search/topics';
@@ -29,7 +30,7 @@ export function GuestSearch() {
   const topics = useMemo(() => topicsOf({ ...guidebook, pages }), [guidebook, pages]);
   const found = useMemo(() => search(topics, query), [topics, query]);
   const suggestions = useMemo(() => COMMON_QUESTIONS.filter((word) => search(topics, word)?.total), [topics]);
-  const unsaved = online ? 0 : pages.filter(({ partial }) => partial).length;
+  const unsaved = online ? 0 : pages.filter(needsConnection).length;
 
   return (
     <Screen title="Search" subtitle={guidebook.property.name} back={home} scroll={false}>
