@@ -4,6 +4,7 @@ import { idempotencyKey } from '@guestbook/domain/contract/batch';
 import { limits, megabytes } from '@guestbook/domain/limits';
 import { API_PREFIX, resolveRoute } from '@guestbook/domain/routeKey';
 import { badInput, tooLarge } from '../../core/errors';
+import { nextTurn } from '../../core/nextTurn';
 import { callerOfSignature, callerOfToken } from '../../services/callers';
 import { nobody, type Caller, type Env } from '../../services/context';
 import { addressOf, createThrottle } from '../throttle';
@@ -80,6 +81,7 @@ export async function mountRoutes(app: FastifyInstance, env: Env, routes: Route[
       ...(endpoint.multipart && { onResponse: discardUnread }),
       async onRequest(request, reply) {
         void reply.header('cache-control', 'no-store');
+        await nextTurn();
         try {
           request.caller = await identify(env, route, request);
           admit(route, request.caller);
