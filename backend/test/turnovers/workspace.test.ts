@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
 import { DefaultQueryExecutor } from 'kysely';
+import { everyCaller } from '../permissions/callers';
+import { expectations } from '../permissions/expectations';
 import { addMember, addGuest, signUp } from '../support/client';
 import { cleanersForSuite } from '../support/cleaners';
+import { livedInProperty } from '../support/livedIn';
 import { addCleaner, openSite, step, tick, upload } from '../support/turnovers';
 
 const crew = cleanersForSuite();
@@ -58,6 +61,29 @@ test("a stamp changes with everything in its property's detail, and with nothing
   expect(new Set(stamps).size).toBe(stamps.length);
   await other.clean();
   expect([await stamp(), (await site.detail(dee)).summary.stamp]).toEqual([stamps.at(-1), stamps.at(-1)]);
+});
+
+test('no write by a host or a guest changes a detail and leaves its stamp', async () => {
+  const host = await signUp(crew.server.url);
+  const site = await livedInProperty(host);
+  const writers = (await everyCaller(site)).filter(({ name }) => name === 'owner' || name === 'the guest');
+  async function read() {
+    const { items } = await site.worker.call('GET /workspace/details', { query: { ids: site.propertyId } });
+    return { stamp: items[0]?.summary.stamp, detail: JSON.stringify(items).replace(/sig=[^"&]+/g, '') };
+  }
+
+  const [stamped, unstamped] = [[], []];
+  for (const [route, rule, request] of expectations.filter(([route]) => !route.startsWith('GET'))) {
+    for (const { client } of writers.filter((writer) => rule(writer) === 'ok')) {
+      const sent = await request?.(site);
+      const before = await read();
+      await client.send(route, sent);
+      const after = await read();
+      if (after.detail !== before.detail) (after.stamp === before.stamp ? unstamped : stamped).push(route);
+    }
+  }
+  expect(unstamped).toEqual([]);
+  expect(stamped).toEqual(expect.arrayContaining(['POST /issues', 'POST /messages', 'POST /messages/read']));
 });
 
 test('the list pages, and it and the details take as many queries for eight properties as for two', async () => {

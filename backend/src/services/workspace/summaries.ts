@@ -63,6 +63,8 @@ export async function summaryViewer(ctx: Context<Staff>, propertyIds: string[]) 
 
   return (row: WorkRow, access: Access): PropertySummary => {
     const cover = covers.get(row.propertyId)?.at(-1);
+    const unreadMessages = (may(access, 'viewMessages') && unread.get(row.propertyId)) || 0;
+    const flags = permissionFlags.map((flag) => Number(access[flag])).join('');
     return {
       id: row.propertyId,
       name: row.name,
@@ -70,8 +72,8 @@ export async function summaryViewer(ctx: Context<Staff>, propertyIds: string[]) 
       themeColor: row.themeColor,
       cover: cover ? showPicture(cover) : null,
       access,
-      unreadMessages: (may(access, 'viewMessages') && unread.get(row.propertyId)) || 0,
-      stamp: `${row.version}.${row.revision}.${permissionFlags.map((flag) => Number(access[flag])).join('')}`,
+      unreadMessages,
+      stamp: `${row.version}.${row.revision}.${flags}.${unreadMessages}`,
       turnover: headOf(row),
       itemCount: row.itemCount ?? 0,
       checkedCount: row.checkedCount ?? 0,
