@@ -185,4 +185,13 @@ test('signal lost before the app is stored costs no door code, and places open b
   await press(guest, 'Places', 'tab');
   await guest.context().setOffline(false);
   await expect(shown(guest, 'Your host has not added places yet')).toBeVisible();
+
+  await press(guest, 'Guide', 'tab');
+  await press(guest, 'Settings');
+  await guest.context().setOffline(true);
+  await press(guest, 'Host or team sign-in');
+  await expect(shown(guest, 'This needs a connection')).toBeVisible();
+  await expect(guest.getByRole('button', { name: 'Back' })).toBeVisible();
+  await guest.context().setOffline(false);
+  await expect(field(guest, 'Email')).toBeVisible();
 });

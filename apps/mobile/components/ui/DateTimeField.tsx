@@ -3,6 +3,7 @@ import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, corners, space } from '@/constants/tokens';
 import { Unfolded } from '@/lib/device/keyboard';
+import { patientImport } from '@/lib/device/patientImport';
 import { Button, IconButton } from './Button';
 import { Chips } from './Choices';
 import { Labelled } from './Field';
@@ -13,7 +14,7 @@ import { Loading } from './States';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
-const Calendar = lazy(() => import('./Calendar'));
+const Calendar = lazy(() => patientImport(() => import('./Calendar')));
 
 interface Props {
   label: string;

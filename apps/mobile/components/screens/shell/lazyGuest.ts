@@ -1,5 +1,4 @@
-import { patientImport } from '@/lib/device/patientImport';
 import { lazyScreens } from './lazyScreens';
 
 /** Places, plans, messages, checkout and settings load from one module, so that reading the guidebook never waits for them. */
-export const lazyGuest = lazyScreens(() => patientImport(() => import('../guestExtras')));
+export const lazyGuest = lazyScreens(() => import('../guestExtras'));

@@ -5,8 +5,9 @@ import { Labelled } from '@/components/ui/Field';
 import { Loading } from '@/components/ui/States';
 import { colors, corners, tones } from '@/constants/tokens';
 import { WebFieldFrame } from '@/lib/device/keyboard';
+import { patientImport } from '@/lib/device/patientImport';
 
-const RichTextEditor = lazy(() => import('./RichTextEditor'));
+const RichTextEditor = lazy(() => patientImport(() => import('./RichTextEditor')));
 
 /** It sits in a form, so iOS must not pad it for the screen's edges. The bar over its keyboard stays: only that closes it. */
 const webView: DOMProps = {
