@@ -39,10 +39,14 @@ export const tabs: typeof native = {
     const holder = newId();
     while (!(await claim(name, holder))) await new Promise((resolve) => setTimeout(resolve, POLL_MS));
     const renewal = setInterval(() => void claim(name, holder), RENEW_MS);
+    // Or a reload would wait for its own lease to lapse. A closing page has no time to read before it deletes.
+    const abandon = () => void leases('readwrite', (table) => table.delete(name).transaction?.commit());
+    addEventListener('pagehide', abandon);
     try {
       await work();
     } finally {
       clearInterval(renewal);
+      removeEventListener('pagehide', abandon);
       await release(name, holder);
     }
   },
