@@ -71,7 +71,7 @@ export function Issues() {
         (properties.length > 1 || propertyId) && (
           <Tap onPress={() => setPicking('filter')} style={styles.filter}>
             <Icon name="funnel-outline" color={colors.link} />
-            <Text step="row" color={colors.link} numberOfLines={1}>
+            <Text step="row" color={colors.link} numberOfLines={2}>
               {property?.name ?? 'All properties'}
             </Text>
           </Tap>

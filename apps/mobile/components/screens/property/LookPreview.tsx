@@ -9,6 +9,7 @@ import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { colors, corners, space } from '@/constants/tokens';
+import { Scenery } from '../guest/home/Scenery';
 import type { GuestLook } from './LookFields';
 
 interface Props extends GuestLook {
@@ -36,7 +37,7 @@ function Miniature({ name, coverUri, layout }: Props) {
   return (
     <>
       <View style={[styles.head, { backgroundColor: main }]}>
-        {coverUri && <Photo uri={coverUri} label="" style={styles.cover} />}
+        {coverUri ? <Photo uri={coverUri} label="" style={styles.cover} /> : <Scenery />}
         <Text step="section" color={onMain} numberOfLines={1} allowFontScaling={false} style={styles.name}>
           {name.trim() || 'Your property'}
         </Text>
@@ -64,7 +65,7 @@ const styles = StyleSheet.create({
   head: { height: 124, justifyContent: 'flex-end' },
   cover: { flex: 1 },
   name: { flexShrink: 0, paddingHorizontal: space.md, paddingVertical: space.sm },
-  pages: { flex: 1, padding: space.md },
+  pages: { flex: 1, padding: space.md, backgroundColor: colors.page },
   badge: { width: 24, height: 24, alignItems: 'center', justifyContent: 'center', borderRadius: 7 },
 });
 
