@@ -117,7 +117,7 @@ const shouts = (words: string) => words === words.toUpperCase() && words !== wor
  */
 export function readPastedList(pasted: string): ListedTask[] {
   const lines = rowsOf(pasted.replace(/[\uFEFF\u200B]/g, ''))
-    .map(readLine)
+    .map((row, index, rows) => ({ ...readLine(row), afterGap: !rows[index - 1]?.trim() }))
     .filter(({ words }) => !NO_WORDS.test(words));
 
   // Without any written heading, the layout tells rooms from tasks.
@@ -127,11 +127,18 @@ export function readPastedList(pasted: string): ListedTask[] {
     (next.indent > line.indent + 1 && Boolean(next.marker) === Boolean(line.marker)) ||
     (!line.marker && shouts(line.words) && !shouts(next.words));
 
+  // Beside written headings, a bare line is one too only if all of them open a paragraph of marked tasks.
+  const isBare = (line: Line) => !line.marker && !line.titled && !line.room;
+  const bareAreRooms = lines.every(
+    (line, index) => !isBare(line) || (line.afterGap && lines[index - 1]?.marker !== '' && lines[index + 1]?.marker),
+  );
+
   const tasks: ListedTask[] = [];
   let section = '';
   lines.forEach((line, index) => {
     const next = lines[index + 1];
-    if (next && (line.titled || (byLayout && standsOver(line, next)))) section = line.words;
+    if (next && (line.titled || (bareAreRooms && isBare(line)) || (byLayout && standsOver(line, next))))
+      section = line.words;
     else tasks.push({ section: (section = line.room ?? section), text: line.words });
   });
   return tasks;

@@ -19,6 +19,8 @@ describe('a pasted list', () => {
       'a Word list': 'Kitchen\r\n\uF0B7\tWipe the counters\r\no\tEmpty the fridge\r\nBathroom\r\n•\tFresh towels',
       'nested bullets': '1. Kitchen\n   a) Wipe the counters\n   b) Empty the fridge\n2. Bathroom\n   a) Fresh towels',
       'rooms in capitals': 'KITCHEN\nWipe the counters\nEmpty the fridge\nBATHROOM\nFresh towels',
+      'one room with a colon and one without':
+        'Kitchen:\n- Wipe the counters\n- Empty the fridge\n\nBathroom\n• Fresh towels',
       'two spreadsheet columns':
         'Room\tTask\nKitchen\tWipe the counters\n\tEmpty the fridge\n\t\nBathroom\tFresh towels\t',
       'columns in another order, with numbers, boxes and a quoted cell':
@@ -96,8 +98,13 @@ describe('a pasted list', () => {
     const rooms = fc.array(fc.record({ heading: line, tasks: fc.array(line, { minLength: 1, maxLength: 5 }) }));
     const typed = (each, colon = '') => each.padding + each.marker + each.words + colon + each.ending;
 
+    const readsAsRoom = (task, before) => !task.marker && /\n.*\r?\n/.test(before.ending);
+
     fc.assert(
       fc.property(rooms, (list) => {
+        fc.pre(
+          !list.some(({ heading, tasks }) => tasks.some((task, at) => readsAsRoom(task, tasks[at - 1] ?? heading))),
+        );
         const pasted = list.map(
           ({ heading, tasks }) => typed(heading, ':') + tasks.map((task) => typed(task)).join(''),
         );
