@@ -60,7 +60,7 @@ export type Outline = z.infer<typeof outline>;
 export type OutlinePage = Outline['pages'][number];
 
 const emergencyContact = z.object({
-  name: requiredText('Say who this is.', limits.nameChars),
+  name: requiredText('Give the contact a name.', limits.nameChars),
   phone: requiredText('Enter a phone number.', limits.nameChars).regex(/\p{Nd}/u, { error: 'Enter a phone number.' }),
 });
 export type EmergencyContact = z.infer<typeof emergencyContact>;
