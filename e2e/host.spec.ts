@@ -249,3 +249,46 @@ test("a new property's cover survives a reload, and uploads on saving", async ({
   await host.goto('/properties/new');
   await expect(shown(host, 'Add a cover photo')).toBeVisible();
 });
+
+test('a new property whose answer was lost is not added twice, even after a correction', async ({ server, device }) => {
+  const ana = await signUp(server.url);
+  const host = await device(ana);
+  await host.goto('/properties/new');
+  await field(host, 'Name').fill('Lake Cabn');
+  await field(host, 'Address').fill('Wrong Road');
+  await host.route(
+    '**/api/v1/properties',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await press(host, 'Save');
+  await expect(shown(host, "Can't connect, try again")).toBeVisible();
+  await field(host, 'Name').fill('Lake Cabin');
+  await field(host, 'Address').clear();
+  await press(host, 'Save');
+  await expect(shown(host, 'Property added')).toBeVisible();
+  expect((await ana.call('GET /properties')).items).toMatchObject([{ name: 'Lake Cabin', address: '' }]);
+});
+
+test('a double tap presses nothing on the sheet that it opens, and an empty contact is no obstacle', async ({
+  server,
+  device,
+}) => {
+  const ana = await signUp(server.url);
+  const { id } = await ana.call('POST /properties', { body: { name: 'Lake Cabin' } });
+  const host = await device(ana);
+  await host.goto(`/properties/${id}/guidebook`);
+  await host.getByRole('button', { name: 'Add a page' }).dblclick({ delay: 80 });
+  await expect(field(host, 'Title')).toBeVisible();
+  await expect(host.getByRole('alert')).toHaveCount(0);
+
+  await host.goto(`/properties/${id}/arrival`);
+  await field(host, 'Door access').fill('4821');
+  await press(host, 'Add a contact');
+  await expect(field(host, 'Name 1')).toBeFocused();
+  await press(host, 'Save');
+  await expect(shown(host, 'Saved. Guests can see it.')).toBeVisible();
+});

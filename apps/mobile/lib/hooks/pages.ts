@@ -2,6 +2,7 @@ import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 import type { Outline, OutlinePage, Page } from '@guestbook/domain/contract/pages';
 import { pagesApi, type ArrivalChanges, type PageChanges } from '@/lib/api/pages';
 import { queryClient } from './queryClient';
+import { useAddOnce } from './useAddOnce';
 
 const followsProperty = (propertyId: string) => ({ topics: ['property' as const], propertyId });
 const remember = (page: Page) => void queryClient.setQueryData(['page', page.id], page);
@@ -30,8 +31,13 @@ export const useArrival = (propertyId: string) =>
     meta: followsProperty(propertyId),
   });
 
-export const useAddPage = (propertyId: string) =>
-  useMutation({ mutationFn: (title: string) => pagesApi.add(propertyId, title), onSuccess: remember });
+export function useAddPage(propertyId: string) {
+  const add = useAddOnce(
+    (title: string) => pagesApi.add(propertyId, title),
+    (id, title) => pagesApi.update(id, { title }),
+  );
+  return useMutation({ mutationFn: add, onSuccess: remember });
+}
 
 export const useSavePage = (pageId: string) =>
   useMutation({ mutationFn: (changes: PageChanges) => pagesApi.update(pageId, changes), onSuccess: remember });

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { PlaceFields } from '@guestbook/domain/contract/places';
 import { placesApi } from '@/lib/api/places';
+import { useAddOnce } from './useAddOnce';
 
 export const usePlaces = (propertyId: string) =>
   useQuery({
@@ -10,9 +11,9 @@ export const usePlaces = (propertyId: string) =>
   });
 
 /** Changes the place with this id, or with none adds one. */
-export const useSavePlace = (propertyId: string, id: string | undefined) =>
-  useMutation({
-    mutationFn: (fields: PlaceFields) => (id ? placesApi.change(id, fields) : placesApi.add(propertyId, fields)),
-  });
+export function useSavePlace(propertyId: string, id: string | undefined) {
+  const add = useAddOnce((fields: PlaceFields) => placesApi.add(propertyId, fields), placesApi.change);
+  return useMutation({ mutationFn: (fields: PlaceFields) => (id ? placesApi.change(id, fields) : add(fields)) });
+}
 
 export const useDeletePlace = () => useMutation({ mutationFn: placesApi.remove });

@@ -1,8 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import type { Plan } from '@guestbook/domain/contract/plans';
+import type { Plan, PlanItemFields } from '@guestbook/domain/contract/plans';
 import { fetchSharedPlan, plansApi } from '@/lib/api/plans';
 import { useStay } from './guidebook';
 import { queryClient } from './queryClient';
+import { useAddOnce } from './useAddOnce';
 import { useInstantChange } from './useInstantChange';
 
 interface Order {
@@ -40,6 +41,19 @@ export function usePlanWork() {
     onSuccess: () => queryClient.refetchQueries({ queryKey: ['plans'] }, { cancelRefetch: false }),
   });
   return { run: mutate, busy: isPending, failure: error?.message };
+}
+
+export function useStartPlan() {
+  const api = plansApi(useStay().token);
+  return useAddOnce(api.start, api.rename);
+}
+
+export function useAddItem(placeId?: string) {
+  const api = plansApi(useStay().token);
+  return useAddOnce(
+    ({ planId, ...fields }: PlanItemFields & { planId: string }) => api.addItem(planId, { ...fields, placeId }),
+    (id, { planId, ...fields }) => api.changeItem(planId, id, fields),
+  );
 }
 
 /** Shares the plan if it is not shared yet. Its link never changes. */

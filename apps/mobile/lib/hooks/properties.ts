@@ -5,6 +5,7 @@ import type { Property } from '@guestbook/domain/contract/properties';
 import { reachableUrl } from '@/lib/api/media';
 import { propertiesApi } from '@/lib/api/properties';
 import { queryClient } from './queryClient';
+import { useAddOnce } from './useAddOnce';
 
 const remember = (property: Property) => void queryClient.setQueryData(['property', property.id], property);
 
@@ -16,12 +17,14 @@ export const useProperty = (id: string) =>
   });
 
 /** Creates a property when there is no `id`. */
-export const useSaveProperty = (id?: string) =>
-  useMutation({
+export function useSaveProperty(id?: string) {
+  const create = useAddOnce(propertiesApi.create, propertiesApi.update);
+  return useMutation({
     mutationFn: (fields: RequestOf<'PATCH /properties/:id'>['body']) =>
-      id ? propertiesApi.update(id, fields) : propertiesApi.create({ name: '', ...fields }),
+      id ? propertiesApi.update(id, fields) : create({ name: '', ...fields }),
     onSuccess: remember,
   });
+}
 
 export const useDeleteProperty = (id: string) => useMutation({ mutationFn: () => propertiesApi.remove(id) });
 

@@ -3,6 +3,7 @@ import type { TeamMember } from '@guestbook/domain/contract/team';
 import { ApiError } from '@/lib/api/errors';
 import { teamApi } from '@/lib/api/team';
 import { queryClient } from './queryClient';
+import { useAddOnce } from './useAddOnce';
 
 type MemberFields = Parameters<typeof teamApi.change>[1];
 
@@ -18,7 +19,8 @@ function remember(member: TeamMember) {
   });
 }
 
-export const useInvite = () => useMutation({ mutationFn: teamApi.invite, onSuccess: remember });
+export const useInvite = () =>
+  useMutation({ mutationFn: useAddOnce(teamApi.invite, teamApi.change), onSuccess: remember });
 
 export const useChangeMember = (id: string) =>
   useMutation({ mutationFn: (fields: MemberFields) => teamApi.change(id, fields), onSuccess: remember });

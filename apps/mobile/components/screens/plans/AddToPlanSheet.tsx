@@ -5,7 +5,7 @@ import { Chips } from '@/components/ui/Choices';
 import { Field, Labelled } from '@/components/ui/Field';
 import { toast } from '@/components/ui/Overlays';
 import { Sheet } from '@/components/ui/Sheet';
-import { usePlanWork } from '@/lib/hooks/plans';
+import { useAddItem, usePlanWork, useStartPlan } from '@/lib/hooks/plans';
 import { SubmitButton } from '../account/SubmitButton';
 import { ItemFields, useItemForm } from './ItemFields';
 import { titleProblem } from './TitleSheet';
@@ -27,16 +27,18 @@ export function AddToPlanSheet({ place, plans, preferred, onClose }: Props) {
   const plan = plans.find(({ id }) => id === planId);
   const form = useItemForm(place.id, { label: place.name, day: plan?.items.at(-1)?.day });
   const { run, busy, failure } = usePlanWork();
+  const start = useStartPlan();
+  const add = useAddItem(place.id);
   const problem = planId === NEW ? titleProblem(title) : undefined;
 
   function submit() {
     if (!form.check() || problem) return;
     run(
-      async (api) => {
-        const id = planId === NEW ? (await api.start(title)).id : planId;
+      async () => {
+        const id = planId === NEW ? (await start(title)).id : planId;
         // If the item fails, trying again must not start a second plan.
         setChosen(id);
-        await api.addItem(id, { ...form.values, placeId: place.id });
+        await add({ ...form.values, planId: id });
       },
       {
         onSuccess() {

@@ -2,7 +2,7 @@ import type { Plan, PlanItem } from '@guestbook/domain/contract/plans';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/Overlays';
 import { Sheet } from '@/components/ui/Sheet';
-import { usePlanWork } from '@/lib/hooks/plans';
+import { useAddItem, usePlanWork } from '@/lib/hooks/plans';
 import { SubmitButton } from '../account/SubmitButton';
 import { ItemFields, useItemForm } from './ItemFields';
 
@@ -10,6 +10,7 @@ import { ItemFields, useItemForm } from './ItemFields';
 export function ItemSheet({ plan, item, onClose }: { plan: Plan; item?: PlanItem; onClose(): void }) {
   const form = useItemForm(item?.id ?? plan.id, item ?? { day: plan.items.at(-1)?.day });
   const { run, busy, failure } = usePlanWork();
+  const add = useAddItem();
   const done = {
     onSuccess() {
       form.clear();
@@ -20,7 +21,7 @@ export function ItemSheet({ plan, item, onClose }: { plan: Plan; item?: PlanItem
   function submit() {
     if (!form.check()) return;
     run(
-      (plans) => (item ? plans.changeItem(plan.id, item.id, form.values) : plans.addItem(plan.id, form.values)),
+      (plans) => (item ? plans.changeItem(plan.id, item.id, form.values) : add({ ...form.values, planId: plan.id })),
       done,
     );
   }

@@ -5,7 +5,7 @@ import { textProblem } from '@guestbook/domain/textProblem';
 import { Field } from '@/components/ui/Field';
 import { Sheet } from '@/components/ui/Sheet';
 import { useStay } from '@/lib/hooks/guidebook';
-import { usePlanWork } from '@/lib/hooks/plans';
+import { usePlanWork, useStartPlan } from '@/lib/hooks/plans';
 import { useDraft } from '@/lib/hooks/useDraft';
 import { SubmitButton } from '../account/SubmitButton';
 
@@ -23,6 +23,7 @@ export function TitleSheet({ plan, onStarted, onClose }: Props) {
   const draft = useDraft(useStay().stayId, `plan-title/${plan?.id ?? 'new'}`, plan?.title ?? '');
   const [tried, setTried] = useState(false);
   const { run, busy, failure } = usePlanWork();
+  const start = useStartPlan();
   const problem = titleProblem(draft.value);
 
   function submit() {
@@ -32,7 +33,7 @@ export function TitleSheet({ plan, onStarted, onClose }: Props) {
     run(
       async (plans) => {
         if (plan) await plans.rename(plan.id, draft.value);
-        else started = (await plans.start(draft.value)).id;
+        else started = (await start(draft.value)).id;
       },
       {
         onSuccess() {

@@ -77,7 +77,7 @@ function PropertyForm({ property }: { property?: Property }) {
 
   async function save() {
     if (pinProblem) return toastError(pinProblem);
-    const saved = edits.validate() && (await edits.send(saving.mutateAsync));
+    const saved = edits.validate() && (await edits.send((changes) => saving.mutateAsync(property ? changes : values)));
     if (!saved) return;
     if (property) return finish('Saved');
     if (cover.waiting) startUploads(coverTarget(saved.id), [cover.waiting]);
