@@ -3,6 +3,7 @@ type Rgb = number[];
 const READABLE = 4.6;
 const DEEPENING = 6;
 const PALEST_TINT = 0.88;
+const BRIGHT_ENOUGH = 170;
 const WHITE: Rgb = [255, 255, 255];
 const BLACK: Rgb = [0, 0, 0];
 
@@ -40,8 +41,11 @@ function darkenedFor(ground: Rgb, color: Rgb, from = 0): Rgb {
 
 /** A pale wash of the color that stays darker than the page, so that what is readable on it is readable there too. */
 function tintOf(color: Rgb): Rgb {
+  // White alone would turn a dark color gray, so it is brightened first.
+  const gain = Math.max(1, BRIGHT_ENOUGH / Math.max(...color, 1));
+  const bright = color.map((part) => part * gain);
   for (let share = 0.88; share > 0; share -= 0.04) {
-    const pale = mix(color, WHITE, share);
+    const pale = mix(bright, WHITE, share);
     if (luminance(pale) <= PALEST_TINT) return pale;
   }
   return mix(color, BLACK, 0.06);

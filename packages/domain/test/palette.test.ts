@@ -22,3 +22,10 @@ test('text is readable on any color that a host picks', () => {
     { seed: 3, numRuns: 2000, examples: [['#FFFFFF'], ['#000000'], ['#777777'], ['#FFFF00']] },
   );
 });
+
+test('the wash of a very dark color keeps its hue', () => {
+  const [red, , blue] = paletteOf('#14213D')
+    .tint.match(/\w\w/g)
+    .map((part) => parseInt(part, 16));
+  expect(blue - red).toBeGreaterThan(10);
+});
