@@ -52,6 +52,7 @@ test('a guest types and pastes codes, switches between guidebooks, and clears th
   await expect(guest.getByRole('dialog')).toContainText(/Lake Cabin.*Beach House/);
   await press(guest, /Also delete/, 'checkbox');
   await press(guest, 'Clear data');
+  await expect(shown(guest, 'Your stay data is cleared')).toBeVisible();
   await expect(shown(guest, "I'm a guest")).toBeVisible();
   await expect(shown(otherTab, "I'm a guest")).toBeVisible();
   expect([await devices(cabin), await devices(beach)]).toEqual([0, 0]);

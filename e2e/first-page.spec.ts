@@ -89,6 +89,10 @@ test('a tap made before the script comes is not lost, and the saved copy shows i
   const held = new Promise((resolve) => (release = resolve));
   await page.route('**/_expo/**', (route) => held.then(() => route.continue()));
   await page.goto(property.guestUrl, { waitUntil: 'commit' });
+  await expect(shown(page, 'Loading…')).toBeVisible();
+  await press(page, /^Copy password/);
+  await expect(shown(page, 'Copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('lake;house\\1');
   await press(page, /^House rules/i);
   release();
   await expect(shown(page, 'About rules')).toBeVisible();
@@ -146,5 +150,6 @@ test('a browser with no service worker does not get a door code that changed aft
 
   expect(await (await page.reload()).text()).not.toContain('7781#');
   await expect(shown(page, '0042#')).toBeVisible();
+  await expect(shown(page, 'You have checked out, so this no longer updates.')).toBeVisible();
   expect(await (await fetch(property.guestUrl)).text()).toContain('7781#');
 });

@@ -205,7 +205,7 @@ test('a new code or a deleted property erases the copy from every store, and say
 
   const { guestCode } = await book.host.call('POST /properties/:id/code', { params: book.params });
   hotspot.fault = undefined;
-  await expectErased(/host has changed the code/, book.code);
+  await expectErased(/^Lake Cabin: The host has changed the code/, book.code);
   await guest.getByLabel('Guest code').fill(guestCode);
   await press(guest, 'Open guidebook');
   await expect(saved(guest)).toBeVisible();
@@ -214,6 +214,34 @@ test('a new code or a deleted property erases the copy from every store, and say
 
   await book.host.call('DELETE /properties/:id', { params: book.params });
   await expectErased(/host has removed this guidebook/, guestCode);
+});
+
+test('a guest is told what is not saved and when the door code changes, and can read an unopened reply offline', async ({
+  guest,
+  hotspot,
+  book,
+}) => {
+  await expect(guest.getByRole('button', { name: 'Amenities' })).toContainText('Online only');
+  await expect(guest.getByRole('button', { name: 'House rules' })).not.toContainText('Online only');
+  await expect(shown(guest, 'Changed by your host')).toHaveCount(0);
+  await book.editArrival({ doorAccess: '7781#', emergencyContacts: [{ name: 'Ana', phone: '555 0142' }] });
+  await expect(shown(guest, '7781#')).toBeVisible();
+  await expect(shown(guest, 'Changed by your host')).toBeVisible();
+
+  await press(guest, 'Messages', 'tab');
+  await field(guest, 'Message').fill('Is there a grill?');
+  await press(guest, 'Send');
+  await expect(shown(guest, /· Sent$/)).toBeVisible();
+  await guest.goto(`/g/${book.code}`);
+  const [{ stayId }] = (await book.host.call('GET /inbox')).items;
+  await book.host.call('POST /messages', { body: { stayId, text: 'On the deck' } });
+  await expect(guest.getByRole('tab', { name: /^Messages, 1/ })).toBeVisible();
+
+  hotspot.fault = () => faults.cut;
+  await guest.goto(`/g/${book.code}/messages`);
+  await expect(shown(guest, 'On the deck')).toBeVisible();
+  await press(guest, 'Phone numbers');
+  await expect(guest.getByRole('link', { name: /^Call Ana/ })).toBeVisible();
 });
 
 test('a browser with no service worker says that it cannot save', async ({ device, book }) => {

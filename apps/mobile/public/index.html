@@ -30,6 +30,10 @@
         flex-direction: column;
         background: inherit;
       }
+      /* A tapped button stays pressed until the app has come and can act on it. */
+      #first button:focus:not(:focus-visible) {
+        opacity: 0.65;
+      }
     </style>
   </head>
   <body>

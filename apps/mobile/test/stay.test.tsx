@@ -118,7 +118,7 @@ test('a link counts one scan; a lost stay reopens silently; clearing erases only
   await press(/Also delete/, 'checkbox');
   act(() => network.disconnect());
   await press('Clear data');
-  await screen.findByText('Your stay data is still here.');
+  await screen.findByText(/^Your stay data is still here.*untick the box/);
   expect(await readCopy(book.code)).toBeDefined();
 
   act(() => network.connect());

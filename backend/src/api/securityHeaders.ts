@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../core/settings';
+import { earlyCopySource } from '../services/earlyCopy';
 import { printButtonSource } from '../services/printButton';
 
 declare module 'fastify' {
@@ -12,7 +13,7 @@ declare module 'fastify' {
 const contentPolicy = [
   "default-src 'none'",
   // The QR decoder is WebAssembly.
-  `script-src 'self' 'wasm-unsafe-eval' ${printButtonSource}`,
+  `script-src 'self' 'wasm-unsafe-eval' ${printButtonSource} ${earlyCopySource}`,
   // react-native-web writes its styles into the page.
   "style-src 'self' 'unsafe-inline'",
   "img-src 'self' data: blob:",

@@ -15,6 +15,8 @@ export const pageOutline = (page: GuidePage): ShownPage => ({
 });
 
 /** Checkout tasks are saved with every guidebook, so their page always opens. */
+export const isOnlineOnly = ({ offline, type }: GuidePage) => !offline && type !== 'checkout_list';
+
 export const needsConnection = ({ partial, type }: ShownPage) => partial === true && type !== 'checkout_list';
 
 /** Lays the app's own drawing of a guest's first screen over its shell, and answers with the whole page. */

@@ -76,6 +76,12 @@ test('the network is found on the WiFi page when that is shown, and details that
   expect(titles('shore', topics)).toEqual([]);
 });
 
+test('a question about checking out shows that line, though the title has the words too', () => {
+  const hours = `Check in from 4 pm.\n${'The last miles are gravel. '.repeat(6)}\nCheck out by 11 am.`;
+  const topics = book([page('Check-in and check-out', hours, 'checkin_checkout')]);
+  for (const query of ['check out', 'checkout time']) expect(passage(query, topics)).toMatch(/out\] by 11 am/);
+});
+
 test('a match deep in a long page shows the words around it, and a long list is cut with its total', () => {
   const filler = 'Déjà vu again. '.repeat(5000);
   expect(passage('kayak', book([page('Lake', `${filler}The kayak is unlocked. ${filler}`)]))).toMatch(

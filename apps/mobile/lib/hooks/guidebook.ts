@@ -37,10 +37,23 @@ const useVisitState = <Part>(select: (state: VisitState) => Part) => useStore(us
 
 export function useGuidebook() {
   const { code, preview = false, refresh } = useSource();
-  const { guidebook, stay, behind } = useVisitState(({ guidebook, stay, behind }) => ({ guidebook, stay, behind }));
+  const { guidebook, stay, behind, doorChanged } = useVisitState(({ guidebook, stay, behind, doorChanged }) => ({
+    guidebook,
+    stay,
+    behind,
+    doorChanged,
+  }));
   const connected = useConnection(({ online }) => online);
   if (!guidebook) throw new Error('The guest layout shows its screens only with a guidebook');
-  return { code, guidebook, stay, preview, online: connected && !behind, refresh: async () => refresh?.() };
+  return {
+    code,
+    guidebook,
+    stay,
+    preview,
+    doorChanged,
+    online: connected && !behind,
+    refresh: async () => refresh?.(),
+  };
 }
 
 /** The guest's stay, on any screen under `withStay`. */

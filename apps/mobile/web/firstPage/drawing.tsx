@@ -34,12 +34,16 @@ export function drawOver(shell: string, title: string, screen: ReactElement): st
     .replace('<div id="root"></div>', (root) => `${root}<div id="first">${drawing}</div>`);
 }
 
-export const drawHome = (shell: string, guidebook: ShownGuidebook) =>
+export const drawHome = (
+  shell: string,
+  guidebook: ShownGuidebook,
+  words?: { badge: ReactElement; status: ReactElement },
+) =>
   drawOver(
     shell,
     guidebook.property.name,
     <ThemeScope {...guidebook.property}>
-      <HomeView guidebook={guidebook} status={<View style={{ height: typeScale.body.lineHeight }} />} />
+      <HomeView guidebook={guidebook} status={<View style={{ height: typeScale.body.lineHeight }} />} {...words} />
       <BottomBar items={guestBarItems(() => undefined)} />
     </ThemeScope>,
   );

@@ -1,6 +1,8 @@
 // The server's first pages. The build bundles this for Node, beside the web app.
 import { pageOutline, type FirstPageRenderer, type ShownGuidebook } from '@guestbook/domain/guidebook';
+import { SaveLine } from '@/components/screens/guest/SaveLine';
 import { Labelled } from '@/components/ui/Field';
+import { Pill } from '@/components/ui/Pill';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { colors, corners, sizes, space, typeScale } from '@/constants/tokens';
@@ -18,11 +20,17 @@ const homePart = (guidebook: ShownGuidebook): ShownGuidebook => ({
   })),
 });
 
+/** The page looks finished, and on a weak signal its buttons may not work for a while. */
+const stillLoading = {
+  badge: <Pill icon="cloud-download-outline" label="Loading…" />,
+  status: <SaveLine saved={false}>Still loading. Not saved for offline yet.</SaveLine>,
+};
+
 export const renderer: FirstPageRenderer = {
   home(shell, code, whole) {
     const guidebook = homePart(whole);
     const data = JSON.stringify({ code, guidebook }).replaceAll('<', '\\u003c');
-    return drawHome(shell, guidebook).replace(
+    return drawHome(shell, guidebook, stillLoading).replace(
       '</body>',
       (end) => `<script type="application/json" id="first-guidebook">${data}</script>${end}`,
     );

@@ -20,8 +20,9 @@ const weightIn = ({ folded }: Topic, term: Term) => WEIGHTS.find(([part]) => fir
 
 function resultOf(topic: Topic, terms: Term[]): Result {
   const { key, page, icon, title, text, folded } = topic;
-  // A word that the title already shows needs no passage: the opening lines say more.
-  const telling = terms.find((term) => weightIn(topic, term) === 1);
+  // A word that the title already shows tells less. For another name of the topic, the opening lines say the most.
+  const inText = terms.filter((term) => firstPlace(term, folded.text) && !firstPlace(term, folded.also));
+  const telling = inText.find((term) => !firstPlace(term, folded.title)) ?? inText[0];
   const place = telling && firstPlace(telling, folded.text)?.[0];
   return { key, page, icon, title: marked(title, terms), passage: marked(passageAt(text, place ?? 0), terms) };
 }

@@ -14,6 +14,12 @@ const details = {
 } as const;
 type Detail = keyof typeof details;
 
+const pagesAlso: Partial<Record<GuidePage['type'], string>> = {
+  wifi: details.wifi.also,
+  checkout_list: 'checkout',
+  checkin_checkout: 'times, hours',
+};
+
 /** One thing that a search can find: a page, or a detail on the arrival page. */
 export interface Topic {
   key: string;
@@ -48,8 +54,7 @@ export function topicsOf({ property, pages, arrival, wifi, checkoutTasks }: Guid
     const page = { id, type };
     const body = blocks.map(({ spans }) => spans.map(({ text }) => text).join(''));
     const text = lines([type === 'wifi' || type === 'checkout_list' ? beside[type] : '', ...body]);
-    const also = type === 'wifi' ? details.wifi.also : type === 'checkout_list' ? 'checkout' : '';
-    const whole = topic({ key: id, page, icon: pageIcons[type], title, text, also });
+    const whole = topic({ key: id, page, icon: pageIcons[type], title, text, also: pagesAlso[type] });
     if (type !== 'arrival') return [whole];
     const parts = (Object.keys(details) as Detail[]).flatMap((key) =>
       texts[key] ? topic({ key, page, ...details[key], text: texts[key] }) : [],

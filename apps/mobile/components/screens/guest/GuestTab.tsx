@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { AboveBarContext } from '@/components/ui/Screen';
 import { useGuestUnread } from '@/lib/hooks/guestUnread';
-import { useGuidebook } from '@/lib/hooks/guidebook';
 import { lazyGuest } from '../shell/lazyGuest';
 import { guestBarItems } from './home/guestBar';
 import type { GuestPath } from './paths';
@@ -15,7 +14,7 @@ export function guestTab(current: GuestPath, name: Parameters<typeof lazyGuest>[
   const Screen = lazyGuest(name, Waiting);
   return function GuestTab() {
     const { home, open } = useGuestNavigation();
-    const unread = useGuestUnread(useGuidebook().stay);
+    const unread = useGuestUnread();
     // Choosing places for a plan is a step of that plan.
     if (useLocalSearchParams().plan) return <Screen />;
     const go = (path: GuestPath) => (path ? open(path, 'replace') : router.dismissTo(home));

@@ -1,13 +1,11 @@
-import { StyleSheet } from 'react-native';
 import { momentLabel } from '@guestbook/domain/times';
-import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
-import { Column, Inline } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { colors, tones } from '@/constants/tokens';
 import { dropsIdleData } from '@/lib/device/offlineApp';
 import { useGuidebook, useSaveState, useServerFailing } from '@/lib/hooks/guidebook';
+import { SaveLine } from './SaveLine';
 
 const troubles = {
   interrupted: ['Not fully saved for offline', 'Saving goes on as soon as it can.'],
@@ -15,21 +13,6 @@ const troubles = {
   unsupported: ["This browser can't save for offline", 'Take a screenshot of the door code before you lose signal.'],
   newerFormat: ["Can't save for offline", 'A newer version of Guestbook was used on this device. Update the app.'],
 } as const;
-
-function Line({ saved, children }: { saved: boolean; children: string }) {
-  return (
-    <Inline gap="xs" style={styles.line}>
-      <Icon
-        name={saved ? 'checkmark-circle' : 'cloud-download-outline'}
-        size={16}
-        color={saved ? tones.good.text : colors.secondary}
-      />
-      <Text step="caption" tone="secondary">
-        {children}
-      </Text>
-    </Inline>
-  );
-}
 
 /** The state of the saved copy in a word or two, where it is seen without scrolling. */
 export function SaveBadge() {
@@ -77,11 +60,11 @@ export function SaveStatus() {
       />
     );
   }
-  if (status === 'saving') return <Line saved={false}>{`Saving ${done} of ${total}`}</Line>;
-  if (status === 'checking') return <Line saved={false}>{updated ?? 'Getting ready to save'}</Line>;
+  if (status === 'saving') return <SaveLine saved={false}>{`Saving ${done} of ${total}`}</SaveLine>;
+  if (status === 'checking') return <SaveLine saved={false}>{updated ?? 'Getting ready to save'}</SaveLine>;
   return (
     <Column gap="xs" role="status">
-      <Line saved>{updated ? `Saved for offline · ${updated}` : 'Saved for offline'}</Line>
+      <SaveLine saved>{updated ? `Saved for offline · ${updated}` : 'Saved for offline'}</SaveLine>
       {dropsIdleData() && (
         <Text step="caption" tone="secondary">
           Safari may drop it after seven days unused. To keep it, tap Share, then Add to Home Screen, and open it once
@@ -91,5 +74,3 @@ export function SaveStatus() {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ line: { minHeight: 20 } });

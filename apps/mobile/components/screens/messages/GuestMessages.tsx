@@ -11,6 +11,7 @@ import { useGuestThread } from '@/lib/hooks/guestThread';
 import { useGuidebook, useStay } from '@/lib/hooks/guidebook';
 import { useOutbox, useOutboxPhotos, type Entry } from '@/lib/hooks/outbox';
 import { GuestScreen } from '../guest/GuestScreen';
+import { useGuestNavigation } from '../guest/useGuestActions';
 import { Bubble, type Said } from './Bubble';
 import { Composer, type Written } from './Composer';
 import { RefusedPhotos } from './RefusedPhotos';
@@ -75,7 +76,11 @@ function GuestBubble({ message, entry, unsavedPhotos = 0 }: Shown) {
 }
 
 export function GuestMessages() {
-  const { online } = useGuidebook();
+  const { online, guidebook } = useGuidebook();
+  const { open } = useGuestNavigation();
+  const phoneInstead = guidebook.arrival?.emergencyContacts.length
+    ? { label: 'Phone numbers', onPress: () => open('arrival') }
+    : undefined;
   const stay = useStay();
   const { thread, saved } = useGuestThread();
   const outbox = useOutbox(stay);
@@ -120,8 +125,8 @@ export function GuestMessages() {
             tone="attention"
             icon="cloud-offline-outline"
             title="Can't reach the host"
-            detail="Messages wait here until they can go."
-            action={online ? { label: 'Try again', onPress: () => thread.refetch() } : undefined}
+            detail="Messages wait here, and go when this guidebook is open with signal."
+            action={online ? { label: 'Try again', onPress: () => thread.refetch() } : phoneInstead}
           />
         )}
       </ThreadScroll>

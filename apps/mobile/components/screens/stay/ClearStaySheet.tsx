@@ -39,7 +39,13 @@ export function ClearStaySheet({ onClose }: { onClose(): void }) {
 
   const footer = (
     <>
-      {problem && <Notice tone="bad" title={problem} detail="Your stay data is still here." />}
+      {problem && (
+        <Notice
+          tone="bad"
+          title={problem}
+          detail={`Your stay data is still here.${onServer ? ' To clear only this device, untick the box.' : ''}`}
+        />
+      )}
       <Button
         kind="destroy"
         label={warning ? 'Clear without sending' : 'Clear data'}

@@ -83,6 +83,8 @@ export function createVisit(code: string, { first, onEnded }: Options) {
   function accept({ etag, signature, guidebook, stay = store.getState().stay }: Synced) {
     if (guidebook) copy = { etag, guidebook };
     if (!copy || !stay) throw unreachable();
+    const shownDoor = store.getState().guidebook?.arrival?.doorAccess;
+    if (shownDoor && shownDoor !== copy.guidebook.arrival?.doorAccess) store.setState({ doorChanged: true });
     store.setState({ guidebook: copy.guidebook, stay, signature, behind: false, error: undefined, ended: undefined });
     void keeper.keep(copy, stay);
   }
@@ -105,7 +107,7 @@ export function createVisit(code: string, { first, onEnded }: Options) {
       await keeper.erase();
       for (const stayId of ended) await onEnded(stayId, error.detail.code === 'property_deleted');
     } finally {
-      end(error.message);
+      end(guidebook ? `${guidebook.property.name}: ${error.message}` : error.message);
     }
   }
 

@@ -36,6 +36,8 @@ export interface VisitState {
   /** The server is slow to answer, or the last refresh failed. */
   behind?: boolean;
   error?: ApiError;
+  /** The door access has changed since this visit first showed it. */
+  doorChanged?: boolean;
   /** Why the copy was erased. */
   ended?: string;
   /** The device had a copy, and its storage lost it. */

@@ -4,6 +4,7 @@ import type { Guidebook } from '@guestbook/domain/contract/guest';
 import type { EmergencyContact, Wifi } from '@guestbook/domain/contract/pages';
 import { dialLink } from '@guestbook/domain/phones';
 import { LinkTap } from '@/components/ui/LinkTap';
+import { Pill } from '@/components/ui/Pill';
 import { Inline } from '@/components/ui/Stack';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
@@ -32,6 +33,8 @@ export function WifiDetail({ wifi, onCopy, children }: { wifi: Wifi; onCopy?: On
           aria-label={`Copy password ${wifiPassword}`}
           onPress={() => onCopy?.(wifiPassword, 'Password')}
           style={styles.password}
+          // The server's first page copies from this before the app has come.
+          {...{ dataSet: { copy: wifiPassword } }}
         >
           <Inline style={styles.apart}>
             <Text color={colors.secondaryOnFill}>Password</Text>
@@ -65,7 +68,9 @@ function Contact({ name, phone }: EmergencyContact) {
   );
 }
 
-interface Props extends Pick<Guidebook, 'arrival' | 'wifi'> {
+interface Props extends Pick<Guidebook, 'arrival' | 'wifi' | 'checkedOutAt'> {
+  /** The door access is not the one that this screen first showed. */
+  doorChanged?: boolean;
   onCopy?: OnCopy;
   /** Shortens long directions, where the whole text is one tap away. */
   lines?: number;
@@ -74,12 +79,23 @@ interface Props extends Pick<Guidebook, 'arrival' | 'wifi'> {
 }
 
 /** What a guest needs at the door, most urgent first. */
-export function Essentials({ arrival, wifi, onCopy, lines, belowWifi, belowParking }: Props) {
+export function Essentials({
+  arrival,
+  wifi,
+  checkedOutAt,
+  doorChanged,
+  onCopy,
+  lines,
+  belowWifi,
+  belowParking,
+}: Props) {
   return (
     <>
       {arrival?.doorAccess ? (
         <Detail icon="key-outline" label="Door">
           <DoorAccess text={arrival.doorAccess} />
+          {doorChanged && <Pill tone="attention" label="Changed by your host" />}
+          {checkedOutAt && <Text tone="secondary">You have checked out, so this no longer updates.</Text>}
         </Detail>
       ) : null}
       {hasNetwork(wifi) && (

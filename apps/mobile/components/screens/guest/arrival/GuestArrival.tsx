@@ -18,7 +18,7 @@ import { Essentials } from './Essentials';
 import { WifiQr } from './WifiQr';
 
 export function GuestArrival() {
-  const { guidebook, stay, online } = useGuidebook();
+  const { guidebook, stay, online, doorChanged } = useGuidebook();
   const { home, open } = useGuestNavigation();
   const { property, arrival, wifi } = guidebook;
   const page = guidebook.pages.find(({ type }) => type === 'arrival');
@@ -32,6 +32,8 @@ export function GuestArrival() {
             <Essentials
               arrival={arrival}
               wifi={wifi}
+              checkedOutAt={guidebook.checkedOutAt}
+              doorChanged={doorChanged}
               onCopy={copyWithToast}
               belowWifi={wifi && <WifiQr wifi={wifi} />}
               belowParking={<TextDetail icon="thermometer-outline" label="Thermostat" text={arrival.thermostat} />}

@@ -32,11 +32,11 @@ const saveBadge = <SaveBadge />;
 const saveStatus = <SaveStatus />;
 
 export function GuestHome() {
-  const { stay, online, preview, guidebook: latest } = useGuidebook();
+  const { online, preview, doorChanged, guidebook: latest } = useGuidebook();
   const guidebook = useHeldWhileCovered(latest);
   const { open } = useGuestNavigation();
   const { top } = useSafeAreaInsets();
-  const unread = useGuestUnread(stay);
+  const unread = useGuestUnread();
   const { name } = guidebook.property;
   const linkCount = useLinkCount(guidebook.pages.length, useIsFocused());
   useFocusEffect(useCallback(() => setPageTitle(name), [name]));
@@ -49,6 +49,7 @@ export function GuestHome() {
         guidebook={guidebook}
         linkCount={linkCount}
         offline={!online}
+        doorChanged={doorChanged}
         Fill={GuideFill}
         badge={saveBadge}
         status={saveStatus}

@@ -18,6 +18,7 @@ interface Props {
   guidebook: ShownGuidebook;
   linkCount?: number;
   offline?: boolean;
+  doorChanged?: boolean;
   /** Without it, pictures keep their places in plain color. */
   Fill?: PictureFill;
   /** Over the cover. */
@@ -37,8 +38,8 @@ const FRAMED = Platform.OS === 'web' ? `clamp(0px, 100vw - ${sizes.column - 2 * 
 
 /** The guests' first screen. It needs no router, storage or network, so the server draws it too. */
 export const HomeView = memo(function HomeView(props: Props) {
-  const { guidebook, linkCount = FIRST_LINKS, offline, Fill, badge, status, onOpen, onCopy } = props;
-  const { property, arrival, wifi } = guidebook;
+  const { guidebook, linkCount = FIRST_LINKS, offline, doorChanged, Fill, badge, status, onOpen, onCopy } = props;
+  const { property, arrival, wifi, checkedOutAt } = guidebook;
   const { main, onMain } = useLook();
   const arrivalPage = guidebook.pages.find(({ type }) => type === 'arrival');
   const pages = guidebook.pages.filter((page) => page !== arrivalPage).slice(0, linkCount);
@@ -77,7 +78,7 @@ export const HomeView = memo(function HomeView(props: Props) {
           <Details
             header={arrivalPage && <ArrivalLink title={arrivalPage.title} onPress={() => onOpen?.('arrival')} />}
           >
-            <Essentials arrival={arrival} wifi={wifi} onCopy={onCopy} lines={3} />
+            <Essentials {...{ arrival, wifi, checkedOutAt, doorChanged, onCopy }} lines={3} />
           </Details>
         )}
         {status}

@@ -2,7 +2,7 @@ import { memo, type ComponentType, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type DimensionValue } from 'react-native';
 import type { GuidePage } from '@guestbook/domain/contract/guest';
 import type { Picture } from '@guestbook/domain/contract/media';
-import { needsConnection, type ShownPage } from '@guestbook/domain/guidebook';
+import { isOnlineOnly, needsConnection, type ShownPage } from '@guestbook/domain/guidebook';
 import { pageIcons } from '@guestbook/domain/pageTypes';
 import type { ImageWidth, Layout } from '@guestbook/domain/vocabulary';
 import { Icon } from '@/components/ui/Icon';
@@ -19,6 +19,8 @@ export type PictureFill = ComponentType<{ picture: Picture; width: ImageWidth }>
 
 interface LinkProps {
   page: GuidePage;
+  /** Says that the page is not saved. */
+  note?: string;
   Fill?: PictureFill;
   onPress(): void;
 }
@@ -41,7 +43,17 @@ function Emblem({
   );
 }
 
-function ListRow({ page, onPress }: LinkProps) {
+function Excerpt({ page, note, lines }: Pick<LinkProps, 'page' | 'note'> & { lines: number }) {
+  const words = [note, page.excerpt].filter(Boolean).join(' · ');
+  if (!words) return null;
+  return (
+    <Text tone="secondary" numberOfLines={lines}>
+      {words}
+    </Text>
+  );
+}
+
+function ListRow({ page, note, onPress }: LinkProps) {
   return (
     <Tap aria-label={page.title} onPress={onPress} style={styles.row}>
       <Emblem page={page} size={22} width={320} style={styles.disc} />
@@ -49,42 +61,41 @@ function ListRow({ page, onPress }: LinkProps) {
         <Text step="reading" bold>
           {page.title}
         </Text>
-        {page.excerpt ? (
-          <Text tone="secondary" numberOfLines={1}>
-            {page.excerpt}
-          </Text>
-        ) : null}
+        <Excerpt page={page} note={note} lines={1} />
       </View>
       <Icon name="chevron-forward" size={18} color={colors.secondary} />
     </Tap>
   );
 }
 
-function GridTile({ page, Fill, onPress }: LinkProps) {
+function GridTile({ page, note, Fill, onPress }: LinkProps) {
   return (
     <View style={styles.cell}>
       <Tap aria-label={page.title} onPress={onPress} style={styles.tile}>
         <Emblem page={page} Fill={Fill} size={36} width={800} style={styles.square} />
-        <Text step="row" center>
-          {page.title}
-        </Text>
+        <View>
+          <Text step="row" center>
+            {page.title}
+          </Text>
+          {note && (
+            <Text step="caption" tone="secondary" center>
+              {note}
+            </Text>
+          )}
+        </View>
       </Tap>
     </View>
   );
 }
 
-function StoryCard({ page, Fill, onPress }: LinkProps) {
+function StoryCard({ page, note, Fill, onPress }: LinkProps) {
   const pictured = page.images.length > 0;
   return (
     <Tap aria-label={page.title} onPress={onPress} style={[styles.card, !pictured && styles.sideways]}>
       <Emblem page={page} Fill={Fill} size={32} width={800} style={pictured ? styles.banner : styles.spine} />
       <Column gap="xs" grow={!pictured} style={styles.story}>
         <Text step="section">{page.title}</Text>
-        {page.excerpt ? (
-          <Text tone="secondary" numberOfLines={3}>
-            {page.excerpt}
-          </Text>
-        ) : null}
+        <Excerpt page={page} note={note} lines={3} />
       </Column>
     </Tap>
   );
@@ -104,8 +115,8 @@ interface Props {
 
 const PageLink = memo(function PageLink({ page, layout, offline, Fill, onOpen }: Props & { page: ShownPage }) {
   const Link = links[layout];
-  const shown = offline && needsConnection(page) ? { ...page, excerpt: 'Needs a connection' } : page;
-  return <Link page={shown} Fill={Fill} onPress={() => onOpen?.(pathOfPage(page))} />;
+  const note = offline && needsConnection(page) ? 'Needs a connection' : isOnlineOnly(page) ? 'Online only' : undefined;
+  return <Link page={page} note={note} Fill={Fill} onPress={() => onOpen?.(pathOfPage(page))} />;
 });
 
 export function PageLinks({ pages, ...props }: Props & { pages: ShownPage[] }) {
