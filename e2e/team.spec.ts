@@ -59,6 +59,29 @@ test('check 6: a member assigned one of two properties sees only that one', asyn
   });
 });
 
+test('a newcomer whose sign-up answer was lost gets in on the second try, and is warned before signing out offline', async ({
+  device,
+  server,
+}) => {
+  const host = await signUp(server.url);
+  const propertyIds = [(await addProperty(host, { name: 'Lake Cabin' })).id];
+  const page = await device();
+  await page.goto((await host.call('POST /team', { body: { role: 'Cleaner', propertyIds } })).inviteUrl);
+  await field(page, 'Your name').fill('Cleo');
+  await field(page, 'Email').fill('cleo@example.com');
+  await field(page, 'Password').fill(PASSWORD);
+  await page.route('**/auth/signup', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await press(page, 'Create account and join');
+  await expect(shown(page, "Can't connect, try again")).toBeVisible();
+  await press(page, 'Create account and join');
+  await expect(shown(page, 'Lake Cabin')).toBeVisible();
+
+  await tab(page, 'Settings').click();
+  await page.context().setOffline(true);
+  await press(page, 'Sign out');
+  await expect(shown(page, 'Sign out with no signal?')).toBeVisible();
+});
+
 test('someone with an account joins by link or by typed code, and can leave', async ({ device, server }) => {
   const [ana, ben, cleo] = await Promise.all(['Ana', 'Ben', 'Cleo'].map((name) => signUp(server.url, name)));
   async function invitation(host, name) {

@@ -22,6 +22,20 @@
         display: flex;
         flex: 1;
       }
+      /* Only on a slow connection is the root still empty by then. */
+      #root:empty:not(:has(+ #first))::before {
+        content: 'Loading Guestbook…';
+        margin: auto;
+        color: #475569;
+        font: 16px system-ui;
+        animation: unseen 1s;
+      }
+      @keyframes unseen {
+        from,
+        to {
+          visibility: hidden;
+        }
+      }
       #first {
         position: fixed;
         inset: 0;

@@ -57,6 +57,25 @@ test('a lost reply gives one record, one photo and one notification', async () =
   expect([phone.disk.keys.size, phone.disk.under('queue')]).toEqual([0, []]);
 });
 
+test('a lost reply does not warn a cleaner of their own submit, and their photos keep their order', async () => {
+  const { phone, cabin, host } = site;
+  const { id } = phone.sees(cabin).turnover;
+  phone.offline = true;
+  await phone.at(cabin).start();
+  for (let count = 0; count < 6; count++) await phone.at(cabin).addPhotos(id, picked());
+  await phone.at(cabin).submit({ incomplete: true, note: 'No linen' });
+  const idsOf = ({ media }) => media.map((photo) => photo.id);
+  const taken = idsOf(phone.sees(cabin).turnover);
+  await host.call('POST /turnovers/:id/start', { params: { id }, body: {} });
+
+  let lost = false;
+  phone.intercept = ({ path }, pass) => (path !== '/batch' || lost ? pass() : (lost = true) && faults.replyLost(pass));
+  await phone.reconnect();
+  await phone.wait(MINUTE);
+  expect([lost, phone.entries()]).toEqual([true, []]);
+  expect(idsOf(await site.turnoverAt(cabin))).toEqual(taken);
+});
+
 test('after an hour of 503 the work is delivered with no tap, having backed off', async () => {
   const { phone, cabin } = site;
   phone.intercept = faults.unavailable;

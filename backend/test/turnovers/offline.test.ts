@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { phaseOf } from '@guestbook/domain/turnoverRules';
 import { cleanersForSuite } from '../support/cleaners';
@@ -24,6 +25,19 @@ describe('two cleaners', () => {
     expect((await site.current()).ticks).toMatchObject([{ itemId: 'bed', authorName: 'Cleo' }]);
     await tick(ben, id, 'bed', { seen: (await site.detail(ben)).version, checked: false });
     expect((await site.current()).checkedItemIds).toEqual([]);
+  });
+
+  test('whoever was already ticking with no signal is recorded as having started', async () => {
+    const { cleo, ben } = crew;
+    const site = await crew.site();
+    const { version: seen, turnover } = await site.detail(cleo);
+    const at = new Date(seen + 1).toISOString();
+    await setTimeout(10);
+    await step(ben, 'start', turnover.id);
+    await tick(cleo, turnover.id, 'bed', { seen });
+    expect((await site.current()).startedByName).toBe('Ben');
+    await tick(cleo, turnover.id, 'bed', { seen, at });
+    expect(await site.current()).toMatchObject({ startedByName: 'Cleo', startedAt: at });
   });
 
   test('work that arrives after the submit is kept as late and changes nothing that was submitted', async () => {

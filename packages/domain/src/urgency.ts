@@ -15,6 +15,12 @@ export const isOverdue = (turnover: TurnoverHead, now: number) =>
 const isJobOf = (turnover: TurnoverHead, userId: string) =>
   allows(turnover, 'change') && (turnover.assigneeId === userId || turnover.startedById === userId);
 
+const DAY_MS = 86_400_000;
+
+/** After a day the next guests are in, and the host has had time to act. */
+const justLeftUndone = ({ incomplete, submittedAt }: TurnoverHead, now: number) =>
+  incomplete && submittedAt !== null && now - Date.parse(submittedAt) < DAY_MS;
+
 /** The parts of the first screen, top to bottom. */
 const urgencyGroups = ['mine', 'attention', 'open', 'ready'] as const;
 export type UrgencyGroup = (typeof urgencyGroups)[number];
@@ -22,7 +28,8 @@ export type UrgencyGroup = (typeof urgencyGroups)[number];
 function groupOf({ turnover, urgentIssues, submitUnsent }: Job, userId: string, now: number): UrgencyGroup {
   if (submitUnsent || isJobOf(turnover, userId)) return 'mine';
   const phase = phaseOf(turnover);
-  if (isOverdue(turnover, now) || urgentIssues > 0 || phase === 'unconfirmed') return 'attention';
+  if (isOverdue(turnover, now) || urgentIssues > 0 || phase === 'unconfirmed' || justLeftUndone(turnover, now))
+    return 'attention';
   return phase === 'ready' ? 'ready' : 'open';
 }
 

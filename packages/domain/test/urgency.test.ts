@@ -22,6 +22,7 @@ const ordered = {
   attention: [
     job('Very late', { dueAt: hours(-5) }),
     job('Late', { status: 'in_progress', dueAt: hours(-1) }),
+    job('No linen', { ...ready, incomplete: true }),
     job('Burst pipe', ready, 1),
     job('In doubt', { submittedAt: hours(-1) }),
   ],
@@ -32,7 +33,7 @@ const ordered = {
     job('Being cleaned', { status: 'in_progress' }),
   ],
   ready: [
-    job('Incomplete', { ...ready, incomplete: true }),
+    job('Incomplete', { ...ready, incomplete: true, submittedAt: hours(-25) }),
     job('Done', { ...ready, assigneeId: 'me', dueAt: hours(-3) }),
   ],
 };

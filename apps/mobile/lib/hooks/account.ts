@@ -1,10 +1,29 @@
 import { useQuery } from '@tanstack/react-query';
-import { accountsApi } from '@/lib/api/accounts';
+import { useRef } from 'react';
+import { accountsApi, signIn, signUp } from '@/lib/api/accounts';
+import { ApiError } from '@/lib/api/errors';
 import { dropSession } from '@/lib/api/session';
 import { forgetUser } from './fieldSync';
 
-export { signIn, signUp } from '@/lib/api/accounts';
+export { signIn };
 export const { requestReset, finishReset, changeProfile, changePassword } = accountsApi;
+
+/** Signs up. If an earlier try got no answer, it may have made the account, so a refusal is followed by a sign-in. */
+export function useSignUp() {
+  const unanswered = useRef(false);
+  return async (body: Parameters<typeof signUp>[0]): Promise<'signedUp' | 'signedIn'> => {
+    try {
+      await signUp(body);
+      return 'signedUp';
+    } catch (error) {
+      const passing = error instanceof ApiError && error.passing;
+      unanswered.current ||= passing;
+      if (passing || !unanswered.current) throw error;
+      await signIn({ email: body.email, password: body.password }).catch(() => Promise.reject(error as Error));
+      return 'signedIn';
+    }
+  };
+}
 
 export const useServerOptions = () => useQuery({ queryKey: ['server options'], queryFn: accountsApi.options });
 

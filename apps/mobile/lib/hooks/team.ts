@@ -47,6 +47,8 @@ export const checkInvitation = (code: string) => queryClient.fetchQuery({ ...inv
 
 export const useJoinTeam = () => useMutation({ mutationFn: teamApi.accept });
 
+export const isOnTeamAlready = (error: Error) => error instanceof ApiError && error.detail.code === 'already_member';
+
 export const useMemberships = (enabled = true) =>
   useQuery({ queryKey: ['memberships'], queryFn: teamApi.memberships, enabled });
 

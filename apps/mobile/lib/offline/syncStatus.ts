@@ -32,7 +32,11 @@ export function syncStatus(facts: SyncFacts): SyncStatus {
   if (waiting && facts.troubled) return { kind: 'attention', words: `Trying again soon: ${waiting} waiting` };
   if (waiting) return { kind: 'busy', words: `Sending ${waiting}` };
   if (copy === 'unsaved') return { kind: 'failed', words: 'Not saved for offline use' };
-  if (facts.notices) return { kind: 'attention', words: `All sent, with ${plural(facts.notices, 'notice')}` };
+  if (facts.notices)
+    return {
+      kind: 'attention',
+      words: `${online ? 'All' : 'Offline: all'} sent, with ${plural(facts.notices, 'notice')}`,
+    };
   if (!online)
     return { kind: 'offline', words: copy === 'saving' ? 'Offline: only partly saved' : 'Offline: all sent' };
   return copy === 'saving' ? { kind: 'busy', words: 'Saving for offline use' } : { kind: 'sent', words: 'All sent' };

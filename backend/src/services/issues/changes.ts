@@ -63,7 +63,8 @@ export async function addIssueNote(
   const { id, propertyId } = issue;
   const added = await appendNote(ctx, issue, note);
   await issueChanged(ctx, propertyId);
-  if (note.text) await notify(ctx, { kind: 'issue_note', propertyId, subjectId: id, text: note.text });
+  const step = note.kind === 'resolved' ? 'Resolved. ' : note.kind === 'reopened' ? 'Reopened. ' : '';
+  if (note.text) await notify(ctx, { kind: 'issue_note', propertyId, subjectId: id, text: step + note.text });
   return added;
 }
 

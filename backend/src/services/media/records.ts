@@ -1,6 +1,7 @@
 import type { MediaTarget } from '@guestbook/domain/contract/media';
 import { limits } from '@guestbook/domain/limits';
 import { plural } from '@guestbook/domain/words';
+import { isoOf } from '../../core/clock';
 import { badInput, notAllowed, overLimit, tooLarge, unsupportedFile } from '../../core/errors';
 import { countRows } from '../../db/countRows';
 import { rowInserter } from '../../db/insertRows';
@@ -8,6 +9,7 @@ import { prepared } from '../../db/prepared';
 import type { Row } from '../../db/tables';
 import type { Context, Guest, Staff } from '../context';
 import { idTaken, newId } from '../newId';
+import { remembered } from '../remembered';
 import type { StoredFile } from './intake';
 import { ownerOf } from './owners';
 import { countMediaBytes, discardMedia } from './removal';
@@ -60,6 +62,15 @@ const NO_FILE = {
   sha256: null,
 } as const;
 
+const addedSoFar = remembered<number>();
+
+/** Files are listed by this time, so those of one batch each get their own millisecond. */
+function nextMoment(ctx: Sending, ownerId: string): string {
+  const earlier = addedSoFar(ctx).get(ownerId) ?? 0;
+  addedSoFar(ctx).set(ownerId, earlier + 1);
+  return isoOf(Date.parse(ctx.now) + earlier);
+}
+
 async function insertMedia(ctx: Sending, target: Target, file?: StoredFile) {
   const { caller } = ctx;
   const id = await newId(ctx.db, 'media', target.id);
@@ -79,7 +90,7 @@ async function insertMedia(ctx: Sending, target: Target, file?: StoredFile) {
     senderName: staff?.displayName ?? null,
     takenAt: target.takenAt ?? file?.takenAt ?? null,
     receivedAt: file ? ctx.now : null,
-    createdAt: ctx.now,
+    createdAt: nextMoment(ctx, target.ownerId),
   };
   await insertRows(ctx.db, [row]);
   return row;

@@ -31,6 +31,13 @@ export async function resumeIfUndone(ctx: Context<Staff>, job: Job, doing: Doing
   if (doing.seen !== undefined && allows(job.turnover, 'start')) await startTurnover(ctx, job, doing);
 }
 
+/** Someone who was already ticking, with no signal, when another pressed Start is the one who started. */
+export async function creditEarlierWork(ctx: Context<Staff>, turnover: TurnoverRow, { at }: Doing): Promise<void> {
+  const { userId, displayName } = ctx.caller;
+  if (turnover.startedById === userId || !turnover.startedAt || turnover.startedAt <= at) return;
+  await changeTurnover(ctx, turnover, { startedAt: at, startedById: userId, startedByName: displayName });
+}
+
 export async function undoStart(ctx: Context<Staff>, { turnover, access }: Job): Promise<void> {
   await requireStep(ctx, turnover, 'undoStart');
   if (turnover.startedById !== ctx.caller.userId && !may(access, 'manageTurnovers')) {

@@ -11,7 +11,7 @@ import { remembered } from '../remembered';
 import { workChanged } from './board';
 import { statusConflict } from './conflicts';
 import { changeTurnover, type Job } from './records';
-import { resumeIfUndone, versionSeen } from './starting';
+import { creditEarlierWork, resumeIfUndone, versionSeen } from './starting';
 
 const ticksSoFar = remembered<number>();
 
@@ -82,6 +82,7 @@ export async function setTick(ctx: Context<Staff>, job: Job, itemId: string, che
     at: doing.at,
     receivedAt: ctx.now,
   });
+  if (!late) await creditEarlierWork(ctx, turnover, doing);
   if (!late && turnover.lastWorkSaw < board.checkoutVersion && seen >= board.checkoutVersion) {
     await changeTurnover(ctx, turnover, { lastWorkSaw: seen });
   }

@@ -1,12 +1,20 @@
 import { signUpInput } from '@guestbook/domain/contract/accounts';
-import { signUp } from '@/lib/hooks/account';
+import { useSignUp } from '@/lib/hooks/account';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { EmailField } from './EmailField';
 import { NameField } from './NameField';
 import { PasswordField } from './PasswordField';
 import { SubmitButton } from './SubmitButton';
 
-export function SignUpForm({ action, inviteCode, onDone }: { action: string; inviteCode?: string; onDone?(): void }) {
+interface Props {
+  action: string;
+  inviteCode?: string;
+  /** After `signedIn`, the invitation may not have been claimed. */
+  onDone?(how: 'signedUp' | 'signedIn'): void;
+}
+
+export function SignUpForm({ action, inviteCode, onDone }: Props) {
+  const signUp = useSignUp();
   const form = useSchemaForm({
     schema: signUpInput,
     initial: { displayName: '', email: '', password: '' },

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { may } from '@guestbook/domain/permissions';
 import { Button, IconButton } from '@/components/ui/Button';
 import { toast, toastError } from '@/components/ui/Overlays';
 import { Sheet } from '@/components/ui/Sheet';
@@ -34,7 +35,7 @@ export function AccessSheet({
         (summary.access.isOwner ? (
           <Button icon="key-outline" label="Add door details" onPress={addDetails} />
         ) : (
-          <Text tone="secondary">The host has not added door details yet. You can ask in Notes.</Text>
+          <Text tone="secondary">{`The host has not ${may(summary.access, 'viewAccess') ? 'added door details yet' : 'shared door details with you'}. You can ask in Notes.`}</Text>
         ))}
       {details.map(([label, value]) =>
         value ? (

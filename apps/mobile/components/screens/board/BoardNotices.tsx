@@ -43,7 +43,7 @@ export function BoardNotices() {
       <LateCheckout />
       {failed > 0 && (
         <Notice
-          tone="bad"
+          tone={turnover.submittedAt ? 'plain' : 'bad'}
           icon="alert-circle-outline"
           title={`${plural(failed, 'photo')} failed to upload`}
           action={photos}

@@ -14,22 +14,38 @@ type Line = ChecklistItem | Room<ChecklistItem>;
 
 const MEASURE_MS = 50;
 
-const RoomCount = memo(function RoomCount({ room, done, of }: { room: string; done: number; of: number }) {
-  const all = done === of;
+const RoomCount = memo(function RoomCount({
+  room,
+  done,
+  of,
+  lacksPhoto,
+}: {
+  room: string;
+  done: number;
+  of: number;
+  lacksPhoto: boolean;
+}) {
+  const all = done === of && !lacksPhoto;
   return (
     <Inline gap="xs" style={styles.room}>
       <Text step="section" heading={2} style={styles.fill}>
         {roomTitle(room)}
       </Text>
       {all && <Icon name="checkmark-circle" size={18} color={tones.good.text} />}
-      <Text step="label" tone={all ? 'good' : 'secondary'}>{`${done} of ${of}`}</Text>
+      <Text
+        step="label"
+        tone={all ? 'good' : 'secondary'}
+      >{`${done} of ${of}${lacksPhoto ? ', photo needed' : ''}`}</Text>
     </Inline>
   );
 });
 
 function RoomHeading({ room, items }: Room<ChecklistItem>) {
-  const { checked } = useTicks();
-  return <RoomCount room={room} done={items.filter(({ id }) => checked.has(id)).length} of={items.length} />;
+  const { checked, missing } = useTicks();
+  const done = items.filter(({ id }) => checked.has(id)).length;
+  const lacksPhoto =
+    done === items.length && missing().withoutPhoto.some((lacking) => items.some(({ id }) => id === lacking.id));
+  return <RoomCount room={room} done={done} of={items.length} lacksPhoto={lacksPhoto} />;
 }
 
 export const TaskList = memo(function TaskList({ items, narrowed }: { items: ChecklistItem[]; narrowed?: Narrowed }) {

@@ -25,9 +25,10 @@ function HistoryRow({ turnover }: { turnover: Turnover }) {
   const when = momentLabel(submittedAt ?? startedAt ?? turnover.createdAt);
   const who = turnover.submittedByName ?? turnover.startedByName;
   const late = lateWork(turnover);
+  const photos = media.filter(({ status }) => status !== 'failed').length;
   const counts = joined([
     startedAt && items.length && `${checkedItemIds.length} of ${plural(items.length, 'task')}`,
-    media.length && plural(media.length, 'photo'),
+    photos && plural(photos, 'photo'),
     noteEntries.length && plural(noteEntries.length, 'note'),
   ]);
   return (

@@ -41,7 +41,9 @@ export const PropertyCard = memo(function PropertyCard({ property, now }: { prop
           <WhoAndWhen turnover={turnover} now={now} />
         </Column>
       </Inline>
-      {phaseOf(turnover) === 'running' && <TaskProgress done={property.checkedCount} of={property.itemCount} />}
+      {(phaseOf(turnover) === 'running' || turnover.incomplete) && (
+        <TaskProgress done={property.checkedCount} of={property.itemCount} />
+      )}
       {openIssues + unreadMessages + photosUploading > 0 && (
         <Inline wrap gap="md" style={styles.extras}>
           {openIssues > 0 && (

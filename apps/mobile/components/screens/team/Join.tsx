@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Empty, Loaded } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/lib/hooks/session';
-import { useInvitation, useJoinTeam, whyDead } from '@/lib/hooks/team';
+import { isOnTeamAlready, useInvitation, useJoinTeam, whyDead } from '@/lib/hooks/team';
 import { SignInForm } from '../account/SignInForm';
 import { SignUpForm } from '../account/SignUpForm';
 import { PlaceOnTeam } from './PlaceOnTeam';
@@ -23,7 +23,7 @@ function Acceptance({ code, hostName }: { code: string; hostName: string }) {
     toast(`You are on ${hostName}'s team`);
     router.dismissTo('/home');
   }
-  const join = () => claim.mutate(code, { onSuccess: arrive });
+  const join = () => claim.mutate(code, { onSuccess: arrive, onError: (error) => isOnTeamAlready(error) && arrive() });
 
   if (session) {
     return (
@@ -41,7 +41,11 @@ function Acceptance({ code, hostName }: { code: string; hostName: string }) {
       {hasAccount ? (
         <SignInForm action="Sign in and join" onDone={join} />
       ) : (
-        <SignUpForm action="Create account and join" inviteCode={code} onDone={arrive} />
+        <SignUpForm
+          action="Create account and join"
+          inviteCode={code}
+          onDone={(how) => (how === 'signedUp' ? arrive() : join())}
+        />
       )}
       <Button
         kind="link"

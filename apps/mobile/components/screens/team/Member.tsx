@@ -37,7 +37,8 @@ function RemoveButton({ member, onRemoved }: { member: TeamMember; onRemoved(): 
           question: {
             title: `Remove ${member.name}?`,
             detail:
-              'They lose access at once, and their open jobs become unassigned. Their past work keeps their name.',
+              'They lose access at once, and their open jobs become unassigned. Their past work keeps their name.' +
+              (member.canViewAccess ? ' They have seen your door details, so consider changing the locks’ codes.' : ''),
             action: 'Remove',
           },
           done: 'Removed from the team',

@@ -40,6 +40,15 @@ function afterAnswer(entry: Entry, { status, body, error }: BatchResult): Entry 
   return { ...entry, state: notice && status === 409 ? 'conflict' : 'refused', reason: error.message };
 }
 
+/** A start that someone else beat stores no key. Sent again after a lost reply, it meets its own batch's submit. */
+const ranIntoOwnSubmit = (start: Entry, batch: Entry[]) =>
+  start.route === 'POST /turnovers/:id/start' &&
+  start.state === 'conflict' &&
+  batch.some(
+    (one) =>
+      one.route === 'POST /turnovers/:id/submit' && one.params.id === start.params.id && one.state === 'delivered',
+  );
+
 /** What a batch's entries become. From the first that may pass later, they are left out and stay waiting. */
 export function afterBatch(batch: Entry[], results: BatchResult[]): Entry[] {
   const answered: Entry[] = [];
@@ -48,7 +57,7 @@ export function afterBatch(batch: Entry[], results: BatchResult[]): Entry[] {
     if (!result || mayPassLater(result.status)) break;
     answered.push(afterAnswer(entry, result));
   }
-  return answered;
+  return answered.map((entry) => (ranIntoOwnSubmit(entry, answered) ? { ...entry, state: 'delivered' } : entry));
 }
 
 export interface Tally {
