@@ -112,6 +112,12 @@ test('two cleaners share a turnover, and the host resets it with a note', async 
     await upload(cleaner, target);
     await press(cleo, 'Photos (2)');
     await expect(cleo.getByRole('button', { name: /^Remove photo/ })).toHaveAccessibleName('Remove photo 2');
+    // Escape takes the same path as Android's back gesture: each closes only what is on top.
+    await press(cleo, 'Open photo 2');
+    await expect(cleo.getByRole('button', { name: 'Zoom in' })).toBeVisible();
+    await cleo.keyboard.press('Escape');
+    await expect(cleo.getByRole('button', { name: 'Zoom in' })).toHaveCount(0);
+    await expect(cleo.getByRole('button', { name: 'Remove photo 2' })).toBeVisible();
     await press(cleo, 'Close');
   });
 

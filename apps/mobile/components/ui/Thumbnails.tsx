@@ -31,10 +31,11 @@ export function Thumbnails({ photos, children }: { photos: Thumbnail[]; children
       {photos.map(({ id, uri, smallUri, color, status, onRetry, onRemove }, index) => {
         const name = `photo ${index + 1}`;
         return (
-          <View key={id} style={styles.tile}>
+          <View key={id}>
             <Tap
               aria-label={onRetry ? `Retry ${name}` : `Open ${name}${status ? `, ${status}` : ''}`}
               onPress={onRetry ?? (() => setOpen(index))}
+              style={styles.tile}
             >
               <Photo uri={smallUri ?? uri} label="" color={color} style={styles.tile} />
               {(status || onRetry) && (
@@ -72,13 +73,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.mainPressed,
   },
   failed: { backgroundColor: tones.bad.text },
+  // It reaches into the gap between tiles, to stay clear of a tap on the photo's middle.
   remove: {
     position: 'absolute',
-    top: 0,
-    right: 0,
+    top: -space.sm,
+    right: -space.sm,
     alignItems: 'flex-end',
     justifyContent: 'flex-start',
-    padding: space.xs,
+    padding: space.md,
   },
   cross: { padding: 3, borderRadius: corners.round, backgroundColor: colors.mainPressed },
 });
