@@ -1,5 +1,7 @@
 import { cp, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { build } from 'esbuild';
+import { MOBILE } from './tools';
 
 const FACES = [
   { family: 'Lora', weight: 400, range: '400 500' },
@@ -30,6 +32,16 @@ export async function finishShell(webDir: string, fontCss: string): Promise<void
   const path = join(webDir, 'index.html');
   const shell = await readFile(path, 'utf8');
   const [tag = '', source] = /<script src="([^"]+\/__common-[^"]+)"[^>]*><\/script>/.exec(shell) ?? [];
-  const head = `<style>${fontCss}</style>${source ? `<meta name="shared-chunk" content="${source}">` : ''}`;
-  await writeFile(path, shell.replace(tag, '').replace('</head>', `${head}</head>`));
+  const { outputFiles } = await build({
+    entryPoints: [`${MOBILE}/web/beforeApp.ts`],
+    bundle: true,
+    minify: true,
+    target: 'es2020',
+    write: false,
+  });
+  const head = `<style>${fontCss}</style><script>${outputFiles[0]?.text}</script>${source ? `<meta name="shared-chunk" content="${source}">` : ''}`;
+  await writeFile(
+    path,
+    shell.replace(tag, '').replace('</head>', (end) => head + end),
+  );
 }

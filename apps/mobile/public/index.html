@@ -45,7 +45,7 @@
         background: inherit;
       }
       /* A tapped button stays pressed until the app has come and can act on it. */
-      #first button:focus:not(:focus-visible) {
+      #first :is(button, [role='tab']):focus:not(:focus-visible) {
         opacity: 0.65;
       }
     </style>

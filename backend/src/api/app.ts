@@ -12,7 +12,7 @@ import { sendFailure } from './pipeline/failures';
 import { mountRoutes } from './pipeline/mount';
 import { routes } from './routes';
 import { addSecurityHeaders } from './securityHeaders';
-import { serveWebApp } from './webApp';
+import { readWebApp, serveWebApp } from './webApp';
 
 function trustedProxies(setting: string | undefined) {
   if (!setting || /^(0|false|off|no)$/i.test(setting)) return false;
@@ -40,7 +40,8 @@ export async function createApp(env: Env, webDir: string | undefined): Promise<F
   });
 
   app.setErrorHandler(sendFailure);
-  addSecurityHeaders(app, env.settings);
+  const web = webDir ? await readWebApp(webDir) : undefined;
+  addSecurityHeaders(app, env.settings, web?.shell);
   app.addHook('onResponse', (request, reply, done) => {
     const { statusCode: status, elapsedTime } = reply;
     if (status >= 400 || env.settings.LOG_LEVEL === 'debug') {
@@ -67,6 +68,6 @@ export async function createApp(env: Env, webDir: string | undefined): Promise<F
   app.get(`${API_PREFIX}/openapi.json`, () => (document ??= openApiDocument(routes, version)));
   await mountRoutes(app, env, routes);
   serveInstallFiles(app, env);
-  await serveWebApp(app, env, webDir);
+  await serveWebApp(app, env, web);
   return app;
 }

@@ -5,7 +5,6 @@ import { normalizeCode } from '@guestbook/domain/codes';
 import { checkedOutCookie, type FirstPageRenderer } from '@guestbook/domain/guidebook';
 import { Refusal } from '../core/errors';
 import type { Env } from '../services/context';
-import { withEarlyCopy } from '../services/earlyCopy';
 import { guidebookOfCode } from '../services/guest/lookup';
 import { originOf } from './pipeline/mount';
 
@@ -27,7 +26,7 @@ export function serveFirstPage(app: FastifyInstance, env: Env, webDir: string, s
     if (request.headers.cookie?.includes(checkedOutCookie(normalizeCode(request.params.code)))) return shell;
     try {
       const { code, guidebook } = await guidebookOfCode(env, originOf(request).address, request.params.code);
-      return withEarlyCopy(draw().home(shell, code, guidebook));
+      return draw().home(shell, code, guidebook);
     } catch (error) {
       if (!(error instanceof Refusal)) {
         // The app may still have a saved copy to show.

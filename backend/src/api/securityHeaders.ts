@@ -1,6 +1,6 @@
+import { hash } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../core/settings';
-import { earlyCopySource } from '../services/earlyCopy';
 import { printButtonSource } from '../services/printButton';
 
 declare module 'fastify' {
@@ -10,24 +10,31 @@ declare module 'fastify' {
   }
 }
 
-const contentPolicy = [
-  "default-src 'none'",
-  // The QR decoder is WebAssembly.
-  `script-src 'self' 'wasm-unsafe-eval' ${printButtonSource} ${earlyCopySource}`,
-  // react-native-web writes its styles into the page.
-  "style-src 'self' 'unsafe-inline'",
-  "img-src 'self' data: blob:",
-  "media-src 'self' blob:",
-  "font-src 'self' data:",
-  "connect-src 'self' data: blob:",
-  "worker-src 'self'",
-  "manifest-src 'self'",
-  "form-action 'self'",
-  "base-uri 'none'",
-  "frame-ancestors 'none'",
-].join('; ');
+/** The build writes one script into the shell. */
+function inlineSourceOf(shell = ''): string {
+  const script = /<script>(.*?)<\/script>/s.exec(shell)?.[1];
+  return script ? ` 'sha256-${hash('sha256', script, 'base64')}'` : '';
+}
 
-export function addSecurityHeaders(app: FastifyInstance, { PUBLIC_URL }: Settings): void {
+const contentPolicy = (shell?: string) =>
+  [
+    "default-src 'none'",
+    // The QR decoder is WebAssembly.
+    `script-src 'self' 'wasm-unsafe-eval' ${printButtonSource}${inlineSourceOf(shell)}`,
+    // react-native-web writes its styles into the page.
+    "style-src 'self' 'unsafe-inline'",
+    "img-src 'self' data: blob:",
+    "media-src 'self' blob:",
+    "font-src 'self' data:",
+    "connect-src 'self' data: blob:",
+    "worker-src 'self'",
+    "manifest-src 'self'",
+    "form-action 'self'",
+    "base-uri 'none'",
+    "frame-ancestors 'none'",
+  ].join('; ');
+
+export function addSecurityHeaders(app: FastifyInstance, { PUBLIC_URL }: Settings, shell?: string): void {
   const forData = {
     'x-content-type-options': 'nosniff',
     'cross-origin-resource-policy': 'same-origin',
@@ -35,7 +42,7 @@ export function addSecurityHeaders(app: FastifyInstance, { PUBLIC_URL }: Setting
   };
   const forDocuments = {
     ...forData,
-    'content-security-policy': contentPolicy,
+    'content-security-policy': contentPolicy(shell),
     'x-frame-options': 'DENY',
     'referrer-policy': 'no-referrer',
     'x-robots-tag': 'noindex',

@@ -6,11 +6,19 @@ import { Refusal } from '../core/errors';
 import type { Env } from '../services/context';
 import { serveFirstPage } from './firstPage';
 
-/** Serves the built web app. Any other page address gets its shell, and the app's router takes it from there. */
-export async function serveWebApp(app: FastifyInstance, env: Env, webDir: string | undefined): Promise<void> {
-  const shell = webDir && (await readFile(join(webDir, 'index.html'), 'utf8'));
+export const readWebApp = async (webDir: string) => ({
+  webDir,
+  shell: await readFile(join(webDir, 'index.html'), 'utf8'),
+});
 
-  if (webDir && shell) {
+/** Serves the built web app. Any other page address gets its shell, and the app's router takes it from there. */
+export async function serveWebApp(
+  app: FastifyInstance,
+  env: Env,
+  web?: { webDir: string; shell: string },
+): Promise<void> {
+  if (web) {
+    const { webDir, shell } = web;
     serveFirstPage(app, env, webDir, shell);
     await app.register(fastifyStatic, {
       root: webDir,
@@ -27,7 +35,7 @@ export async function serveWebApp(app: FastifyInstance, env: Env, webDir: string
 
   app.setNotFoundHandler((request, reply) => {
     const isPage = request.method === 'GET' && !/^\/(api|_expo|assets|\.well-known)\//.test(request.url);
-    if (!shell || !isPage) throw new Refusal(404, 'no_such_route', 'There is nothing at this address.');
-    return reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache').send(shell);
+    if (!web || !isPage) throw new Refusal(404, 'no_such_route', 'There is nothing at this address.');
+    return reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache').send(web.shell);
   });
 }

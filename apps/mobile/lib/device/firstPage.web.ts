@@ -1,14 +1,15 @@
 import { checkedOutCookie } from '@guestbook/domain/guidebook';
 
 const YEAR_SECONDS = 365 * 24 * 3600;
+const PRESSABLE = ':is(button, [role=tab])';
 const SCROLLER = '[data-testid=scroller]';
 
 /** The drawing's buttons do nothing, so the one last tapped is pressed now, and one reached by keyboard keeps the focus. */
 function passOnTouch(first: HTMLElement) {
-  const touched = first.querySelector('button[aria-label]:focus');
+  const touched = first.querySelector(`${PRESSABLE}[aria-label]:focus`);
   if (!touched) return;
   const label = CSS.escape(touched.getAttribute('aria-label') ?? '');
-  const twin = document.querySelector<HTMLElement>(`#root button[aria-label="${label}"]`);
+  const twin = document.querySelector<HTMLElement>(`#root ${PRESSABLE}[aria-label="${label}"]`);
   const action = touched.matches(':focus-visible') ? 'focus' : 'click';
   setTimeout(() => twin?.[action]());
 }
