@@ -93,6 +93,30 @@ test('a sign-in page, a proxy error or hanging requests show the saved copy and 
   await expect(shown(guest, '7781')).toBeVisible();
 });
 
+for (const [which, cut] of [
+  ['every', /_expo/],
+  ['the last', /index-/],
+]) {
+  test(`signal lost during the first load (${which} script) keeps the door code, and the app comes with the signal`, async ({
+    device,
+    hotspot,
+    book,
+  }) => {
+    const guest = await device(undefined, { baseURL: hotspot.url });
+    hotspot.fault = (path) => cut.test(path) && faults.cut;
+    await guest.goto(`/g/${book.code}`);
+    await expect(shown(guest, '0042#')).toBeVisible();
+    await press(guest, 'Messages', 'tab');
+    await expect(shown(guest, 'Still loading. Not saved for offline yet.')).toBeVisible();
+
+    hotspot.fault = undefined;
+    await expect(shown(guest, 'Ask your host anything')).toBeVisible();
+    await press(guest, 'Guide', 'tab');
+    await expect(saved(guest)).toBeVisible();
+    expect(hotspot.log.filter((line) => line === `200 /g/${book.code}`)).toHaveLength(1);
+  });
+}
+
 test('a refresh cut halfway keeps the last complete copy, then fetches only what is new', async ({
   guest,
   hotspot,
@@ -240,8 +264,14 @@ test('a guest is told what is not saved and when the door code changes, and can 
   hotspot.fault = () => faults.cut;
   await guest.goto(`/g/${book.code}/messages`);
   await expect(shown(guest, 'On the deck')).toBeVisible();
-  await press(guest, 'Phone numbers');
   await expect(guest.getByRole('link', { name: /^Call Ana/ })).toBeVisible();
+
+  await book.host.call('POST /properties/:id/code', { params: book.params });
+  hotspot.fault = undefined;
+  await guest.reload();
+  await expect(shown(guest, /host has changed the code/)).toBeVisible();
+  await expect(guest.getByRole('link', { name: /^Call Ana/ })).toBeVisible();
+  expect((await storesOf(guest)).text).not.toContain('555 0142');
 });
 
 test('a browser with no service worker says that it cannot save', async ({ device, book }) => {

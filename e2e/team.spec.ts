@@ -90,8 +90,8 @@ test('someone with an account joins by link or by typed code, and can leave', as
   }
   const page = await device();
   await page.goto((await invitation(ana, 'Lake Cabin')).inviteUrl);
-  await press(page, 'I already have an account');
   await field(page, 'Email').fill(cleo.user.email);
+  await press(page, 'I already have an account');
   await field(page, 'Password').fill(PASSWORD);
   await press(page, 'Sign in and join');
   await expect(shown(page, 'Lake Cabin')).toBeVisible();

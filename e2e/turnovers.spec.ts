@@ -330,3 +330,41 @@ test('history names ticks that arrived after a reset, and does not call them ski
   await expect(shown(desk, /^Late: arrived/)).toHaveCount(1);
   await expect(shown(desk, 'Skipped')).toHaveCount(1);
 });
+
+test('between turnovers, a host changes the usual cleaner, and sees which edits were left unsaved', async ({
+  device,
+  server,
+}) => {
+  const { id, host, cleaner, current } = await cabinWithCrew(server.url);
+  const params = { id: (await current()).id };
+  await cleaner.call('POST /turnovers/:id/start', { params, body: {} });
+  await cleaner.call('POST /turnovers/:id/submit', { params, body: { incomplete: true, note: 'No linen' } });
+  const desk = await opened(device, host, `/properties/${id}`);
+  await press(desk, /^Usual cleaner/);
+  await press(desk, /^Cleo Cleaner/, 'radio');
+  await expectAccessible(desk);
+  await press(desk, 'Save');
+  await expect(desk.getByRole('button', { name: /^Usual cleaner/ })).toContainText('Cleo Cleaner');
+
+  const checklist = desk.getByRole('button', { name: /^Checklist/ });
+  await checklist.click();
+  await desk
+    .getByRole('button', { name: /^Add task to/ })
+    .first()
+    .click();
+  await field(desk, 'Task').fill('Sweep the porch');
+  await field(desk, 'Task').press('Enter');
+  await expect(field(desk, 'Task')).toHaveValue('');
+  await press(desk, 'Done');
+  await press(desk, 'Back');
+  await expect(checklist).toContainText('Not saved');
+
+  const arrival = desk.getByRole('button', { name: /^Arrival/ });
+  await arrival.click();
+  await field(desk, 'Door access').fill('7781#');
+  await press(desk, 'Back');
+  await expect(arrival).toContainText('Not saved');
+  await arrival.click();
+  await press(desk, 'Save');
+  await expect(arrival).not.toContainText('Not saved');
+});

@@ -15,7 +15,8 @@ export const pageOutline = (page: GuidePage): ShownPage => ({
 });
 
 /** Checkout tasks are saved with every guidebook, so their page always opens. */
-export const isOnlineOnly = ({ offline, type }: GuidePage) => !offline && type !== 'checkout_list';
+export const isOnlineOnly = ({ offline, type }: Pick<GuidePage, 'offline' | 'type'>) =>
+  !offline && type !== 'checkout_list';
 
 export const needsConnection = ({ partial, type }: ShownPage) => partial === true && type !== 'checkout_list';
 

@@ -6,7 +6,12 @@ interface Props<Values extends FieldValues, Parsed> extends FieldProps {
   name: FieldPath<Values>;
 }
 
-export function FormField<Values extends FieldValues, Parsed>({ control, name, ...props }: Props<Values, Parsed>) {
+export function FormField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  onChangeText,
+  ...props
+}: Props<Values, Parsed>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -15,7 +20,10 @@ export function FormField<Values extends FieldValues, Parsed>({ control, name, .
     <Field
       ref={ref}
       value={value ?? ''}
-      onChangeText={onChange}
+      onChangeText={(text) => {
+        onChange(text);
+        onChangeText?.(text);
+      }}
       onBlur={onBlur}
       error={fieldState.error?.message}
       {...props}

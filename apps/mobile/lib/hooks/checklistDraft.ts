@@ -2,6 +2,7 @@ import { useMemo, useRef } from 'react';
 import type { ChecklistItem, ChecklistKind } from '@guestbook/domain/contract/checklists';
 import { limits } from '@guestbook/domain/limits';
 import { byRoom } from '@guestbook/domain/rooms';
+import { draftNames } from '@/lib/offline/drafts';
 import { useSaveChecklist } from './checklists';
 import { useUser } from './session';
 import { useDraft } from './useDraft';
@@ -23,7 +24,7 @@ const contentOf = (items: ChecklistItem[]) =>
 export function useChecklistDraft(propertyId: string, kind: ChecklistKind, saved: ChecklistItem[]) {
   const draft = useDraft<{ base: string; items: ChecklistItem[] } | null>(
     useUser().id,
-    `checklist/${propertyId}/${kind}`,
+    draftNames.checklist(propertyId, kind),
     null,
   );
   const saving = useSaveChecklist(propertyId, kind);

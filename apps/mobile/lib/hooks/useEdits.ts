@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { z } from 'zod';
 import { ApiError } from '@/lib/api/errors';
 import { useUser } from './session';
@@ -29,6 +29,13 @@ export function useEdits<Values extends object>({ schema, saved, draft: name }: 
     ) as Partial<Values>;
   const changes = differing(draft.value);
   const values: Values = { ...saved, ...changes };
+
+  // Saved from another device meanwhile, the draft would be marked in lists with nothing here to save or discard.
+  const overtaken = Object.keys(draft.value).length > 0 && Object.keys(changes).length === 0;
+  const { set: setDraft } = draft;
+  useEffect(() => {
+    if (overtaken) setDraft(undefined);
+  }, [overtaken, setDraft]);
 
   function set(edits: Partial<Values>) {
     const next = differing({ ...changes, ...edits });

@@ -99,8 +99,8 @@ export const useVisitProperty = ({ store }: Visit) => useStore(store, ({ guidebo
 
 /** Why a visit has no guidebook to show. */
 export function useVisitTrouble({ store }: Visit) {
-  const { error, ended, evicted, behind, save } = useStore(store);
-  return { error, ended, evicted, slow: behind, newerFormat: save.status === 'newerFormat' };
+  const { error, ended, contacts, evicted, behind, save } = useStore(store);
+  return { error, ended, contacts, evicted, slow: behind, newerFormat: save.status === 'newerFormat' };
 }
 
 /** The guidebooks on this device, the last opened first. Undefined until storage has been read. */

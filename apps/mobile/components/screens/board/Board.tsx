@@ -10,6 +10,7 @@ import { usePropertyWork } from '@/lib/hooks/workspace';
 import { AssignSheet } from '../turnover/AssignSheet';
 import { ResetSheet } from '../turnover/ResetSheet';
 import { TurnoverMenu } from '../turnover/TurnoverMenu';
+import { UsualCleanerSheet } from '../turnover/UsualCleanerSheet';
 import { SyncLine } from '../unsent/SyncLine';
 import { AccessSheet } from './AccessSheet';
 import { BoardFooter } from './BoardFooter';
@@ -35,6 +36,8 @@ function OpenSheet() {
           </View>
         </Sheet>
       );
+    case 'usual':
+      return <UsualCleanerSheet work={work} onClose={close} />;
     case 'assign':
       return <AssignSheet work={work} onClose={close} />;
     case 'reset':

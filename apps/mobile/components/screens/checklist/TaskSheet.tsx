@@ -3,7 +3,7 @@ import { checklistItemInput, type ChecklistItem } from '@guestbook/domain/contra
 import { Button } from '@/components/ui/Button';
 import { Field, Labelled } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
-import { confirm } from '@/components/ui/Overlays';
+import { confirm, toast } from '@/components/ui/Overlays';
 import { SwitchRow } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Inline } from '@/components/ui/Stack';
@@ -36,10 +36,13 @@ export function TaskSheet({ propertyId, task: opened, rooms, onDone, onRemove, o
   const errorIn = (field: string) => (tried ? error?.issues.find(({ path }) => path[0] === field)?.message : undefined);
 
   function finish(another: boolean) {
+    // After “Add another”, Done on the blank task that follows means that there are no more.
+    if (!another && !onRemove && task === opened) return onClose();
     setTried(true);
     if (!data || uploading) return;
     try {
       onDone({ ...task, text: data.text, section: data.section ?? '', instruction: data.instruction ?? '' }, another);
+      if (another) toast('Task added');
     } catch (refusal) {
       setFailure((refusal as Error).message);
     }

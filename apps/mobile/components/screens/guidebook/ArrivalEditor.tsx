@@ -4,6 +4,7 @@ import { arrivalFields, type HostArrival } from '@guestbook/domain/contract/page
 import { Section } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { useArrival, useSaveArrival } from '@/lib/hooks/pages';
+import { draftNames } from '@/lib/hooks/useDraftNames';
 import { useEdits } from '@/lib/hooks/useEdits';
 import { AwaitingRecord, EditorScreen, useFinish } from '../property/EditorScreen';
 import { ContactFields } from './ContactFields';
@@ -28,13 +29,19 @@ function ArrivalForm({ arrival, reload }: { arrival: HostArrival; reload(): Prom
   const edits = useEdits({
     schema,
     saved: { ...fields, visible: awaitingContent ? undefined : visible },
-    draft: `property/${propertyId}/arrival`,
+    draft: draftNames.arrival(propertyId),
   });
   const saving = useSaveArrival(propertyId);
   const [step, setStep] = useState<'counting' | 'asking'>();
   const finish = useFinish(back);
   const { values } = edits;
   const { doorAccess, parking, thermostat, walkthrough, emergencyContacts } = values;
+
+  // The contacts are far down the form, so their error says where it is.
+  const inContacts = Object.entries(edits.errors).some(
+    ([path, message]) => path.startsWith('emergencyContacts') && message === edits.failure,
+  );
+  const failure = inContacts ? `Emergency contacts: ${edits.failure}` : edits.failure;
 
   async function send(newGuests?: boolean) {
     setStep(undefined);
@@ -58,7 +65,7 @@ function ArrivalForm({ arrival, reload }: { arrival: HostArrival; reload(): Prom
       title={TITLE}
       back={back}
       propertyId={propertyId}
-      edits={edits}
+      edits={{ ...edits, failure }}
       saving={saving.isPending || step === 'counting'}
       onSave={save}
     >

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { pageFields, type OutlinePage } from '@guestbook/domain/contract/pages';
+import { isOnlineOnly } from '@guestbook/domain/guidebook';
 import { limits } from '@guestbook/domain/limits';
 import { pagePrompts } from '@guestbook/domain/pageTemplates';
 import { Button } from '@/components/ui/Button';
@@ -19,8 +20,10 @@ import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/tokens';
 import { useAddPage, useArrangedPages, useOutline } from '@/lib/hooks/pages';
+import { pageHasDraft, useDraftNames } from '@/lib/hooks/useDraftNames';
 import { usePropertyRow } from '@/lib/hooks/workspace';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
+import { DraftMark } from '../property/Unsaved';
 
 const shownCount = (pages: OutlinePage[]) =>
   `${pages.filter(({ visible }) => visible).length} of ${pages.length} pages shown to guests`;
@@ -45,12 +48,13 @@ export function GuidebookBuilder() {
 
 function Pages({ id, saved, onAdd }: { id: string; saved: OutlinePage[]; onAdd(): void }) {
   const { pages, arrange } = useArrangedPages(id, saved, toastError);
+  const drafts = useDraftNames();
   return (
     <SortableList
       items={pages}
       labelOf={({ title }) => title}
       onReorder={(order) => arrange({ order: order.map((page) => page.id) })}
-      renderItem={(page) => <PageRow page={page} onSwitch={arrange} />}
+      renderItem={(page) => <PageRow page={page} unsaved={pageHasDraft(drafts, page)} onSwitch={arrange} />}
       header={<Text tone="secondary">{shownCount(pages)}. Tap one to write it.</Text>}
       footer={pages.length < limits.pagesPerProperty && <Button icon="add" label="Add a page" onPress={onAdd} />}
     />
@@ -59,22 +63,24 @@ function Pages({ id, saved, onAdd }: { id: string; saved: OutlinePage[]; onAdd()
 
 interface RowProps {
   page: OutlinePage;
+  unsaved: boolean;
   onSwitch(change: { pageId: string; visible: boolean }): void;
 }
 
-const PageRow = memo(function PageRow({ page, onSwitch }: RowProps) {
-  const { id, propertyId, type, title, excerpt, empty, visible, offline } = page;
-  const remark = empty ? 'Empty' : !offline && type !== 'checkout_list' && 'Online only';
+const PageRow = memo(function PageRow({ page, unsaved, onSwitch }: RowProps) {
+  const { id, propertyId, type, title, excerpt, empty, visible } = page;
+  const remark = empty ? 'Empty' : isOnlineOnly(page) && 'Online only';
   const address = type === 'arrival' ? 'arrival' : (`pages/${id}` as const);
   return (
     <Inline style={styles.row}>
       <Tap
-        aria-label={`Edit ${title}${empty ? ', empty' : ''}`}
+        aria-label={`Edit ${title}${empty ? ', empty' : ''}${unsaved ? ', not saved' : ''}`}
         onPress={() => router.push(`/properties/${propertyId}/${address}`)}
         style={styles.words}
       >
         <Inline wrap style={styles.titleLine}>
           <Text step="row">{title}</Text>
+          {unsaved && <DraftMark />}
           {remark && (
             <View>
               <Pill label={remark} tone={empty && visible ? 'attention' : 'plain'} />

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { confirm, toastError } from '@/components/ui/Overlays';
 import { useArrival, useDeletePage, usePage, useSavePage } from '@/lib/hooks/pages';
+import { draftNames } from '@/lib/hooks/useDraftNames';
 import { useEdits } from '@/lib/hooks/useEdits';
 import { AwaitingRecord, EditorScreen, useFinish } from '../property/EditorScreen';
 import { CheckoutTasks } from './CheckoutTasks';
@@ -38,7 +39,7 @@ function PageForm({ page, wifi }: { page: Page; wifi?: Wifi }) {
   const edits = useEdits({
     schema,
     saved: { title, bodyHtml, offline, visible: page.awaitingContent ? undefined : page.visible, ...network },
-    draft: `property/${propertyId}/page/${id}`,
+    draft: draftNames.page(propertyId, id),
   });
   const saving = useSavePage(id);
   const deletion = useDeletePage(id);

@@ -10,8 +10,8 @@ import { newId } from '@/lib/device/ids';
 import { useGuestThread } from '@/lib/hooks/guestThread';
 import { useGuidebook, useStay } from '@/lib/hooks/guidebook';
 import { useOutbox, useOutboxPhotos, type Entry } from '@/lib/hooks/outbox';
+import { ContactsCard } from '../guest/arrival/Essentials';
 import { GuestScreen } from '../guest/GuestScreen';
-import { useGuestNavigation } from '../guest/useGuestActions';
 import { Bubble, type Said } from './Bubble';
 import { Composer, type Written } from './Composer';
 import { RefusedPhotos } from './RefusedPhotos';
@@ -77,10 +77,6 @@ function GuestBubble({ message, entry, unsavedPhotos = 0 }: Shown) {
 
 export function GuestMessages() {
   const { online, guidebook } = useGuidebook();
-  const { open } = useGuestNavigation();
-  const phoneInstead = guidebook.arrival?.emergencyContacts.length
-    ? { label: 'Phone numbers', onPress: () => open('arrival') }
-    : undefined;
   const stay = useStay();
   const { thread, saved } = useGuestThread();
   const outbox = useOutbox(stay);
@@ -126,9 +122,10 @@ export function GuestMessages() {
             icon="cloud-offline-outline"
             title="Can't reach the host"
             detail="Messages wait here, and go when this guidebook is open with signal."
-            action={online ? { label: 'Try again', onPress: () => thread.refetch() } : phoneInstead}
+            action={online ? { label: 'Try again', onPress: () => thread.refetch() } : undefined}
           />
         )}
+        {!online && <ContactsCard contacts={guidebook.arrival?.emergencyContacts} />}
       </ThreadScroll>
     </GuestScreen>
   );

@@ -12,6 +12,7 @@ import { useDeleteProperty, useProperty, useSaveProperty } from '@/lib/hooks/pro
 import { mediaUrl, startUploads, useRemoveMedia, useUploads } from '@/lib/hooks/uploads';
 import { useEdits } from '@/lib/hooks/useEdits';
 import { useWaitingPhoto } from '@/lib/hooks/waitingPhoto';
+import { usePropertyRow } from '@/lib/hooks/workspace';
 import { PinField } from '../places/PinField';
 import { CoverButtons, CoverUploads, coverTarget } from './Cover';
 import { AwaitingRecord, EditorScreen, useFinish } from './EditorScreen';
@@ -131,11 +132,12 @@ function PropertyForm({ property }: { property?: Property }) {
 
 function DeleteProperty({ property, onDeleted }: { property: Property; onDeleted(): void }) {
   const deletion = useDeleteProperty(property.id);
+  const turnover = usePropertyRow(property.id)?.turnover;
+  const cleaning = turnover?.status === 'in_progress';
   async function remove() {
     const sure = await confirm({
       title: `Delete ${property.name}?`,
-      detail:
-        'Its guidebook, turnovers, issues, messages and photos are deleted for good, and its guest code stops working.',
+      detail: `${cleaning ? `${turnover.startedByName} is cleaning it now. ` : ''}Its guidebook, turnovers, issues, messages and photos are deleted for good, and its guest code stops working.`,
       action: 'Delete for good',
       danger: true,
     });

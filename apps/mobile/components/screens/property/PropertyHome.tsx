@@ -12,11 +12,13 @@ import { Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { corners, space } from '@/constants/tokens';
 import { useOutline } from '@/lib/hooks/pages';
+import { draftNames, pageHasDraft, useDraftNames } from '@/lib/hooks/useDraftNames';
 import { useWorkPicture } from '@/lib/hooks/workPhotos';
 import { usePropertyWork } from '@/lib/hooks/workspace';
 import { TurnoverCard } from '../turnover/TurnoverCard';
 import { CoverUploads } from './Cover';
 import { nextStep } from './nextStep';
+import { DraftMark } from './Unsaved';
 
 /** It reads the phone's saved copy, so the way to the turnover board works with no signal. */
 export function PropertyHome() {
@@ -71,6 +73,12 @@ const shortcuts = [
 function ForGuests({ id }: { id: string }) {
   const { data } = useOutline(id);
   const step = data && nextStep(data);
+  const drafts = useDraftNames();
+  const unsaved = {
+    guidebook: data?.pages.some((page) => page.type !== 'arrival' && pageHasDraft(drafts, page)),
+    arrival: drafts.includes(draftNames.arrival(id)),
+    share: false,
+  };
   return (
     <>
       <Inline wrap style={styles.shortcuts}>
@@ -80,6 +88,7 @@ function ForGuests({ id }: { id: string }) {
             <Text step="label" center>
               {label}
             </Text>
+            {unsaved[path] && <DraftMark />}
           </Card>
         ))}
       </Inline>

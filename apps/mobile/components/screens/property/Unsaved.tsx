@@ -1,9 +1,18 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useRef } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { confirm, toast } from '@/components/ui/Overlays';
+import { Pill } from '@/components/ui/Pill';
 
 export const NOT_SAVED = 'Not saved yet';
+
+/** Marks the row or tile that leads to a draft. */
+export const DraftMark = () => (
+  <View>
+    <Pill tone="attention" label="Not saved" />
+  </View>
+);
 
 /** Says so when a screen is left with changes. Call what it returns just before leaving after a save. */
 export function useDraftReminder(edited: boolean) {

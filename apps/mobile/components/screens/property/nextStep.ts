@@ -20,7 +20,7 @@ export function nextStep({ pages, hasDoorAccess, hasWifi, devices }: Outline): N
     return { label: 'Show the arrival details', why: "Guests can't see the door code yet.", path: 'arrival' };
   }
   if (!hasWifi && wifi?.awaitingContent) {
-    return { label: 'Add the WiFi', why: 'Guests can then join with one scan.', path: `pages/${wifi.id}` };
+    return { label: 'Add the WiFi', why: 'With the WiFi added, guests join it in one scan.', path: `pages/${wifi.id}` };
   }
   if (pages.every(({ type, empty }) => empty || type === 'arrival' || type === 'wifi')) {
     return { label: 'Write the guidebook', why: 'Next, the house rules and a welcome.', path: 'guidebook' };

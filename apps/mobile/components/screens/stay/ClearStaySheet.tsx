@@ -29,7 +29,7 @@ export function ClearStaySheet({ onClose }: { onClose(): void }) {
       const outOfReach = await clearStays(code, onServer);
       onClose();
       if (outOfReach === 0) toast('Your stay data is cleared');
-      else toastError('This device is cleared. A host had changed their code, so they keep your earlier messages.');
+      else toastError('This device is cleared. A host had changed their code, so any messages to them stay.');
       router.replace('/');
     } catch (error) {
       setProblem((error as Error).message);

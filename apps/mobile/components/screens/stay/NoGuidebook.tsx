@@ -1,6 +1,7 @@
 import { Notice } from '@/components/ui/Notice';
 import { Loading } from '@/components/ui/States';
 import { useVisitTrouble, type Visit } from '@/lib/hooks/visits';
+import { ContactsCard } from '../guest/arrival/Essentials';
 import { CodeForm } from './CodeForm';
 
 function whyNotOffline({ evicted, newerFormat }: ReturnType<typeof useVisitTrouble>) {
@@ -16,7 +17,16 @@ export function NoGuidebook({ visit }: { visit: Visit }) {
 
   if (ended) {
     const notice = (
-      <Notice tone="attention" icon="key-outline" title={ended} detail="The saved copy was erased from this device." />
+      <>
+        {' '}
+        <Notice
+          tone="attention"
+          icon="key-outline"
+          title={ended}
+          detail="The saved copy was erased from this device."
+        />
+        <ContactsCard contacts={trouble.contacts} />
+      </>
     );
     return <CodeForm key="ended" notice={notice} refusal={error?.message} />;
   }

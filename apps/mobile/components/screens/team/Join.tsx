@@ -17,6 +17,7 @@ import { PlaceOnTeam } from './PlaceOnTeam';
 function Acceptance({ code, hostName }: { code: string; hostName: string }) {
   const { session } = useSession();
   const [hasAccount, setHasAccount] = useState(false);
+  const [email, setEmail] = useState('');
   const claim = useJoinTeam();
 
   function arrive() {
@@ -39,11 +40,13 @@ function Acceptance({ code, hostName }: { code: string; hostName: string }) {
   return (
     <>
       {hasAccount ? (
-        <SignInForm action="Sign in and join" onDone={join} />
+        <SignInForm action="Sign in and join" email={email} onEmail={setEmail} onDone={join} />
       ) : (
         <SignUpForm
           action="Create account and join"
           inviteCode={code}
+          email={email}
+          onEmail={setEmail}
           onDone={(how) => (how === 'signedUp' ? arrive() : join())}
         />
       )}

@@ -6,6 +6,7 @@ import { goBack, Screen } from '@/components/ui/Screen';
 import { Empty, Loaded } from '@/components/ui/States';
 import { useUser } from '@/lib/hooks/session';
 import { useChangeMember, useMembers, useRemoveMember } from '@/lib/hooks/team';
+import { draftNames } from '@/lib/hooks/useDraftNames';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { SubmitButton } from '../account/SubmitButton';
 import { DiscardButton, NOT_SAVED, useDraftReminder } from '../property/Unsaved';
@@ -37,8 +38,7 @@ function RemoveButton({ member, onRemoved }: { member: TeamMember; onRemoved(): 
           question: {
             title: `Remove ${member.name}?`,
             detail:
-              'They lose access at once, and their open jobs become unassigned. Their past work keeps their name.' +
-              (member.canViewAccess ? ' They have seen your door details, so consider changing the locks’ codes.' : ''),
+              'They lose access at once, and their open jobs become unassigned. Their past work keeps their name. If they know your door codes, consider changing them.',
             action: 'Remove',
           },
           done: 'Removed from the team',
@@ -61,7 +61,7 @@ function MemberForm({ member, properties }: { member: TeamMember; properties: Ow
   const form = useSchemaForm({
     schema: memberFields,
     initial: settingsOf(member),
-    draft: { owner: useUser().id, name: `member/${member.id}` },
+    draft: { owner: useUser().id, name: draftNames.member(member.id) },
     async save(values) {
       const saved = await change.mutateAsync(withLiveProperties(values, properties, member.propertyIds));
       form.reset(settingsOf(saved));

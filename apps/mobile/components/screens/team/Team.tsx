@@ -10,7 +10,9 @@ import { Screen } from '@/components/ui/Screen';
 import { SEARCH_FROM, SearchField } from '@/components/ui/SearchField';
 import { Empty, Loaded } from '@/components/ui/States';
 import { useMembers } from '@/lib/hooks/team';
+import { draftNames, useDraftNames } from '@/lib/hooks/useDraftNames';
 import { Bell } from '../notifications/Bell';
+import { DraftMark } from '../property/Unsaved';
 import { Avatar } from './Avatar';
 import { nameOf, Status } from './memberStatus';
 import { useOwnProperties, type OwnProperty } from './useOwnProperties';
@@ -34,6 +36,7 @@ const invitationsFirst = (a: TeamMember, b: TeamMember) =>
 function Members({ members }: { members: TeamMember[] }) {
   const [search, setSearch] = useState('');
   const properties = useOwnProperties().data;
+  const drafts = useDraftNames();
   const searchable = members.length >= SEARCH_FROM;
   const listed = matching(members, searchable ? search : '', (member) => [nameOf(member), member.role, member.email]);
   return (
@@ -50,7 +53,7 @@ function Members({ members }: { members: TeamMember[] }) {
             leading={<Avatar name={item.name} />}
             title={nameOf(item)}
             detail={`${item.role} · ${propertiesLine(item, properties)}`}
-            trailing={<Status member={item} />}
+            trailing={drafts.includes(draftNames.member(item.id)) ? <DraftMark /> : <Status member={item} />}
             onPress={() => router.push(`/team/${item.id}`)}
           />
         )}

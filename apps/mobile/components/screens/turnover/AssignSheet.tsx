@@ -1,16 +1,16 @@
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { DayField, TimeField } from '@/components/ui/DateTimeField';
 import { Labelled } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
-import { CheckRow, SwitchRow } from '@/components/ui/Row';
+import { SwitchRow } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Loaded } from '@/components/ui/States';
 import { useAssignable, usePlanTurnover } from '@/lib/hooks/turnovers';
 import { useNow } from '@/lib/hooks/useNow';
+import { CleanerChoice } from './CleanerChoice';
 import type { SteadyWork } from './steadyWork';
 
 /** The usual hour of check-in. */
@@ -71,22 +71,11 @@ export function AssignSheet({ work, onClose }: { work: SteadyWork; onClose(): vo
           const chosen = people.find(({ userId }) => userId === assigneeId);
           return (
             <Labelled label="Cleaner">
-              <View role="radiogroup" aria-label="Cleaner">
-                {[...people, { userId: null, name: 'Nobody yet', role: undefined }].map(({ userId, name, role }) => (
-                  <CheckRow
-                    key={userId}
-                    role="radio"
-                    title={name}
-                    detail={userId && userId === usualId ? `${role}, usual cleaner` : role}
-                    value={userId === assigneeId}
-                    onChange={() => setAssigneeId(userId)}
-                  />
-                ))}
-              </View>
+              <CleanerChoice people={people} usualId={usualId} value={assigneeId} onChange={setAssigneeId} />
               {(chosen ?? usualCleanerId) && (
                 <SwitchRow
                   title="Usual cleaner"
-                  detail={`${chosen?.name ?? usualCleanerName} gets each new turnover here.`}
+                  detail={`Give each new turnover here to ${chosen?.name ?? usualCleanerName}.`}
                   value={usualId === (chosen?.userId ?? usualCleanerId)}
                   onChange={(on) => {
                     const id = chosen?.userId ?? usualCleanerId;

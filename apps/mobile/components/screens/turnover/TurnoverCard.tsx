@@ -15,6 +15,7 @@ import { ConfirmOrder } from './ConfirmOrder';
 import { ResetSheet } from './ResetSheet';
 import { StatusPills, TaskProgress, WhoAndWhen } from './Standing';
 import { TurnoverMenu, type MenuSheet } from './TurnoverMenu';
+import { UsualCleanerSheet } from './UsualCleanerSheet';
 
 /** A property's current turnover and everything that leads from it, for the property's own screen. */
 export function TurnoverCard({ propertyId }: { propertyId: string }) {
@@ -48,6 +49,7 @@ export function TurnoverCard({ propertyId }: { propertyId: string }) {
               <TurnoverMenu work={work} onSheet={setSheet} />
             </Card>
             {sheet === 'assign' && <AssignSheet work={work} onClose={close} />}
+            {sheet === 'usual' && <UsualCleanerSheet work={work} onClose={close} />}
             {sheet === 'reset' && <ResetSheet turnoverId={turnover.id} onClose={close} />}
           </Column>
         );

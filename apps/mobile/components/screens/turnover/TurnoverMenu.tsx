@@ -4,9 +4,11 @@ import { allows } from '@guestbook/domain/turnoverRules';
 import { plural } from '@guestbook/domain/words';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
+import { draftNames, useDraftNames } from '@/lib/hooks/useDraftNames';
+import { DraftMark } from '../property/Unsaved';
 import type { SteadyWork } from './steadyWork';
 
-export type MenuSheet = 'assign' | 'reset';
+export type MenuSheet = 'assign' | 'usual' | 'reset';
 
 interface Props {
   work: SteadyWork;
@@ -18,6 +20,7 @@ interface Props {
 export function TurnoverMenu({ work: { summary, turnover, nextItems, usualCleanerName }, onSheet }: Props) {
   const manages = may(summary.access, 'manageTurnovers');
   const tasks = (nextItems ?? turnover.items).length;
+  const unsaved = useDraftNames().includes(draftNames.checklist(summary.id, 'turnover'));
   const go = (href: Href) => () => {
     onSheet(undefined);
     router.push(href);
@@ -32,6 +35,14 @@ export function TurnoverMenu({ work: { summary, turnover, nextItems, usualCleane
           onPress={() => onSheet('assign')}
         />
       )}
+      {manages && !allows(turnover, 'change') && (
+        <Row
+          icon="person-outline"
+          title="Usual cleaner"
+          detail={usualCleanerName ?? 'Nobody yet'}
+          onPress={() => onSheet('usual')}
+        />
+      )}
       {manages && allows(turnover, 'reset') && (
         <Row icon="refresh-outline" title="Reset to Needs Cleaning" onPress={() => onSheet('reset')} />
       )}
@@ -40,6 +51,7 @@ export function TurnoverMenu({ work: { summary, turnover, nextItems, usualCleane
           icon="checkbox-outline"
           title="Checklist"
           detail={tasks ? plural(tasks, 'task') : 'No tasks yet'}
+          trailing={unsaved && <DraftMark />}
           onPress={go(`/properties/${summary.id}/checklist`)}
         />
       )}

@@ -108,6 +108,7 @@ export function createVisit(code: string, { first, onEnded }: Options) {
       for (const stayId of ended) await onEnded(stayId, error.detail.code === 'property_deleted');
     } finally {
       end(guidebook ? `${guidebook.property.name}: ${error.message}` : error.message);
+      if (error.detail.code === 'code_changed') store.setState({ contacts: guidebook?.arrival?.emergencyContacts });
     }
   }
 

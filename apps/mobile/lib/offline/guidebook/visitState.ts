@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import type { EmergencyContact } from '@guestbook/domain/contract/pages';
 import type { ShownGuidebook } from '@guestbook/domain/guidebook';
 import type { ApiError } from '@/lib/api/errors';
 import type { Stay } from '@/lib/api/guest';
@@ -40,6 +41,8 @@ export interface VisitState {
   doorChanged?: boolean;
   /** Why the copy was erased. */
   ended?: string;
+  /** Whom to ask for a new code. Held only in memory, after the rest is erased. */
+  contacts?: EmergencyContact[];
   /** The device had a copy, and its storage lost it. */
   evicted?: boolean;
 }

@@ -48,7 +48,7 @@ export async function bookletPage(guidebook: Guidebook): Promise<string> {
   const theme: CSSProperties = { ...Object.fromEntries(colors), fontFamily: signFonts[property.themeFont] };
   const details: Partial<Record<GuidePage['type'], ReactNode>> = {
     arrival: arrival && <ArrivalDetails arrival={arrival} network={network} />,
-    wifi: network && <WifiDetail label="To connect" network={network} />,
+    wifi: network && <WifiDetail label="To connect" network={arrival ? { ...network, qr: '' } : network} />,
     checkout_list: checkoutTasks.length > 0 && (
       <ul className="tasks">
         {checkoutTasks.map(({ id, text }) => (

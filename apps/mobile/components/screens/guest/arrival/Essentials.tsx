@@ -9,7 +9,7 @@ import { Inline } from '@/components/ui/Stack';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import { colors, corners, space } from '@/constants/tokens';
-import { Detail, Label, TextDetail } from './Details';
+import { Detail, Details, Label, TextDetail } from './Details';
 import { DoorAccess, ExactText, LookAlikes } from './ExactText';
 
 export type OnCopy = (text: string, what: string) => void;
@@ -33,7 +33,7 @@ export function WifiDetail({ wifi, onCopy, children }: { wifi: Wifi; onCopy?: On
           aria-label={`Copy password ${wifiPassword}`}
           onPress={() => onCopy?.(wifiPassword, 'Password')}
           style={styles.password}
-          // The server's first page copies from this before the app has come.
+          // For `web/beforeApp.ts`.
           {...{ dataSet: { copy: wifiPassword } }}
         >
           <Inline style={styles.apart}>
@@ -67,6 +67,25 @@ function Contact({ name, phone }: EmergencyContact) {
     </LinkTap>
   );
 }
+
+function Contacts({ contacts }: { contacts?: EmergencyContact[] }) {
+  if (!contacts?.length) return null;
+  return (
+    <Detail icon="medkit-outline" label="Emergency contacts">
+      {contacts.map((contact, index) => (
+        <Contact key={index} {...contact} />
+      ))}
+    </Detail>
+  );
+}
+
+/** For a guest who cannot reach the host by message. */
+export const ContactsCard = ({ contacts }: { contacts?: EmergencyContact[] }) =>
+  contacts?.length ? (
+    <Details>
+      <Contacts contacts={contacts} />
+    </Details>
+  ) : null;
 
 interface Props extends Pick<Guidebook, 'arrival' | 'wifi' | 'checkedOutAt'> {
   /** The door access is not the one that this screen first showed. */
@@ -105,13 +124,7 @@ export function Essentials({
       )}
       <TextDetail icon="car-outline" label="Parking" text={arrival?.parking} lines={lines} />
       {belowParking}
-      {arrival?.emergencyContacts.length ? (
-        <Detail icon="medkit-outline" label="Emergency contacts">
-          {arrival.emergencyContacts.map((contact, index) => (
-            <Contact key={index} {...contact} />
-          ))}
-        </Detail>
-      ) : null}
+      <Contacts contacts={arrival?.emergencyContacts} />
     </>
   );
 }
