@@ -105,5 +105,12 @@ function ForGuests({ id }: { id: string }) {
 const styles = StyleSheet.create({
   cover: { width: '100%', aspectRatio: 2.8, borderRadius: corners.card },
   shortcuts: { alignItems: 'stretch' },
-  shortcut: { flex: 1, minWidth: 'auto', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
+  shortcut: {
+    flex: 1,
+    minWidth: 'auto',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+  },
 });
