@@ -262,7 +262,8 @@ test('a guest is told what is not saved and when the door code changes, and can 
   await expect(guest.getByRole('tab', { name: /^Messages, 1/ })).toBeVisible();
 
   hotspot.fault = () => faults.cut;
-  await guest.goto(`/g/${book.code}/messages`);
+  await guest.reload();
+  await press(guest, /^Messages, 1/, 'tab');
   await expect(shown(guest, 'On the deck')).toBeVisible();
   await expect(guest.getByRole('link', { name: /^Call Ana/ })).toBeVisible();
 

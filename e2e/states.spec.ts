@@ -44,6 +44,19 @@ test('a screen tells a slow server, a failing one and no connection apart, and r
   await expect(shown(page, 'No turnovers yet')).toBeVisible();
 });
 
+test('saved properties say that they may be out of date while the server fails', async ({ device, server }) => {
+  const { host } = await cabinWithCrew(server.url);
+  const page = await device(host);
+  await page.goto('/home');
+  await expect(shown(page, 'All sent', { exact: true })).toBeVisible();
+  await page.context().route('**/api/v1/**', failWith500);
+  await page.reload();
+  await expect(shown(page, "All sent, but can't update right now")).toBeVisible();
+  await expect(shown(page, 'Lake Cabin')).toBeVisible();
+  await page.context().unroute('**/api/v1/**');
+  await expect(shown(page, 'All sent', { exact: true })).toBeVisible({ timeout: 20_000 });
+});
+
 test('on a small phone, the first task shows under the whole summary', async ({ device, server }) => {
   const { id, host, cleaner, board, current } = await cabinWithCrew(server.url);
   const params = { id: (await current()).id };

@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { messagesApi } from '@/lib/api/messages';
-import { saveThread } from '@/lib/offline/guidebook/thread';
+import { readThread, saveThread } from '@/lib/offline/guidebook/thread';
 import { useGuidebook, useWriteTurn } from './guidebook';
 
 /** How many of the host's messages this stay has not read. Those are saved too, so that they open with no signal. */
 export function useGuestUnread(): number {
   const { code, stay } = useGuidebook();
   const writeTurn = useWriteTurn();
-  const { data } = useQuery({
+  const { data, isError } = useQuery({
     queryKey: ['unread', stay?.stayId],
     async queryFn() {
       const answer = await messagesApi.unread(stay?.token);
@@ -21,5 +21,11 @@ export function useGuestUnread(): number {
     enabled: stay !== undefined,
     meta: { topics: ['message'] },
   });
-  return data?.unread ?? 0;
+  const saved = useQuery({
+    queryKey: ['savedThread', stay?.stayId],
+    queryFn: () => readThread(code, stay?.stayId ?? ''),
+    enabled: isError,
+    gcTime: 0,
+  });
+  return data?.unread ?? saved.data?.filter(({ senderRole, readAt }) => senderRole !== 'guest' && !readAt).length ?? 0;
 }

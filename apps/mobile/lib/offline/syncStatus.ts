@@ -39,5 +39,6 @@ export function syncStatus(facts: SyncFacts): SyncStatus {
     };
   if (!online)
     return { kind: 'offline', words: copy === 'saving' ? 'Offline: only partly saved' : 'Offline: all sent' };
+  if (facts.troubled) return { kind: 'attention', words: "All sent, but can't update right now" };
   return copy === 'saving' ? { kind: 'busy', words: 'Saving for offline use' } : { kind: 'sent', words: 'All sent' };
 }

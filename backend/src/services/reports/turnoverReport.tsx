@@ -2,7 +2,7 @@ import type { Issue } from '@guestbook/domain/contract/issues';
 import type { Tick, Turnover } from '@guestbook/domain/contract/turnovers';
 import { issueKindLabels } from '@guestbook/domain/issueWords';
 import { byRoom, roomTitle } from '@guestbook/domain/rooms';
-import { missingWork, phaseOf, type TurnoverPhase } from '@guestbook/domain/turnoverRules';
+import { allows, missingWork, phaseOf, type TurnoverPhase } from '@guestbook/domain/turnoverRules';
 import { durationLabel } from '@guestbook/domain/turnoverWords';
 import { turnoverStatusLabels } from '@guestbook/domain/vocabulary';
 import { groupBy } from '../../core/groupBy';
@@ -22,14 +22,24 @@ const outcomes: Record<TurnoverPhase, string> = {
   stopped: 'Reset before it was submitted',
 };
 
-function Task({ text, ticks, photoMissing }: { text: string; ticks: Tick[]; photoMissing?: boolean }) {
+function Task({
+  text,
+  ticks,
+  over,
+  photoMissing,
+}: {
+  text: string;
+  ticks: Tick[];
+  over?: boolean;
+  photoMissing?: boolean;
+}) {
   return (
     <tr>
       <th scope="row" dir="auto">
         {text}
       </th>
       <td>
-        {ticks.length === 0 && <p className="bad">Not ticked</p>}
+        {ticks.length === 0 && <p className="bad">{over ? 'Skipped' : 'Not ticked'}</p>}
         {ticks.map(({ authorName, at, late, checked }, index) => (
           <p key={index}>
             {late && <span className="bad">{checked ? 'Late tick: ' : 'Late untick: '}</span>}
@@ -73,6 +83,7 @@ function Rooms({ turnover, previous }: { turnover: Turnover; previous?: Turnover
                   key={item.id}
                   text={item.text}
                   ticks={ticks.get(item.id) ?? []}
+                  over={!allows(turnover, 'change')}
                   photoMissing={withoutPhoto.has(item)}
                 />
               ))}

@@ -48,7 +48,7 @@ export function CheckoutForm() {
     setTried(true);
     if (issueProblem || notesProblem) return (issueProblem ? issueField : notesField).current?.focus();
     const left = tasks.length - checkedItemIds.length;
-    const detail = `${left > 0 ? `You have not confirmed ${plural(left, 'task')}. ` : ''}This tells the host that you have left, and can be sent only once.`;
+    const detail = `${left > 0 ? `You have not confirmed ${plural(left, 'task')}. ` : ''}This tells the host that you have left, and can be sent only once. After it, you see no new door codes.`;
     if (!(await confirm({ title: 'Check out now?', detail, action: 'Check out' }))) return;
     setBusy('sending');
     const id = newId();

@@ -24,6 +24,14 @@ export function UnsentSummary({ status, onSaveAgain }: Props) {
           }
         />
       ) : null}
+      {!waiting && online && troubled && (
+        <Notice
+          tone="attention"
+          icon="time-outline"
+          title="The server is having trouble"
+          detail="Your properties may be out of date. They update by themselves once it is back."
+        />
+      )}
       {unreadable > 0 && (
         <Notice
           tone="bad"
