@@ -39,9 +39,14 @@ export async function finishShell(webDir: string, fontCss: string): Promise<void
     target: 'es2020',
     write: false,
   });
-  const head = `<style>${fontCss}</style><script>${outputFiles[0]?.text}</script>${source ? `<meta name="shared-chunk" content="${source}">` : ''}`;
+  const head = `<style>${fontCss}</style>${source ? `<meta name="shared-chunk" content="${source}">` : ''}`;
+  // Last in the page, where it cannot hold up the door code.
+  const beforeApp = `<script>${outputFiles[0]?.text}</script>`;
   await writeFile(
     path,
-    shell.replace(tag, '').replace('</head>', (end) => head + end),
+    shell
+      .replace(tag, '')
+      .replace('</head>', (end) => head + end)
+      .replace('</body>', (end) => beforeApp + end),
   );
 }
