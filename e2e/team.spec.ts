@@ -76,8 +76,10 @@ test('a newcomer whose sign-up answer was lost gets in on the second try, and is
   await press(page, 'Create account and join');
   await expect(shown(page, 'Lake Cabin')).toBeVisible();
 
-  await tab(page, 'Settings').click();
+  await expect(shown(page, 'All sent', { exact: true })).toBeVisible();
   await page.context().setOffline(true);
+  await expect(shown(page, 'Offline: all sent')).toBeVisible();
+  await tab(page, 'Settings').click();
   await press(page, 'Sign out');
   await expect(shown(page, 'Sign out with no signal?')).toBeVisible();
 });
