@@ -64,6 +64,11 @@ export default defineConfig(
             "JSXExpressionContainer > LogicalExpression[operator='&&'] > .left[property.name=/^(length|size)$|[cC]ount$/]",
           message: 'A phone cannot draw a bare 0. Compare the number.',
         },
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > JSXExpressionContainer > Literal[value=' ']",
+          message: 'A phone cannot draw a space outside Text.',
+        },
         { selector: `TemplateElement[value.raw=${hexColor}]`, message: noHex },
       ],
     },

@@ -74,9 +74,7 @@ export function Loaded<Data>({ query, children }: { query: Source<Data>; childre
   if (error && (data === undefined || refused)) {
     const title = refused ? 'Not available' : offline ? "Can't connect" : "Couldn't load this";
     const detail = offline ? 'This needs a connection.' : error.message;
-    return (
-      <Empty icon={icon} title={title} detail={detail} action={refused ? undefined : { ...retry, kind: 'outline' }} />
-    );
+    return <Empty icon={icon} title={title} detail={detail} action={{ ...retry, kind: 'outline' }} />;
   }
   if (data === undefined) return <Loading />;
   return (

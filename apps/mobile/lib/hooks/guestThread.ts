@@ -1,8 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { readThread, saveThread } from '@/lib/offline/guidebook/thread';
+import { saveThread } from '@/lib/offline/guidebook/thread';
 import { useGuidebook, useStay, useWriteTurn } from './guidebook';
 import { useThread } from './messages';
+import { useSavedThread } from './savedThread';
 import { useCatchUp } from './useCatchUp';
 
 /** The guest's thread. Until the server answers, `saved` is what this device last showed of it. */
@@ -13,17 +13,12 @@ export function useGuestThread() {
   const thread = useThread(stay);
   useCatchUp(thread);
   const messages = thread.data?.messages;
-  const stored = useQuery({
-    queryKey: ['savedThread', stay.stayId],
-    queryFn: () => readThread(code, stay.stayId),
-    enabled: !messages,
-    gcTime: 0,
-  });
+  const saved = useSavedThread(!messages);
 
   useEffect(() => {
     // With storage full the thread still shows; only its copy for a restart is missing.
     if (messages?.length) writeTurn?.(() => saveThread(code, messages)).catch(() => undefined);
   }, [code, messages, writeTurn]);
 
-  return { thread, saved: (!messages && stored.data) || [] };
+  return { thread, saved };
 }

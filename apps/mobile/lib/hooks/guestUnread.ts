@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { messagesApi } from '@/lib/api/messages';
-import { readThread, saveThread } from '@/lib/offline/guidebook/thread';
+import { saveThread } from '@/lib/offline/guidebook/thread';
 import { useGuidebook, useWriteTurn } from './guidebook';
+import { useSavedThread } from './savedThread';
 
 /** How many of the host's messages this stay has not read. Those are saved too, so that they open with no signal. */
 export function useGuestUnread(): number {
@@ -21,11 +22,6 @@ export function useGuestUnread(): number {
     enabled: stay !== undefined,
     meta: { topics: ['message'] },
   });
-  const saved = useQuery({
-    queryKey: ['savedThread', stay?.stayId],
-    queryFn: () => readThread(code, stay?.stayId ?? ''),
-    enabled: isError,
-    gcTime: 0,
-  });
-  return data?.unread ?? saved.data?.filter(({ senderRole, readAt }) => senderRole !== 'guest' && !readAt).length ?? 0;
+  const saved = useSavedThread(isError);
+  return data?.unread ?? saved.filter(({ senderRole, readAt }) => senderRole !== 'guest' && !readAt).length;
 }

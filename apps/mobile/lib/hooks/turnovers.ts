@@ -23,7 +23,7 @@ export const useAssignable = (propertyId: string) =>
   });
 
 /** Only what is given changes. */
-interface Plan {
+export interface Plan {
   assigneeId?: string | null;
   dueAt?: string | null;
   usualCleanerId?: string | null;

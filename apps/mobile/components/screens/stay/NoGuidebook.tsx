@@ -18,7 +18,6 @@ export function NoGuidebook({ visit }: { visit: Visit }) {
   if (ended) {
     const notice = (
       <>
-        {' '}
         <Notice
           tone="attention"
           icon="key-outline"

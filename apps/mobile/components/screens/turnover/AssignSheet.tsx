@@ -4,13 +4,12 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { DayField, TimeField } from '@/components/ui/DateTimeField';
 import { Labelled } from '@/components/ui/Field';
-import { Notice } from '@/components/ui/Notice';
 import { SwitchRow } from '@/components/ui/Row';
-import { Sheet } from '@/components/ui/Sheet';
 import { Loaded } from '@/components/ui/States';
-import { useAssignable, usePlanTurnover } from '@/lib/hooks/turnovers';
+import { useAssignable } from '@/lib/hooks/turnovers';
 import { useNow } from '@/lib/hooks/useNow';
 import { CleanerChoice } from './CleanerChoice';
+import { PlanSheet } from './PlanSheet';
 import type { SteadyWork } from './steadyWork';
 
 /** The usual hour of check-in. */
@@ -30,7 +29,6 @@ export function AssignSheet({ work, onClose }: { work: SteadyWork; onClose(): vo
   // Changes are measured against what the sheet opened with, so it never undoes what someone else set meanwhile.
   const [{ summary, turnover, usualCleanerId, usualCleanerName }] = useState(work);
   const staff = useAssignable(summary.id);
-  const plan = usePlanTurnover(summary.id, turnover.id);
   const [assigneeId, setAssigneeId] = useState(turnover.assigneeId);
   const [usualId, setUsualId] = useState(usualCleanerId);
   const [dueAt, setDueAt] = useState(turnover.dueAt);
@@ -41,30 +39,23 @@ export function AssignSheet({ work, onClose }: { work: SteadyWork; onClose(): vo
   const now = useNow();
   const setDue = (onDay: string, atTime: string) => setDueAt(dayjs(`${onDay}T${atTime}`).toISOString());
 
-  const save = () =>
-    plan.mutate(
-      {
-        assigneeId: ifChanged(assigneeId, turnover.assigneeId),
-        dueAt: ifChanged(dueAt, turnover.dueAt),
-        usualCleanerId: ifChanged(usualId, usualCleanerId),
-      },
-      { onSuccess: onClose },
-    );
+  const plan = {
+    assigneeId: ifChanged(assigneeId, turnover.assigneeId),
+    dueAt: ifChanged(dueAt, turnover.dueAt),
+    usualCleanerId: ifChanged(usualId, usualCleanerId),
+  };
   const invite = () => {
     onClose();
     router.push('/team/invite');
   };
 
   return (
-    <Sheet
+    <PlanSheet
       title="Cleaner and due time"
+      propertyId={summary.id}
+      turnoverId={turnover.id}
+      plan={plan}
       onClose={onClose}
-      footer={
-        <>
-          {plan.error && <Notice tone="bad" title={plan.error.message} />}
-          <Button kind="main" label="Save" busy={plan.isPending} onPress={save} />
-        </>
-      }
     >
       <Loaded query={staff}>
         {(people) => {
@@ -102,6 +93,6 @@ export function AssignSheet({ work, onClose }: { work: SteadyWork; onClose(): vo
           }}
         />
       )}
-    </Sheet>
+    </PlanSheet>
   );
 }
