@@ -27,6 +27,16 @@ const hexColor = '/#([0-9a-fA-F]{6}|[0-9a-fA-F]{3})\\b/';
 const noAlert = { object: 'Alert', message: 'It shows nothing on web. Use confirm or toast.' };
 const noHex = 'Colors come from the tokens.';
 
+const slips = [
+  { selector: `Literal[value=${hexColor}]`, message: noHex },
+  { selector: `TemplateElement[value.raw=${hexColor}]`, message: noHex },
+  {
+    selector:
+      "JSXExpressionContainer > LogicalExpression[operator='&&'] > .left[property.name=/^(length|size)$|[cC]ount$/]",
+    message: 'A phone cannot draw a bare 0. Compare the number.',
+  },
+];
+
 export default defineConfig(
   { ignores: ['**/dist', '**/.expo', '**/expo-env.d.ts', 'data', 'test-results', '.*/'] },
   expo,
@@ -53,23 +63,22 @@ export default defineConfig(
     },
   },
   {
-    files: ['apps/mobile/{app,components,lib}/**', 'backend/src/**', 'packages/domain/src/**'],
+    files: ['backend/src/**', 'packages/domain/src/**'],
+    ignores: ['**/*Tokens.ts'],
+    rules: { 'no-restricted-syntax': ['error', ...slips] },
+  },
+  {
+    files: ['apps/mobile/{app,components,lib}/**'],
     ignores: ['**/*Tokens.ts'],
     rules: {
       'no-restricted-syntax': [
         'error',
-        { selector: `Literal[value=${hexColor}]`, message: noHex },
-        {
-          selector:
-            "JSXExpressionContainer > LogicalExpression[operator='&&'] > .left[property.name=/^(length|size)$|[cC]ount$/]",
-          message: 'A phone cannot draw a bare 0. Compare the number.',
-        },
+        ...slips,
         {
           selector:
             ":matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > JSXExpressionContainer > Literal[value=' ']",
           message: 'A phone cannot draw a space outside Text.',
         },
-        { selector: `TemplateElement[value.raw=${hexColor}]`, message: noHex },
       ],
     },
   },
