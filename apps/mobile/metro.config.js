@@ -2,6 +2,9 @@ const { join, sep } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
+// Every checkout on a machine shares Metro's cache, and a 'use dom' component is cached with its absolute path.
+config.cacheVersion = __dirname;
+
 const inWeb = (name) => ({ type: 'sourceFile', filePath: join(__dirname, 'web', name) });
 
 // Metro does not drop unused exports, and a guest waits for every byte of the first script.
