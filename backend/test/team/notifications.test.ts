@@ -63,6 +63,32 @@ test('a burst of edits is one event', async () => {
   expect(await kinds(member)).toHaveLength(2);
 });
 
+test('a changed door code is told even within a burst, once, and without the code', async () => {
+  const { host, cabin, member } = await household();
+  const setDoor = (doorAccess) =>
+    host.call('PATCH /properties/:id/arrival', { params: { id: cabin.id }, body: { doorAccess } });
+  const texts = async () => (await inbox(member)).items.map(({ text }) => text);
+  for (const code of ['4471', '4471']) await setDoor(code);
+  expect(await texts()).toEqual(['']);
+  for (const code of ['9902', '9920']) await setDoor(code);
+  expect(await texts()).toEqual(['The door access has changed.', '']);
+});
+
+test('the usual cleaner, and nobody else, is told that a checkout or a reset has made them a job', async () => {
+  const { host, cabin, member: usual, guest } = await household(rolePresets.Cleaner);
+  const other = await addMember(host, { ...rolePresets.Cleaner, propertyIds: [cabin.id] });
+  const params = { id: cabin.id };
+  await host.call('PUT /properties/:id/usual-cleaner', { params, body: { userId: usual.user.id } });
+  const latest = async () => Promise.all([usual, other].map(async (client) => (await inbox(client)).items[0].text));
+
+  await guest.call('POST /guest/checkout', { body: { checkedItemIds: [] } });
+  expect(await latest()).toEqual(['This turnover is yours.', '']);
+  const { id } = await host.call('GET /properties/:id/turnover', { params });
+  await usual.call('POST /turnovers/:id/start', { params: { id }, body: {} });
+  await host.call('POST /turnovers/:id/reset', { params: { id }, body: { note: 'Redo the oven' } });
+  expect(await latest()).toEqual(['This turnover is yours. Redo the oven', 'Redo the oven']);
+});
+
 test('a switch silences one kind for one person', async () => {
   const { host, member, guest } = await household();
   const allow = (message) => host.call('PATCH /notifications/preferences', { body: { kinds: { message } } });

@@ -46,7 +46,7 @@ export const notificationRules = {
   issue_note: {
     label: 'Notes on issues',
     audience: ['writeIssueNotes'],
-    headline: (actor) => `${actor} left a note on an issue`,
+    headline: (actor) => `${actor} updated an issue`,
   },
   property_updated: {
     label: 'Property updates',

@@ -26,7 +26,7 @@ export async function submitCheckout(ctx: Context<Guest>, body: BodyOf<'POST /gu
 
   const id = await newId(db, 'checkouts', body.id);
   await markCheckedOut(ctx);
-  await guestCheckedOut(ctx, propertyId);
+  const { assigneeId } = await guestCheckedOut(ctx, propertyId);
   const issueId = body.issue ? await createIssue(ctx, propertyId, { ...body.issue, sourceId: id }) : undefined;
   await db
     .insertInto('checkouts')
@@ -44,8 +44,8 @@ export async function submitCheckout(ctx: Context<Guest>, body: BodyOf<'POST /gu
     .execute();
 
   await recordEvent(ctx, { propertyId, stayId, type: 'checkout' });
-  const text = tasks.length > 0 ? `${checkedCount} of ${plural(tasks.length, 'task')} confirmed` : undefined;
-  await notify(ctx, { kind: 'checkout_submitted', propertyId, subjectId: id, text });
+  const text = tasks.length > 0 ? `${checkedCount} of ${plural(tasks.length, 'checkout task')} confirmed` : undefined;
+  await notify(ctx, { kind: 'checkout_submitted', propertyId, subjectId: id, text, assigneeId });
   threadChanged(ctx, ctx.caller);
   return { id, issueId };
 }

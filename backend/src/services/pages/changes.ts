@@ -11,6 +11,7 @@ import { newId } from '../newId';
 import { replaceGuestCode } from '../properties/changes';
 import { guidebookChanged } from '../properties/revision';
 import { hostEdited } from '../properties/updates';
+import { readArrival } from './arrival';
 import type { StoredBody } from './body';
 import { contentAdded, visibilityAfter } from './firstContent';
 import { emptyBody } from './templates';
@@ -90,13 +91,15 @@ export async function updatePage(ctx: Editing, id: string, fields: BodyOf<'PATCH
 export async function updateArrival(ctx: Editing, propertyId: string, fields: BodyOf<'PATCH /properties/:id/arrival'>) {
   if (!anySet(fields)) return;
   const { visible, offline, newGuests, wifiName, wifiPassword, ...details } = fields;
+  const doorBefore = (await readArrival(ctx.db, propertyId)).doorAccess;
+  const doorChanged = doorBefore && (details.doorAccess ?? doorBefore) !== doorBefore;
   const emergencyContacts = details.emergencyContacts && JSON.stringify(details.emergencyContacts);
   await saveDetails(ctx, propertyId, { ...details, wifiName, wifiPassword, emergencyContacts });
   const page = await pageRow(ctx.db, { propertyId, type: 'arrival' });
   await savePage(ctx, page, { visible, offline, hasContent: anyFilled(details) });
   if (anyFilled({ wifiName, wifiPassword })) await contentAdded(ctx, propertyId, 'wifi', visible !== false);
   if (newGuests) await replaceGuestCode(ctx, propertyId);
-  await hostEdited(ctx, propertyId);
+  await hostEdited(ctx, propertyId, doorChanged ? 'The door access has changed.' : undefined);
 }
 
 /** Ids that are not the property's are ignored, so an order made just before a page was added or deleted still holds. */

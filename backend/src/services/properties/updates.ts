@@ -3,7 +3,7 @@ import { notify } from '../notifications/notify';
 import { guidebookChanged } from './revision';
 
 /** Refreshes guests' copies and tells the property's team. */
-export async function hostEdited(ctx: Context<Staff>, propertyId: string): Promise<void> {
+export async function hostEdited(ctx: Context<Staff>, propertyId: string, text?: string): Promise<void> {
   await guidebookChanged(ctx, propertyId);
-  await notify(ctx, { kind: 'property_updated', propertyId, subjectId: propertyId });
+  await notify(ctx, { kind: 'property_updated', propertyId, subjectId: propertyId, text });
 }

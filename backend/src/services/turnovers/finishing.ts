@@ -122,6 +122,7 @@ export async function resetTurnover(ctx: Context<Staff>, turnover: TurnoverRow, 
     dueAt: turnover.dueAt && turnover.dueAt > ctx.now ? turnover.dueAt : null,
   });
   if (note) await appendNote(ctx, next, { kind: 'reset', text: note });
-  await notify(ctx, { kind: 'turnover_reset', propertyId: next.propertyId, subjectId: next.id, text: note });
+  const { id, propertyId, assigneeId } = next;
+  await notify(ctx, { kind: 'turnover_reset', propertyId, subjectId: id, text: note, assigneeId });
   return next;
 }

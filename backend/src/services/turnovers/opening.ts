@@ -48,11 +48,15 @@ export async function openNextTurnover(ctx: Context, current: TurnoverRow, field
   return next;
 }
 
-/** A submitted turnover gives way to a new one. An open one goes on, but work that knew nothing of this is in doubt. */
-export async function guestCheckedOut(ctx: Context, propertyId: string): Promise<void> {
+/**
+ * A submitted turnover gives way to a new one. An open one goes on, but work that knew nothing of this is in doubt.
+ * Resolves to the turnover that is now open.
+ */
+export async function guestCheckedOut(ctx: Context, propertyId: string): Promise<TurnoverRow> {
   await lockProperty(ctx, propertyId);
   await changeBoard(ctx, await boardOf(ctx, propertyId), { checkoutVersion: await workChanged(ctx, propertyId) });
   const current = await currentTurnover(ctx, propertyId);
-  if (allows(current, 'openNext')) await openNextTurnover(ctx, current, { openedBy: 'checkout', checkoutAt: ctx.now });
-  else await changeTurnover(ctx, current, { checkoutAt: ctx.now });
+  if (allows(current, 'openNext')) return openNextTurnover(ctx, current, { openedBy: 'checkout', checkoutAt: ctx.now });
+  await changeTurnover(ctx, current, { checkoutAt: ctx.now });
+  return current;
 }
