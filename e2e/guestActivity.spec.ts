@@ -44,7 +44,7 @@ test('check 8: a checkout with an issue and a photo reaches the host and reopens
 
   await expect(shown(desk, 'Needs Cleaning').first()).toBeVisible();
   await press(desk, /^Notifications/);
-  await press(desk, /1 of 2 tasks confirmed/);
+  await press(desk, /1 of 2 checkout tasks confirmed/);
   await expect(shown(desk, 'Lovely stay')).toBeVisible();
   await expectAccessible(desk);
   await press(desk, 'Open the issue');
@@ -110,6 +110,9 @@ test('check 10: a maintenance message written offline arrives once, unread, with
   await press(guest, 'Send');
   await expect(shown(guest, /Waiting to send$/)).toBeVisible();
   await expectAccessible(guest);
+  await press(guest, 'Guide', 'tab');
+  await expect(shown(guest, '1 message and 1 photo have not been sent')).toBeVisible();
+  await press(guest, 'Messages', 'tab');
   // The first delivery reaches the server, and its answer is lost.
   await guest.route('**/batch', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await guest.context().setOffline(false);

@@ -52,6 +52,9 @@ test('check 6: a member assigned one of two properties sees only that one', asyn
     await expect(shown(cleaner, "You are no longer on Ana Host's team")).toBeVisible();
     await expect(tab(cleaner, 'Team')).toHaveCount(0);
     await expect(shown(host, 'Bring in your cleaners')).toBeVisible();
+    await cleaner.goto('/issues/00000000-0000-4000-8000-000000000000');
+    await press(cleaner, 'Go to home');
+    await expect(cleaner).toHaveURL(/\/home$/);
     await cleaner.goto(link);
     await expect(shown(cleaner, "This invitation can't be used")).toBeVisible();
     await press(cleaner, 'Enter another code');

@@ -142,6 +142,8 @@ test('two cleaners share a turnover, and the host resets it with a note', async 
   await expect(shown(cleo, 'Use the spare sheets')).toBeVisible();
   await expect(task(cleo, 'Put away the dishes')).not.toBeChecked();
   expect((await current()).status).toBe('needs_cleaning');
+  await cleo.goto('/home');
+  await expect(shown(cleo, 'Reset by Ana Host')).toBeVisible();
 
   await press(desk, 'More');
   await press(desk, 'History');

@@ -8,10 +8,15 @@ interface StarterTask {
 const room = (section: string, tasks: (string | Omit<StarterTask, 'section'>)[]): StarterTask[] =>
   tasks.map((task) => ({ section, ...(typeof task === 'string' ? { text: task } : task) }));
 
+const [FIRST_STEP, LAST_STEP] = ['On arrival', 'Before you leave'];
+
+/** False for the starter list's headings that name a step of the job. */
+export const isPlace = (section: string) => section !== FIRST_STEP && section !== LAST_STEP;
+
 /** What a host can begin with, in the order that the work is done: laundry first, locking up last. */
 export const starterLists = {
   turnover: [
-    ...room('On arrival', [
+    ...room(FIRST_STEP, [
       { text: 'Walk through and look for damage', instruction: 'Report it with photos before you clean.' },
       { text: 'Collect anything left behind', instruction: 'Check drawers, sockets and under the beds.' },
       'Strip the beds and start the laundry',
@@ -41,7 +46,7 @@ export const starterLists = {
       'Test the lights, TV and WiFi',
       { text: 'Straighten the sofa and cushions', photoRequired: true },
     ]),
-    ...room('Before you leave', [
+    ...room(LAST_STEP, [
       'Vacuum and mop all floors',
       'Take out the trash and recycling',
       'Check the smoke and carbon monoxide alarms',

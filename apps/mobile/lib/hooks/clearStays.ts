@@ -40,9 +40,9 @@ async function deleteOnServer({ store }: Visit): Promise<boolean> {
 
 /**
  * Erases every stay from this device. With `onServer`, nothing is erased unless the server has answered for each.
- * Resolves to the number of stays that the server still holds against the guest's wish.
+ * Resolves to the codes of the stays that the server still holds against the guest's wish.
  */
-export async function clearStays(openCode: string, onServer: boolean): Promise<number> {
+export async function clearStays(openCode: string, onServer: boolean): Promise<string[]> {
   const { codes, stayIds } = await staysHere(openCode);
   const all = codes.map((code) => sharedVisit(code).visit);
   await Promise.all(all.map(({ loaded }) => loaded));
@@ -57,5 +57,6 @@ export async function clearStays(openCode: string, onServer: boolean): Promise<n
     // A guidebook may still be open further back in the history.
     visit.end(CLEARED);
   }
-  return (await answers).filter((deleted) => !deleted).length;
+  const deleted = await answers;
+  return codes.filter((_code, index) => deleted[index] === false);
 }

@@ -4,9 +4,10 @@ import { newPasswordInput, resetInput } from '@guestbook/domain/contract/account
 import { limits } from '@guestbook/domain/limits';
 import { plural } from '@guestbook/domain/words';
 import { Button } from '@/components/ui/Button';
+import { Loaded } from '@/components/ui/Loaded';
 import { toast } from '@/components/ui/Overlays';
 import { goBack, Screen } from '@/components/ui/Screen';
-import { Empty, Loaded } from '@/components/ui/States';
+import { Empty } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { finishReset, requestReset, useServerOptions } from '@/lib/hooks/account';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';

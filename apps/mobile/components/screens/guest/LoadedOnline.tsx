@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { Loaded } from '@/components/ui/States';
+import { Loaded } from '@/components/ui/Loaded';
 import { useGuidebook } from '@/lib/hooks/guidebook';
 import { useCatchUp } from '@/lib/hooks/useCatchUp';
 import { NeedsConnection } from './Waiting';

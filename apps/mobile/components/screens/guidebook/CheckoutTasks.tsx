@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { pagePrompts } from '@guestbook/domain/pageTemplates';
 import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
+import { Loaded } from '@/components/ui/Loaded';
 import { Row } from '@/components/ui/Row';
-import { Loaded } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useChecklist } from '@/lib/hooks/checklists';
 

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { phaseOf } from '@guestbook/domain/turnoverRules';
+import { allows, phaseOf } from '@guestbook/domain/turnoverRules';
+import { openingCause } from '@guestbook/domain/turnoverWords';
 import { plural } from '@guestbook/domain/words';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -39,6 +40,9 @@ export const PropertyCard = memo(function PropertyCard({ property, now }: { prop
             <StatusPills turnover={turnover} unsent={property.submitUnsent} />
           </Inline>
           <WhoAndWhen turnover={turnover} now={now} />
+          {turnover.openedBy === 'reset' && allows(turnover, 'change') && (
+            <Fact icon="refresh" text={openingCause(turnover)} />
+          )}
         </Column>
       </Inline>
       {(phaseOf(turnover) === 'running' || turnover.incomplete) && (

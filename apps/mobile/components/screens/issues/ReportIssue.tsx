@@ -6,15 +6,17 @@ import type { IssueKind } from '@guestbook/domain/issueWords';
 import { limits } from '@guestbook/domain/limits';
 import { may } from '@guestbook/domain/permissions';
 import { roomNames } from '@guestbook/domain/rooms';
+import { isPlace } from '@guestbook/domain/starterLists';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field, Labelled } from '@/components/ui/Field';
+import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { confirm, toast } from '@/components/ui/Overlays';
 import { SwitchRow } from '@/components/ui/Row';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
-import { Empty, Loaded } from '@/components/ui/States';
+import { Empty } from '@/components/ui/States';
 import { Thumbnails } from '@/components/ui/Thumbnails';
 import { useFieldActions } from '@/lib/hooks/fieldActions';
 import { usePhotoDraft } from '@/lib/hooks/photoDraft';
@@ -42,7 +44,7 @@ function ReportForm({ work }: { work: PropertyWork }) {
   const parsed = issueFields.safeParse(report);
   const errorIn = (field: keyof typeof BLANK) =>
     state.tried ? parsed.error?.issues.find(({ path }) => path[0] === field)?.message : undefined;
-  const rooms = roomNames(work.turnover.items);
+  const rooms = roomNames(work.turnover.items).filter(isPlace);
 
   async function leave() {
     clear();

@@ -1,9 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { Message } from '@guestbook/domain/contract/messages';
 import { Button } from '@/components/ui/Button';
+import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { Empty, Loaded } from '@/components/ui/States';
+import { Empty } from '@/components/ui/States';
 import { useThread } from '@/lib/hooks/messages';
 import { useSendReply } from '@/lib/hooks/replies';
 import { useUser } from '@/lib/hooks/session';

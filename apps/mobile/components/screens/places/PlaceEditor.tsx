@@ -6,9 +6,10 @@ import { placeCategories, placeCategoryLabels } from '@guestbook/domain/placeCat
 import { Button } from '@/components/ui/Button';
 import { Chips } from '@/components/ui/Choices';
 import { Field, Labelled } from '@/components/ui/Field';
+import { Loaded } from '@/components/ui/Loaded';
 import { confirm, toastError } from '@/components/ui/Overlays';
 import { Screen } from '@/components/ui/Screen';
-import { Empty, Loaded } from '@/components/ui/States';
+import { Empty } from '@/components/ui/States';
 import { Thumbnails } from '@/components/ui/Thumbnails';
 import { useDeletePlace, usePlaces, useSavePlace } from '@/lib/hooks/places';
 import { useProperty } from '@/lib/hooks/properties';

@@ -1,9 +1,9 @@
 import { spacedCode } from '@guestbook/domain/codes';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Loaded } from '@/components/ui/Loaded';
 import { toast, toastError } from '@/components/ui/Overlays';
 import { Sheet } from '@/components/ui/Sheet';
-import { Loaded } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { shareText } from '@/lib/device/share';
 import { usePlanLink } from '@/lib/hooks/plans';

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
-import { Empty, Loaded } from '@/components/ui/States';
+import { Empty } from '@/components/ui/States';
 import { useSharedPlan } from '@/lib/hooks/plans';
 import { PlanDays } from './PlanDays';
 

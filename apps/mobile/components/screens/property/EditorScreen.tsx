@@ -1,10 +1,11 @@
 import { useNavigation, type Href } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
+import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { toast } from '@/components/ui/Overlays';
 import { goBack, Screen } from '@/components/ui/Screen';
-import { Loaded, Loading } from '@/components/ui/States';
+import { Loading } from '@/components/ui/States';
 import type { Edits } from '@/lib/hooks/useEdits';
 import { usePropertyRow } from '@/lib/hooks/workspace';
 import { DiscardButton, NOT_SAVED, useDraftReminder } from './Unsaved';

@@ -1,10 +1,10 @@
 import { mayHear, notificationKinds, notificationRules } from '@guestbook/domain/notifications';
 import { Card, Section } from '@/components/ui/Card';
+import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { toastError } from '@/components/ui/Overlays';
 import { SwitchRow } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { Loaded } from '@/components/ui/States';
 import { useServerOptions } from '@/lib/hooks/account';
 import { useAlertPermission } from '@/lib/hooks/alerts';
 import { useNotificationPreferences } from '@/lib/hooks/notifications';

@@ -17,6 +17,7 @@ import { unsentWords } from './unsentWords';
 export function ClearStaySheet({ onClose }: { onClose(): void }) {
   const { code, guidebook } = useGuidebook();
   const others = useSavedGuidebooks()?.filter((saved) => saved.code !== code) ?? [];
+  const everyOne = [{ code, name: guidebook.property.name }, ...others];
   const unsent = useUnsentByGuest(code);
   const [onServer, setOnServer] = useState(false);
   const [busy, setBusy] = useState(false);
@@ -28,8 +29,9 @@ export function ClearStaySheet({ onClose }: { onClose(): void }) {
     try {
       const outOfReach = await clearStays(code, onServer);
       onClose();
-      if (outOfReach === 0) toast('Your stay data is cleared');
-      else toastError('This device is cleared. A host had changed their code, so any messages to them stay.');
+      const names = everyOne.flatMap((saved) => (outOfReach.includes(saved.code) ? saved.name : [])).join(' and ');
+      if (outOfReach.length === 0) toast('Your stay data is cleared');
+      else toastError(`This device is cleared. The code for ${names} had changed, so your messages there stay.`);
       router.replace('/');
     } catch (error) {
       setProblem((error as Error).message);
@@ -68,7 +70,7 @@ export function ClearStaySheet({ onClose }: { onClose(): void }) {
       )}
       <Column gap="sm">
         <Text step="reading">This erases your drafts and every guidebook saved on this device:</Text>
-        {[{ code, name: guidebook.property.name }, ...others].map((saved) => (
+        {everyOne.map((saved) => (
           <Inline key={saved.code}>
             <Icon name="book-outline" />
             <Text step="row">{saved.name}</Text>

@@ -84,6 +84,9 @@ export function CodeForm({ initial = '', refusal, notice }: Props) {
           onSubmitEditing={submit}
           style={typed.length <= CODE_LENGTH + 3 ? styles.code : styles.link}
         />
+        {problem && problem === refusal && (
+          <Text tone="secondary">If this link worked before, ask your host for the new code.</Text>
+        )}
         {trouble && <Notice tone="attention" icon="alert-circle-outline" title={trouble} />}
         <Button kind="main" label="Open guidebook" busy={busy} onPress={submit} />
         <Text tone="secondary" center>

@@ -1,9 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { memberFields, type TeamMember } from '@guestbook/domain/contract/team';
 import { Button } from '@/components/ui/Button';
+import { Loaded } from '@/components/ui/Loaded';
 import { confirm, toast, toastError } from '@/components/ui/Overlays';
 import { goBack, Screen } from '@/components/ui/Screen';
-import { Empty, Loaded } from '@/components/ui/States';
+import { Empty } from '@/components/ui/States';
 import { useUser } from '@/lib/hooks/session';
 import { useChangeMember, useMembers, useRemoveMember } from '@/lib/hooks/team';
 import { draftNames } from '@/lib/hooks/useDraftNames';

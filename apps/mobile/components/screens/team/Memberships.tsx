@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import type { Membership } from '@guestbook/domain/contract/team';
 import { Button } from '@/components/ui/Button';
+import { Loaded } from '@/components/ui/Loaded';
 import { confirm, toast, toastError } from '@/components/ui/Overlays';
 import { Screen } from '@/components/ui/Screen';
-import { Empty, Loaded } from '@/components/ui/States';
+import { Empty } from '@/components/ui/States';
 import { useLeaveTeam, useMemberships } from '@/lib/hooks/team';
 import { PlaceOnTeam } from './PlaceOnTeam';
 

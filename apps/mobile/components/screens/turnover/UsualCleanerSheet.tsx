@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Loaded } from '@/components/ui/States';
+import { Loaded } from '@/components/ui/Loaded';
 import { Text } from '@/components/ui/Text';
 import { useAssignable } from '@/lib/hooks/turnovers';
 import { CleanerChoice } from './CleanerChoice';

@@ -11,6 +11,7 @@ import { useGuidebook } from '@/lib/hooks/guidebook';
 import { useHeldWhileCovered } from '@/lib/hooks/useHeldWhileCovered';
 import { GuideFill } from '../GuidePictures';
 import { SaveBadge, SaveStatus } from '../SaveStatus';
+import { UnsentLine } from '../UnsentLine';
 import { copyWithToast, useGuestNavigation } from '../useGuestActions';
 import { guestBarItems } from './guestBar';
 import { FIRST_LINKS, HomeView } from './HomeView';
@@ -29,7 +30,12 @@ function useLinkCount(pages: number, focused: boolean): number {
 }
 
 const saveBadge = <SaveBadge />;
-const saveStatus = <SaveStatus />;
+const saveStatus = (
+  <>
+    <SaveStatus />
+    <UnsentLine />
+  </>
+);
 
 export function GuestHome() {
   const { online, preview, doorChanged, guidebook: latest } = useGuidebook();
