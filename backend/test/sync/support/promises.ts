@@ -162,5 +162,7 @@ export async function checkOutcome(world) {
     ok(!phone.entries().some(({ state }) => state === 'waiting' || state === 'uploading'), 'Work needed a tap');
     await phone.reconnect();
   }
+  // A phone that learned of regained access has only now sent what was refused.
+  for (const { phone } of world.people) await phone.reconnect();
   for (const property of world.properties) await checkProperty(world, property);
 }

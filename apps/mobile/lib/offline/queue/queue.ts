@@ -138,7 +138,9 @@ export function createQueue(owner: string, device: Device, transport: Transport,
 
     /** Puts refused entries back in their old places, and tries everything now. */
     async retry(ids: string[]): Promise<void> {
-      const refused = withParts(ids).filter(({ state }) => state === 'refused');
+      // A photo cannot go without the record that it is part of.
+      const records = withParts(ids).flatMap(({ partOf }) => partOf ?? []);
+      const refused = withParts([...ids, ...records]).filter(({ state }) => state === 'refused');
       for (const id of ids) delivery.failures.delete(id);
       await store.update(
         refused.map((entry) => ({ ...entry, state: entry.announced ? 'uploading' : 'waiting', reason: undefined })),

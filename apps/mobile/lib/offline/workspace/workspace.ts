@@ -28,11 +28,26 @@ export function createWorkspace({ author, device, token, onAccessLost }: Parts) 
   const queue = createQueue(author.id, device, transportFor(token), {
     reread: copy.reread,
     async refresh(propertyIds) {
-      await copy.refresh(propertyIds);
+      await copy.loaded;
+      const before = copy.state.getState().list;
+      await copy.refresh(propertyIds).finally(() => retryWhereAccessChanged(before));
       if (copy.isBehind()) queue.refresh();
       pictures.update();
     },
   });
+
+  /** Work that was refused for want of access goes by itself once the host gives that back. */
+  function retryWhereAccessChanged(before: CopyState['list']): void {
+    const refused = queue.entries().filter(({ state }) => state === 'refused');
+    if (!before || refused.length === 0) return;
+    const accessIn = (list: CopyState['list'] = []) =>
+      new Map(list.map(({ id, access }) => [id, JSON.stringify(access)]));
+    const [was, is] = [accessIn(before), accessIn(copy.state.getState().list)];
+    const ids = refused.filter(({ lane }) => is.has(lane) && is.get(lane) !== was.get(lane)).map(({ id }) => id);
+    // With storage full it stays refused, for the person to retry.
+    if (ids.length > 0) queue.retry(ids).catch(() => undefined);
+  }
+
   const views = createViews(copy, queue, author);
   const notices = latest((entries: readonly Entry[], properties: CopyState['properties']) =>
     noticesOf(entries, (id) => properties.get(id)?.detail),
