@@ -20,7 +20,12 @@ const run = (src: string) =>
     document.body.append(Object.assign(document.createElement('script'), { src, onload, onerror }));
   });
 
+const PATIENCE_MS = 10_000;
+const warn = () => document.getElementById('stalled')?.removeAttribute('hidden');
+setTimeout(warn, PATIENCE_MS);
+
 async function runAllAgain() {
+  warn();
   const sources = [...document.querySelectorAll<HTMLScriptElement>('script[defer]')].map(({ src }) => src);
   for (const src of sources) await patientImport(() => run(src));
 }
