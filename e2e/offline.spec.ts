@@ -108,6 +108,7 @@ for (const [which, cut] of [
     await expect(shown(guest, '0042#')).toBeVisible();
     await press(guest, 'Messages', 'tab');
     await expect(shown(guest, 'Still loading. Not saved for offline yet.')).toBeVisible();
+    await expect(shown(guest, 'Weak signal. Keep this page open.')).toBeInViewport();
 
     hotspot.fault = undefined;
     await expect(shown(guest, 'Ask your host anything')).toBeVisible();
@@ -266,10 +267,19 @@ test('a guest is told what is not saved and when the door code changes, and can 
   await press(guest, /^Messages, 1/, 'tab');
   await expect(shown(guest, 'On the deck')).toBeVisible();
   await expect(guest.getByRole('link', { name: /^Call Ana/ })).toBeVisible();
-
-  await book.host.call('POST /properties/:id/code', { params: book.params });
+  await guest.setViewportSize({ width: 390, height: 480 });
+  await field(guest, 'Message').fill('Found it');
+  await press(guest, 'Send');
+  await expect(shown(guest, /Waiting to send$/)).toBeInViewport();
+  await guest.goto(`/g/${book.code}`);
+  await expect(shown(guest, '1 message has not been sent')).toBeVisible();
+  await expect(guest.getByRole('tab', { name: /^Messages/ })).toHaveAccessibleName('Messages');
   hotspot.fault = undefined;
   await guest.reload();
+  const reply = async () => (await book.host.call('GET /messages', { query: { stayId } })).items[1];
+  await expect.poll(reply).toMatchObject({ text: 'On the deck', readAt: expect.any(String) });
+
+  await book.host.call('POST /properties/:id/code', { params: book.params });
   await expect(shown(guest, /host has changed the code/)).toBeVisible();
   await expect(guest.getByRole('link', { name: /^Call Ana/ })).toBeVisible();
   expect((await storesOf(guest)).text).not.toContain('555 0142');

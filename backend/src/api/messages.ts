@@ -25,6 +25,7 @@ export const messageRoutes = [
 
   route('POST /messages/read', {
     caller: 'staffOrGuest',
+    batchable: true,
     authorize: (ctx, { body }) => requireThread(ctx, body.stayId),
     handle: (ctx, { body }, thread) => markRead(ctx, thread, body.upTo),
   }),

@@ -15,6 +15,12 @@ function watchAppState(listener: () => void) {
   return () => subscription.remove();
 }
 
+/** Whether this screen is the one in front of the person. */
+export function useLooking(): boolean {
+  const inFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
+  return useIsFocused() && inFront;
+}
+
 /** A thread, oldest first. What the other side wrote is marked as read while someone is looking at it. */
 export function useThread({ stayId, token }: ThreadAccess) {
   const query = useInfiniteQuery({
@@ -24,8 +30,7 @@ export function useThread({ stayId, token }: ThreadAccess) {
     select: ({ pages }) => ({ stay: pages[0]?.stay, messages: [...pages].reverse().flatMap(({ items }) => items) }),
   });
 
-  const focused = useIsFocused();
-  const inFront = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
+  const looking = useLooking();
   const theirs = query.data?.messages.filter(({ senderRole }) => (senderRole === 'guest') !== Boolean(token));
   const unread = theirs?.filter(({ readAt }) => !readAt).at(-1)?.position;
   const { mutate } = useMutation({
@@ -33,8 +38,8 @@ export function useThread({ stayId, token }: ThreadAccess) {
     retry: 3,
   });
   useEffect(() => {
-    if (unread && focused && inFront) mutate(unread);
-  }, [unread, focused, inFront, mutate]);
+    if (unread && looking) mutate(unread);
+  }, [unread, looking, mutate]);
 
   return query;
 }

@@ -1,3 +1,4 @@
+import { Fragment } from 'react';
 import { plural } from '@guestbook/domain/words';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -85,7 +86,21 @@ export function GuestMessages() {
     thread.data?.messages.map((message) => ({ message })) ??
     saved.map(({ photoCount, ...message }) => ({ message: { ...message, media: [] }, unsavedPhotos: photoCount }));
   const known = new Set(delivered.map(({ message }) => message.id));
-  const shown = [...delivered, ...outbox.entries.flatMap(queued).filter(({ message }) => !known.has(message.id))];
+  const waiting = outbox.entries.flatMap(queued).filter(({ message }) => !known.has(message.id));
+  const shown = [...delivered, ...waiting];
+  const bubble = (one: Shown) => <GuestBubble key={one.message.id} {...one} />;
+  const trouble = (thread.isError || !online) && (
+    <Fragment key="trouble">
+      <Notice
+        tone="attention"
+        icon="cloud-offline-outline"
+        title="Can't reach the host"
+        detail="Messages wait here, and go when this guidebook is open with signal."
+        action={online ? { label: 'Try again', onPress: () => thread.refetch() } : undefined}
+      />
+      {!online && <ContactsCard contacts={guidebook.arrival?.emergencyContacts} />}
+    </Fragment>
+  );
 
   function send({ text, category, photos }: Written) {
     const id = newId();
@@ -113,19 +128,8 @@ export function GuestMessages() {
             detail="Replies appear here. If something is broken, choose Maintenance and add a photo."
           />
         )}
-        {shown.map((one) => (
-          <GuestBubble key={one.message.id} {...one} />
-        ))}
-        {(thread.isError || !online) && (
-          <Notice
-            tone="attention"
-            icon="cloud-offline-outline"
-            title="Can't reach the host"
-            detail="Messages wait here, and go when this guidebook is open with signal."
-            action={online ? { label: 'Try again', onPress: () => thread.refetch() } : undefined}
-          />
-        )}
-        {!online && <ContactsCard contacts={guidebook.arrival?.emergencyContacts} />}
+        {/* What was just written comes last, so that it stays in view above the keyboard. */}
+        {[...delivered.map(bubble), trouble, ...waiting.map(bubble)]}
       </ThreadScroll>
     </GuestScreen>
   );

@@ -17,10 +17,26 @@ export async function readThread(code: string, stayId: string): Promise<SavedMes
   return messages.filter((message) => message.stayId === stayId);
 }
 
-export async function saveThread(code: string, thread: Message[]): Promise<void> {
+async function writeThread(code: string, messages: SavedMessage[]): Promise<void> {
   if (!(await readShelf()).some((entry) => entry.code === code)) return;
+  await files.write(pathOf(code), JSON.stringify({ format: FORMAT, messages }));
+}
+
+export async function saveThread(code: string, thread: Message[]): Promise<void> {
   const messages = thread
     .slice(-MOST_SAVED)
     .map(({ media, ...message }): SavedMessage => ({ ...message, photoCount: media.length }));
-  await files.write(pathOf(code), JSON.stringify({ format: FORMAT, messages }));
+  await writeThread(code, messages);
+}
+
+export const isUnreadReply = ({ senderRole, readAt }: SavedMessage) => senderRole !== 'guest' && !readAt;
+
+export async function markThreadRead(code: string, stayId: string): Promise<void> {
+  const messages = await readThread(code, stayId);
+  if (!messages.some(isUnreadReply)) return;
+  const readAt = new Date().toISOString();
+  await writeThread(
+    code,
+    messages.map((message) => (isUnreadReply(message) ? { ...message, readAt } : message)),
+  );
 }
