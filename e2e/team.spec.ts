@@ -94,11 +94,14 @@ test('someone with an account joins by link or by typed code, and can leave', as
     return host.call('POST /team', { body: { role: 'Cleaner', propertyIds } });
   }
   const page = await device();
-  await page.goto((await invitation(ana, 'Lake Cabin')).inviteUrl);
+  const { inviteUrl } = await invitation(ana, 'Lake Cabin');
+  await page.goto(inviteUrl);
   await field(page, 'Email').fill(cleo.user.email);
   await press(page, 'I already have an account');
   await field(page, 'Password').fill(PASSWORD);
   await press(page, 'Sign in and join');
+  await expect(shown(page, 'Lake Cabin')).toBeVisible();
+  await page.goto(inviteUrl);
   await expect(shown(page, 'Lake Cabin')).toBeVisible();
 
   const { inviteCode } = await invitation(ben, 'Hay Barn');

@@ -263,6 +263,45 @@ test('a job given for today in the evening is not overdue at once, and its time 
   await expect.poll(async () => (await current()).dueAt).toBe('2040-03-03T19:00:00.000Z');
 });
 
+test('with nobody to choose, a host invites a cleaner to that property, or adds one from the team', async ({
+  device,
+  server,
+}) => {
+  const { host } = await cabinWithCrew(server.url);
+  const { id } = await addProperty(host, { name: 'Dune House' });
+  await host.call('POST /team', { body: { name: 'Dov', role: 'Cleaner', canRunTurnovers: true, propertyIds: [id] } });
+  const desk = await opened(device, host, `/properties/${id}`);
+  await press(desk, /^Cleaner and due time/);
+  await expect(shown(desk, 'Invited. You can choose them once they join.')).toBeVisible();
+  await press(desk, 'Invite a cleaner');
+  await expect(desk.getByRole('checkbox', { name: 'Dune House', checked: true })).toBeVisible();
+  await expect(desk.getByRole('checkbox', { name: 'Lake Cabin', checked: false })).toBeVisible();
+
+  await press(desk, 'Back');
+  await press(desk, /^Cleaner and due time/);
+  await press(desk, 'Add Cleo Cleaner to this property');
+  await press(desk, /^Cleo Cleaner/, 'radio');
+  await press(desk, 'Save');
+  await expect(shown(desk, 'Assigned to Cleo Cleaner')).toBeVisible();
+});
+
+test("the browser's Back closes a sheet first, and then leaves the screen", async ({ device, server }) => {
+  const { cleaner, board } = await cabinWithCrew(server.url);
+  const phone = await opened(device, cleaner, '/home');
+  await press(phone, /Lake Cabin/);
+  await press(phone, /^Notes/);
+  await expect(phone.getByRole('dialog')).toBeVisible();
+  const browser = await phone.context().newCDPSession(phone);
+  const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+  const back = () => browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+
+  await back();
+  await expect(phone.getByRole('dialog')).toHaveCount(0);
+  await expect(phone).toHaveURL(board);
+  await back();
+  await expect(phone).toHaveURL('/home');
+});
+
 test('a host builds a checklist by pasting, editing, reordering and copying', async ({ device, server }) => {
   const { host } = await cabinWithCrew(server.url);
   const { id } = await addProperty(host, { name: 'Dune House' });

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { TeamMember } from '@guestbook/domain/contract/team';
 import { ApiError } from '@/lib/api/errors';
+import { useSession } from '@/lib/api/session';
 import { teamApi } from '@/lib/api/team';
 import { queryClient } from './queryClient';
 import { useAddOnce } from './useAddOnce';
@@ -29,7 +30,18 @@ export const useRenewInvitation = () => useMutation({ mutationFn: teamApi.renew,
 
 export const useRemoveMember = () => useMutation({ mutationFn: teamApi.remove });
 
-const invitationQuery = (code: string) => ({ queryKey: ['invitation', code], queryFn: () => teamApi.invitation(code) });
+async function readInvitation(code: string) {
+  try {
+    return await teamApi.invitation(code);
+  } catch (error) {
+    // A claim of a used invitation always fails, and says whether this person is on that team.
+    const used = error instanceof ApiError && error.detail.code === 'invitation_used';
+    if (used && useSession.getState().session) await teamApi.accept(code);
+    throw error;
+  }
+}
+
+const invitationQuery = (code: string) => ({ queryKey: ['invitation', code], queryFn: () => readInvitation(code) });
 
 /** Read once: after it is claimed, reading it again would only say that it has been used. */
 export const useInvitation = (code: string) =>

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { memberFields } from '@guestbook/domain/contract/team';
 import { rolePresets } from '@guestbook/domain/roles';
 import { Screen } from '@/components/ui/Screen';
@@ -14,13 +14,14 @@ const frame = { title: 'Invite someone', back: '/team' } as const;
 
 function InviteForm({ properties }: { properties: OwnProperty[] }) {
   const invite = useInvite();
+  const { property } = useLocalSearchParams<{ property?: string }>();
   const form = useSchemaForm({
     schema: memberFields,
     initial: {
       name: '',
       role: 'Cleaner',
       ...rolePresets.Cleaner,
-      propertyIds: properties.length === 1 ? properties.map(({ id }) => id) : [],
+      propertyIds: properties.map(({ id }) => id).filter((id) => id === property || properties.length === 1),
     },
     draft: { owner: useUser().id, name: 'invitation' },
     async save(values) {

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { normalizeCode } from '@guestbook/domain/codes';
 import { Button } from '@/components/ui/Button';
@@ -65,22 +65,17 @@ export function Join() {
   const { session } = useSession();
   const query = useInvitation(code);
   const dead = whyDead(query.error);
+  // This link may be the only address that a member has for the app.
+  if (query.error && isOnTeamAlready(query.error)) return <Redirect href="/home" />;
   return (
     <Screen title="Join a team" back="/">
       {dead ? (
-        <>
-          <Empty
-            icon="mail-open-outline"
-            title="This invitation can't be used"
-            detail={dead}
-            action={{ label: 'Enter another code', onPress: () => router.replace('/join') }}
-          />
-          {session ? (
-            <Button kind="link" label="See my properties" onPress={() => router.dismissTo('/home')} />
-          ) : (
-            <Button kind="link" label="Already joined? Sign in" onPress={() => router.replace('/sign-in')} />
-          )}
-        </>
+        <Empty
+          icon="mail-open-outline"
+          title="This invitation can't be used"
+          detail={dead}
+          action={{ label: 'Enter another code', onPress: () => router.replace('/join') }}
+        />
       ) : (
         <Loaded query={query}>
           {(invitation) => (
@@ -90,6 +85,12 @@ export function Join() {
             </>
           )}
         </Loaded>
+      )}
+      {session && !query.data && (
+        <Button kind={dead ? 'link' : 'main'} label="See my properties" onPress={() => router.dismissTo('/home')} />
+      )}
+      {!session && dead && (
+        <Button kind="link" label="Already joined? Sign in" onPress={() => router.replace('/sign-in')} />
       )}
     </Screen>
   );

@@ -26,7 +26,7 @@ function propertiesLine({ propertyIds }: TeamMember, properties: OwnProperty[] =
   if (propertyIds.length === 0) return 'No properties yet';
   const names = propertyIds.length <= 2 ? properties.filter(({ id }) => propertyIds.includes(id)) : [];
   const listed = names.map(({ name }) => name).join(', ');
-  return names.length === propertyIds.length && listed.length <= LONGEST_LIST
+  return names.length === propertyIds.length && (names.length === 1 || listed.length <= LONGEST_LIST)
     ? listed
     : plural(propertyIds.length, 'property', 'properties');
 }

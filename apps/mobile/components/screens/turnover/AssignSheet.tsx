@@ -1,7 +1,5 @@
 import dayjs from 'dayjs';
-import { router } from 'expo-router';
 import { useState } from 'react';
-import { Button } from '@/components/ui/Button';
 import { DayField, TimeField } from '@/components/ui/DateTimeField';
 import { Labelled } from '@/components/ui/Field';
 import { Loaded } from '@/components/ui/Loaded';
@@ -9,6 +7,7 @@ import { SwitchRow } from '@/components/ui/Row';
 import { useAssignable } from '@/lib/hooks/turnovers';
 import { useNow } from '@/lib/hooks/useNow';
 import { CleanerChoice } from './CleanerChoice';
+import { MoreCleaners } from './MoreCleaners';
 import { PlanSheet } from './PlanSheet';
 import type { SteadyWork } from './steadyWork';
 
@@ -44,10 +43,6 @@ export function AssignSheet({ work, onClose }: { work: SteadyWork; onClose(): vo
     dueAt: ifChanged(dueAt, turnover.dueAt),
     usualCleanerId: ifChanged(usualId, usualCleanerId),
   };
-  const invite = () => {
-    onClose();
-    router.push('/team/invite');
-  };
 
   return (
     <PlanSheet
@@ -75,7 +70,7 @@ export function AssignSheet({ work, onClose }: { work: SteadyWork; onClose(): vo
                 />
               )}
               {summary.access.isOwner && people.length < 2 && (
-                <Button kind="link" icon="person-add-outline" label="Invite a cleaner" onPress={invite} />
+                <MoreCleaners propertyId={summary.id} onLeave={onClose} />
               )}
             </Labelled>
           );

@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Loaded } from '@/components/ui/Loaded';
 import { Text } from '@/components/ui/Text';
 import { useAssignable } from '@/lib/hooks/turnovers';
 import { CleanerChoice } from './CleanerChoice';
+import { MoreCleaners } from './MoreCleaners';
 import { PlanSheet } from './PlanSheet';
 import type { SteadyWork } from './steadyWork';
 
@@ -20,7 +22,14 @@ export function UsualCleanerSheet({ work, onClose }: { work: SteadyWork; onClose
     >
       <Text step="reading">They get each new turnover here, starting with the next.</Text>
       <Loaded query={staff}>
-        {(people) => <CleanerChoice people={people} value={usualCleanerId} onChange={choose} />}
+        {(people) => (
+          <View>
+            <CleanerChoice people={people} value={usualCleanerId} onChange={choose} />
+            {work.summary.access.isOwner && people.length < 2 && (
+              <MoreCleaners propertyId={work.summary.id} onLeave={onClose} />
+            )}
+          </View>
+        )}
       </Loaded>
     </PlanSheet>
   );
