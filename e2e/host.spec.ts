@@ -14,6 +14,15 @@ async function typeCode(page, code) {
 
 const toggle = (page, name) => page.getByRole('switch', { name });
 
+/** Resolves once the list that can be dragged has replaced the one that shows first. */
+async function openBuilder(host, propertyId) {
+  const dragScript = new Promise((resolve) => void host.route('**/DragList-*.js', resolve, { times: 1 }));
+  await host.goto(`/properties/${propertyId}/guidebook`);
+  const early = await host.getByRole('button', { name: 'Move WiFi', exact: true }).elementHandle();
+  await (await dragScript).continue();
+  await early.waitForElementState('hidden');
+}
+
 test('check 2, check 3: a host creates a property and fills the WiFi page, and guests see only that', async ({
   server,
   device,
@@ -132,11 +141,7 @@ test('a host reorders pages, pastes and formats text, and retries a failed uploa
   const firstTypes = async () => (await book.pages()).slice(0, 3).map(({ type }) => type);
   const host = await device(book.host);
   const handle = (title) => host.getByRole('button', { name: `Move ${title}`, exact: true });
-  const dragScript = new Promise((resolve) => void host.route('**/DragList-*.js', resolve));
-  await host.goto(`/properties/${book.id}/guidebook`);
-  const early = await handle('WiFi').elementHandle();
-  await (await dragScript).continue();
-  await early.waitForElementState('hidden');
+  await openBuilder(host, book.id);
 
   const top = await handle('I just arrived').boundingBox();
   // A press just as the list takes over can be missed, and a pointer that leaves before the row has lifted scrolls.
@@ -280,7 +285,7 @@ test('a double tap presses nothing on the sheet that it opens, and an empty cont
   const ana = await signUp(server.url);
   const { id } = await ana.call('POST /properties', { body: { name: 'Lake Cabin' } });
   const host = await device(ana);
-  await host.goto(`/properties/${id}/guidebook`);
+  await openBuilder(host, id);
   await host.getByRole('button', { name: 'Add a page' }).dblclick({ delay: 80 });
   await expect(field(host, 'Title')).toBeVisible();
   await expect(host.getByRole('alert')).toHaveCount(0);
@@ -289,6 +294,12 @@ test('a double tap presses nothing on the sheet that it opens, and an empty cont
   await field(host, 'Door access').fill('4821');
   await press(host, 'Add a contact');
   await expect(field(host, 'Name 1')).toBeFocused();
+  await host.keyboard.type('Ana');
+  await press(host, 'Save');
+  await expect(field(host, 'Phone 1')).toBeFocused();
+  await expect(field(host, 'Phone 1')).toBeInViewport({ ratio: 1 });
+  await press(host, 'Remove contact 1');
+  await press(host, 'Add a contact');
   await press(host, 'Save');
   await expect(shown(host, 'Saved. Guests can see it.')).toBeVisible();
 });

@@ -16,7 +16,8 @@ const read = async (owner: string, form: string) => (await drafts.read<Kept[]>(o
 
 async function change(owner: string, form: string, edit: (kept: Kept[]) => Kept[]) {
   await drafts.write(owner, nameOf(form), edit(await read(owner, form)));
-  await queryClient.invalidateQueries({ queryKey: keyOf(owner, form) });
+  // Also for a form that has closed, which would reopen with a photo that is gone.
+  await queryClient.invalidateQueries({ queryKey: keyOf(owner, form), refetchType: 'all' });
 }
 
 /**

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import type { TextInput } from 'react-native';
 import type { z } from 'zod';
 import { ApiError } from '@/lib/api/errors';
 import { useUser } from './session';
@@ -23,6 +24,8 @@ export function useEdits<Values extends object>({ schema, saved, draft: name }: 
   const draft = useDraft<Partial<Values>>(useUser().id, name, {});
   const [errors, setErrors] = useState<Record<string, string>>({});
   const [failure, setFailure] = useState<string>();
+  const [inputs] = useState(() => new Map<string, TextInput | null>());
+  const refAt = (path: string) => (input: TextInput | null) => void inputs.set(path, input);
   const differing = (edits: Partial<Values>) =>
     Object.fromEntries(
       Object.entries(edits).filter(([field, value]) => !same(value, saved[field as keyof Values])),
@@ -53,9 +56,12 @@ export function useEdits<Values extends object>({ schema, saved, draft: name }: 
     errors,
     failure,
     set,
+    /** The `ref` of the field at this path, which gets the focus when it is the first that is wrong. */
+    refAt,
 
     /** The props of a text field. */
     text: (field: keyof Values & string) => ({
+      ref: refAt(field),
       value: String(values[field]),
       error: errors[field],
       onChangeText: (text: string) => set({ [field]: text } as Partial<Values>),
@@ -66,6 +72,8 @@ export function useEdits<Values extends object>({ schema, saved, draft: name }: 
       const issues = schema.safeParse(values).error?.issues ?? [];
       setErrors(Object.fromEntries([...issues].reverse().map(({ path, message }) => [path.join('.'), message])));
       setFailure(issues[0]?.message);
+      // Once the messages have taken their room.
+      if (issues[0]) requestAnimationFrame(() => inputs.get(issues[0]?.path.join('.') ?? '')?.focus());
       return issues.length === 0;
     },
 

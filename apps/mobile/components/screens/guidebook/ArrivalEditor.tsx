@@ -37,12 +37,6 @@ function ArrivalForm({ arrival, reload }: { arrival: HostArrival; reload(): Prom
   const { values } = edits;
   const { doorAccess, parking, thermostat, walkthrough, emergencyContacts } = values;
 
-  // The contacts are far down the form, so their error says where it is.
-  const inContacts = Object.entries(edits.errors).some(
-    ([path, message]) => path.startsWith('emergencyContacts') && message === edits.failure,
-  );
-  const failure = inContacts ? `Emergency contacts: ${edits.failure}` : edits.failure;
-
   async function send(newGuests?: boolean) {
     setStep(undefined);
     const saved = await edits.send((changes) => saving.mutateAsync({ ...changes, newGuests }));
@@ -65,7 +59,7 @@ function ArrivalForm({ arrival, reload }: { arrival: HostArrival; reload(): Prom
       title={TITLE}
       back={back}
       propertyId={propertyId}
-      edits={{ ...edits, failure }}
+      edits={edits}
       saving={saving.isPending || step === 'counting'}
       onSave={save}
     >
@@ -83,6 +77,7 @@ function ArrivalForm({ arrival, reload }: { arrival: HostArrival; reload(): Prom
       <ContactFields
         contacts={emergencyContacts}
         errors={edits.errors}
+        refAt={edits.refAt}
         onChange={(contacts) => edits.set({ emergencyContacts: contacts })}
       />
       <Section title="Walkthrough">

@@ -3,7 +3,7 @@ import type { EmergencyContact } from '@guestbook/domain/contract/pages';
 import { limits } from '@guestbook/domain/limits';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
-import { Field } from '@/components/ui/Field';
+import { Field, type FieldProps } from '@/components/ui/Field';
 import { Column, Inline } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { colors } from '@/constants/tokens';
@@ -12,12 +12,13 @@ interface Props {
   contacts: EmergencyContact[];
   /** By path, as in `emergencyContacts.0.phone`. */
   errors: Record<string, string>;
+  refAt(path: string): FieldProps['ref'];
   onChange(contacts: EmergencyContact[]): void;
 }
 
 const untouched: EmergencyContact = { name: '', phone: '' };
 
-export function ContactFields({ contacts, errors, onChange }: Props) {
+export function ContactFields({ contacts, errors, refAt, onChange }: Props) {
   // A new row counts only once something is typed in it, so an empty one never stands in the way of saving.
   const [adding, setAdding] = useState(false);
   const rows = adding ? [...contacts, untouched] : contacts;
@@ -28,6 +29,7 @@ export function ContactFields({ contacts, errors, onChange }: Props) {
   }
 
   const text = (index: number, field: keyof EmergencyContact) => ({
+    ref: refAt(`emergencyContacts.${index}.${field}`),
     value: rows[index]?.[field],
     error: errors[`emergencyContacts.${index}.${field}`],
     onChangeText: (typed: string) =>
