@@ -62,8 +62,9 @@ test('check 9: two favorite places go into a plan whose link shows them, read on
   await press(guest, 'Close');
 
   const friend = await device(undefined, { timezoneId: 'America/Los_Angeles' });
-  await friend.goto('/p');
-  await field(friend, 'Plan code').fill(url.slice(-8).toLowerCase());
+  await friend.goto('/code');
+  await field(friend, 'Guest code').fill(url.slice(-8).toLowerCase());
+  await press(friend, 'Open a shared plan');
   await press(friend, 'Open plan');
   await expect(friend).toHaveURL(url);
   await friend.reload();

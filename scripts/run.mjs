@@ -21,7 +21,7 @@ const wanted = createHash('sha256')
 // npm runs `prepare` at the end of an install, when there is nothing left to install.
 const justInstalled = ['install', 'ci'].includes(process.env.npm_command) && existsSync('node_modules/tsx');
 if (!justInstalled && (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== wanted)) {
-  console.log('Installing dependencies. The first time takes a few minutes.');
+  console.log('Installing dependencies. The first time takes up to ten minutes.');
   // Under `npm install --global GIT_URL` the outer npm's settings would send these to the global folder.
   const command =
     'npm install --global=false --prefix . --include=dev --no-save --no-audit --no-fund --loglevel=error --progress';

@@ -61,7 +61,7 @@ export const PropertyCard = memo(function PropertyCard({ property, now }: { prop
             <Fact icon="chatbubble-outline" tone="active" text={plural(unreadMessages, 'unread message')} />
           )}
           {photosUploading > 0 && (
-            <Fact icon="cloud-upload-outline" text={`${plural(photosUploading, 'photo')} still uploading`} />
+            <Fact icon="cloud-upload-outline" text={`${plural(photosUploading, 'turnover photo')} on the way`} />
           )}
         </Inline>
       )}

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { isCode, codeNotFoundMessage, normalizeCode } from '@guestbook/domain/codes';
 import { Button } from '@/components/ui/Button';
@@ -6,7 +6,7 @@ import { Field } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
 
 export function PlanCodeEntry() {
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useState(useLocalSearchParams<{ code?: string }>().code ?? '');
   const [problem, setProblem] = useState<string>();
   function open() {
     const code = normalizeCode(typed);

@@ -31,6 +31,9 @@ export function ShareSheet({ planId, onClose }: { planId: string; onClose(): voi
             <Text tone="secondary" center selectable>
               {url}
             </Text>
+            <Text step="caption" tone="secondary" center>
+              The code goes under “I&apos;m a guest”, then “Open a shared plan”.
+            </Text>
           </Card>
         )}
       </Loaded>

@@ -70,7 +70,7 @@ export function CodeForm({ initial = '', refusal, notice }: Props) {
       <Column>
         <Field
           label="Guest code"
-          hint={`${CODE_LENGTH} letters and digits, from your host or the sign at the door. A pasted link works too.`}
+          hint={`${CODE_LENGTH} letters and digits, from your host or their printed sign. A pasted link works too.`}
           error={problem}
           value={typed}
           onChangeText={(text) => {
@@ -84,7 +84,7 @@ export function CodeForm({ initial = '', refusal, notice }: Props) {
           onSubmitEditing={submit}
           style={typed.length <= CODE_LENGTH + 3 ? styles.code : styles.link}
         />
-        {problem && problem === refusal && (
+        {problem && problem === refusal && !notice && (
           <Text tone="secondary">If this link worked before, ask your host for the new code.</Text>
         )}
         {trouble && <Notice tone="attention" icon="alert-circle-outline" title={trouble} />}
@@ -96,7 +96,11 @@ export function CodeForm({ initial = '', refusal, notice }: Props) {
       </Column>
       <SavedGuidebooks />
       <Column grow style={styles.rest}>
-        <Button kind="link" label="Open a shared plan" onPress={() => router.push('/p')} />
+        <Button
+          kind="link"
+          label="Open a shared plan"
+          onPress={() => router.push({ pathname: '/p', params: { code: normalizeCode(typed) || undefined } })}
+        />
       </Column>
     </Screen>
   );

@@ -27,7 +27,7 @@ export function NoGuidebook({ visit }: { visit: Visit }) {
         <ContactsCard contacts={trouble.contacts} />
       </>
     );
-    return <CodeForm key="ended" notice={notice} refusal={error?.message} />;
+    return <CodeForm key="ended" initial={error && visit.code} notice={notice} refusal={error?.message} />;
   }
   if (error && error.status > 0 && error.status < 500) {
     return <CodeForm key="refused" initial={visit.code} refusal={error.message} />;
