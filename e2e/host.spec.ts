@@ -303,3 +303,15 @@ test('a double tap presses nothing on the sheet that it opens, and an empty cont
   await press(host, 'Save');
   await expect(shown(host, 'Saved. Guests can see it.')).toBeVisible();
 });
+
+test('saving a hidden page says when guests still see its WiFi', async ({ server, device }) => {
+  const ana = await signUp(server.url);
+  const { id } = await ana.call('POST /properties', { body: { name: 'Lake Cabin' } });
+  const host = await device(ana);
+  await host.goto(`/properties/${id}/arrival`);
+  await field(host, 'WiFi password').fill('still-water');
+  await expect(shown(host, 'Guests need this name to find the network.')).toBeVisible();
+  await field(host, 'WiFi network').fill('Loon Point');
+  await press(host, 'Save');
+  await expect(shown(host, 'Saved. Guests see the WiFi, but not this page.')).toBeVisible();
+});

@@ -37,14 +37,13 @@ export function drawOver(shell: string, title: string, screen: ReactElement): st
 export const drawHome = (
   shell: string,
   guidebook: ShownGuidebook,
-  { warning, ...words }: { badge?: ReactElement; status?: ReactElement; warning?: ReactElement } = {},
+  words?: { badge: ReactElement; status: ReactElement },
 ) =>
   drawOver(
     shell,
     guidebook.property.name,
     <ThemeScope {...guidebook.property}>
       <HomeView guidebook={guidebook} status={<View style={{ height: typeScale.body.lineHeight }} />} {...words} />
-      {warning}
       <BottomBar items={guestBarItems(() => undefined)} />
     </ThemeScope>,
   );

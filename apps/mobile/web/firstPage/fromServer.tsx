@@ -2,7 +2,6 @@
 import { pageOutline, type FirstPageRenderer, type ShownGuidebook } from '@guestbook/domain/guidebook';
 import { SaveLine } from '@/components/screens/guest/SaveLine';
 import { Labelled } from '@/components/ui/Field';
-import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -25,17 +24,6 @@ const homePart = (guidebook: ShownGuidebook): ShownGuidebook => ({
 const stillLoading = {
   badge: <Pill icon="cloud-download-outline" label="Loading…" />,
   status: <SaveLine saved={false}>Still loading. Not saved for offline yet.</SaveLine>,
-  // Shown by `beforeApp`.
-  warning: (
-    <div id="stalled" hidden style={{ padding: space.sm }}>
-      <Notice
-        tone="attention"
-        icon="cloud-offline-outline"
-        title="Weak signal. Keep this page open."
-        detail="It is not saved yet, so take a screenshot. The rest loads by itself."
-      />
-    </div>
-  ),
 };
 
 export const renderer: FirstPageRenderer = {

@@ -37,7 +37,7 @@ export async function readOutline(db: Db, propertyId: string): Promise<Outline> 
   const hasWifi = wifiName !== '' || wifiPassword !== '';
   const tasks = (await readChecklist(db, propertyId, 'checkout')).length;
   const heldElsewhere: Partial<Record<PageType, string>> = {
-    wifi: hasWifi ? `Network ${wifiName}` : '',
+    wifi: wifiName ? `Network ${wifiName}` : wifiPassword && 'A password, but no network name',
     arrival: Object.entries(arrivalParts)
       .flatMap(([field, part]) => (arrival[field as keyof typeof arrivalParts].length > 0 ? part : []))
       .join(' · '),

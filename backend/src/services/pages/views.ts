@@ -57,5 +57,6 @@ export async function showArrival(ctx: Context<Staff>, propertyId: string): Prom
   const { id: pageId, visible, offline, awaitingContent, media } = page;
   const devices = await countDevices(ctx.db, propertyId);
   const details = await readArrival(ctx.db, propertyId);
-  return { ...details, propertyId, pageId, visible, offline, awaitingContent, media, devices };
+  const wifiPageVisible = (await pageRow(ctx.db, { propertyId, type: 'wifi' })).visible === 1;
+  return { ...details, propertyId, pageId, visible, offline, awaitingContent, media, devices, wifiPageVisible };
 }

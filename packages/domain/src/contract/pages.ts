@@ -89,6 +89,7 @@ const hostArrival = arrivalInfo.extend({
   ...page.pick({ propertyId: true, visible: true, offline: true, awaitingContent: true, media: true }).shape,
   pageId: z.string().describe('The Arrival page, which holds the walkthrough video'),
   devices: outline.shape.devices,
+  wifiPageVisible: z.boolean().describe('Guests see the network while either page is visible'),
 });
 export type HostArrival = z.infer<typeof hostArrival>;
 

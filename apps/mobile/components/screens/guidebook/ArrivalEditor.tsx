@@ -11,6 +11,7 @@ import { ContactFields } from './ContactFields';
 import { DoorChange } from './DoorChange';
 import { PageMedia } from './PageMedia';
 import { PageSwitches } from './PageSwitches';
+import { savedWords } from './savedWords';
 import { WifiFields } from './WifiFields';
 
 const TITLE = 'Arrival details';
@@ -42,7 +43,7 @@ function ArrivalForm({ arrival, reload }: { arrival: HostArrival; reload(): Prom
     const saved = await edits.send((changes) => saving.mutateAsync({ ...changes, newGuests }));
     if (!saved) return;
     if (newGuests) finish('Saved. Here is the new code.', () => router.replace(`${back}/share`));
-    else finish(saved.visible ? 'Saved. Guests can see it.' : 'Saved. Hidden from guests.');
+    else finish(savedWords(saved.visible, saved.wifiPageVisible && saved));
   }
 
   async function save() {

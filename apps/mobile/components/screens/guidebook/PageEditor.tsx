@@ -1,5 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { pageFields, wifi as wifiFields, type Page, type Wifi } from '@guestbook/domain/contract/pages';
+import { pageFields, wifi as wifiFields, type Page, type HostArrival } from '@guestbook/domain/contract/pages';
 import { pagePrompts } from '@guestbook/domain/pageTemplates';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -12,6 +12,7 @@ import { CheckoutTasks } from './CheckoutTasks';
 import { PageMedia } from './PageMedia';
 import { PageSwitches } from './PageSwitches';
 import { RichTextField } from './richText/RichTextField';
+import { savedWords } from './savedWords';
 import { WifiFields } from './WifiFields';
 
 const schema = pageFields.extend(wifiFields.shape).partial();
@@ -32,7 +33,7 @@ function WifiPageForm({ page }: { page: Page }) {
   return <PageForm page={page} wifi={query.data} />;
 }
 
-function PageForm({ page, wifi }: { page: Page; wifi?: Wifi }) {
+function PageForm({ page, wifi }: { page: Page; wifi?: HostArrival }) {
   const { id, propertyId, type, title, bodyHtml, offline } = page;
   const back = builderOf(propertyId);
   const network = { wifiName: wifi?.wifiName ?? '', wifiPassword: wifi?.wifiPassword ?? '' };
@@ -48,7 +49,7 @@ function PageForm({ page, wifi }: { page: Page; wifi?: Wifi }) {
 
   async function save() {
     const saved = edits.validate() && (await edits.send(saving.mutateAsync));
-    if (saved) finish(saved.visible ? 'Saved. Guests can see it.' : 'Saved. Hidden from guests.');
+    if (saved) finish(savedWords(saved.visible, wifi?.visible && values));
   }
 
   async function remove() {

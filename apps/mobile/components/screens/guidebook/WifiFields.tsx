@@ -13,7 +13,13 @@ export function WifiFields({
   const [name, password] = [text('wifiName'), text('wifiPassword')];
   return (
     <>
-      <Field label="WiFi network" exact autoComplete="off" hint={edgeSpace(name.value)} {...name} />
+      <Field
+        label="WiFi network"
+        exact
+        autoComplete="off"
+        hint={password.value && !name.value ? 'Guests need this name to find the network.' : edgeSpace(name.value)}
+        {...name}
+      />
       <Field
         label="WiFi password"
         exact
