@@ -108,7 +108,7 @@ for (const [which, cut] of [
     await expect(shown(guest, '0042#')).toBeVisible();
     await press(guest, 'Messages', 'tab');
     await expect(shown(guest, 'Still loading. Not saved for offline yet.')).toBeVisible();
-    await expect(shown(guest, 'Weak signal. Keep this page open.')).toBeInViewport();
+    await expect(shown(guest, 'Keep this page open.')).toBeInViewport();
 
     hotspot.fault = undefined;
     await expect(shown(guest, 'Ask your host anything')).toBeVisible();
@@ -117,6 +117,25 @@ for (const [which, cut] of [
     expect(hotspot.log.filter((line) => line === `200 /g/${book.code}`)).toHaveLength(1);
   });
 }
+
+test('signal lost while the app is being stored warns against closing the page, until it is safe', async ({
+  device,
+  hotspot,
+  book,
+}) => {
+  const guest = await device(undefined, { baseURL: hotspot.url });
+  hotspot.fault = (path) => path === '/sw.js' && faults.cut;
+  await guest.goto(`/g/${book.code}`);
+  await expect(shown(guest, 'Not fully saved for offline')).toBeVisible();
+  await guest.context().setOffline(true);
+  await expect(shown(guest, 'Keep this page open.')).toBeInViewport();
+
+  hotspot.fault = undefined;
+  await guest.context().setOffline(false);
+  await expect(saved(guest)).toBeVisible();
+  await guest.context().setOffline(true);
+  await expect(shown(guest, 'No signal', { exact: true })).toBeVisible();
+});
 
 test('a refresh cut halfway keeps the last complete copy, then fetches only what is new', async ({
   guest,

@@ -21,7 +21,12 @@ const run = (src: string) =>
   });
 
 const PATIENCE_MS = 10_000;
-const warn = () => document.getElementById('stalled')?.removeAttribute('hidden');
+
+function warn() {
+  document.querySelector('[data-until-stalled]')?.remove();
+  document.querySelector('[data-once-stalled]')?.removeAttribute('hidden');
+}
+
 setTimeout(warn, PATIENCE_MS);
 
 async function runAllAgain() {

@@ -1,6 +1,7 @@
 import { lazy, Suspense } from 'react';
 import { View } from 'react-native';
 import { patientImport } from '@/lib/device/patientImport';
+import { Text } from './Text';
 
 const Drawing = lazy(() => patientImport(() => import('./QrSquares')));
 
@@ -25,7 +26,13 @@ export function QrCode({ value, size, label, onDrawn }: Props) {
       aria-label={label}
       style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}
     >
-      <Suspense>
+      <Suspense
+        fallback={
+          <Text tone="secondary" center>
+            Loading the QR code…
+          </Text>
+        }
+      >
         <Drawing value={value} size={size} getRef={onDrawn} />
       </Suspense>
     </View>

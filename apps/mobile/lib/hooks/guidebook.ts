@@ -67,6 +67,9 @@ export const useWriteTurn = () => useSource().writeTurn;
 
 export const useSaveState = () => useVisitState(({ save }) => save);
 
+/** True when closing the guidebook with no signal would lose it. */
+export const useOnlyOnScreen = () => useVisitState(({ reopens }) => reopens === false);
+
 /** True when the server itself failed the last refresh, so that the guest's signal is not blamed. */
 export const useServerFailing = () => useVisitState(({ error }) => (error?.status ?? 0) >= 500);
 

@@ -1,5 +1,6 @@
 // The server's first pages. The build bundles this for Node, beside the web app.
 import { pageOutline, type FirstPageRenderer, type ShownGuidebook } from '@guestbook/domain/guidebook';
+import { KeepOpenPill } from '@/components/screens/guest/KeepOpenPill';
 import { SaveLine } from '@/components/screens/guest/SaveLine';
 import { Labelled } from '@/components/ui/Field';
 import { Pill } from '@/components/ui/Pill';
@@ -22,7 +23,21 @@ const homePart = (guidebook: ShownGuidebook): ShownGuidebook => ({
 
 /** The page looks finished, and on a weak signal its buttons may not work for a while. */
 const stillLoading = {
-  badge: <Pill icon="cloud-download-outline" label="Loading…" />,
+  // `beforeApp` swaps the two.
+  badge: (
+    <>
+      <div data-until-stalled>
+        <Column>
+          <Pill icon="cloud-download-outline" label="Loading…" />
+        </Column>
+      </div>
+      <div data-once-stalled hidden>
+        <Column>
+          <KeepOpenPill />
+        </Column>
+      </div>
+    </>
+  ),
   status: <SaveLine saved={false}>Still loading. Not saved for offline yet.</SaveLine>,
 };
 

@@ -4,7 +4,8 @@ import { Pill } from '@/components/ui/Pill';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { dropsIdleData } from '@/lib/device/offlineApp';
-import { useGuidebook, useSaveState, useServerFailing } from '@/lib/hooks/guidebook';
+import { useGuidebook, useOnlyOnScreen, useSaveState, useServerFailing } from '@/lib/hooks/guidebook';
+import { KeepOpenPill } from './KeepOpenPill';
 import { SaveLine } from './SaveLine';
 
 const troubles = {
@@ -19,7 +20,9 @@ export function SaveBadge() {
   const { online, preview } = useGuidebook();
   const { status } = useSaveState();
   const failing = useServerFailing();
+  const onlyOnScreen = useOnlyOnScreen();
   if (preview) return null;
+  if (!online && onlyOnScreen) return <KeepOpenPill />;
   if (!online)
     return <Pill tone="attention" icon="cloud-offline-outline" label={failing ? "Can't update" : 'No signal'} />;
   if (status === 'saved') return <Pill tone="good" icon="checkmark-circle" label="Works offline" />;

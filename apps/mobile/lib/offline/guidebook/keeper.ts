@@ -73,6 +73,9 @@ export function createKeeper(code: string, store: VisitStore) {
     if (!signal.aborted) store.setState({ comingImages: NO_IMAGES });
     const status = failure ?? (await app);
     if (!signal.aborted) report(status);
+    // The text is written before any image is fetched.
+    if ((failure ?? 'interrupted') === 'interrupted' && (await app) === 'saved' && !signal.aborted)
+      store.setState({ reopens: true });
   }
 
   function stop() {

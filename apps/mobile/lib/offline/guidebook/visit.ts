@@ -35,7 +35,10 @@ export function createVisit(code: string, { first, onEnded }: Options) {
   async function load() {
     const entry = (await readShelf()).find((one) => one.code === code);
     if (!entry && !uncounted && cameBackAfterClearing()) return end(CLEARED);
-    if (!entry) return void (uncounted ??= 'code');
+    if (!entry) {
+      uncounted ??= 'code';
+      return store.setState({ reopens: false });
+    }
     const [saved, images] = await Promise.all([readCopy(code), savedImages(code)]);
     copy = saved;
     const complete = saved && isComplete(saved, images);
@@ -47,12 +50,15 @@ export function createVisit(code: string, { first, onEnded }: Options) {
       save: complete ? { status: 'checking', updatedAt: entry.updatedAt } : { status: 'interrupted' },
     });
     void keepAppOffline('guest').then((status) =>
-      store.setState(({ save }) => (save.status === 'checking' ? { save: { ...save, status } } : {})),
+      store.setState(({ save, reopens }) => ({
+        save: save.status === 'checking' ? { ...save, status } : save,
+        reopens: reopens ?? (saved !== undefined && status === 'saved'),
+      })),
     );
   }
 
   const loaded = load().catch((error: unknown) => {
-    store.setState({ save: { status: error instanceof NewerFormat ? 'newerFormat' : 'noRoom' } });
+    store.setState({ save: { status: error instanceof NewerFormat ? 'newerFormat' : 'noRoom' }, reopens: false });
   });
 
   async function lookUp(via: Via, signal: AbortSignal) {

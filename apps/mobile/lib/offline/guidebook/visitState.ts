@@ -31,6 +31,8 @@ export interface VisitState {
   stay?: Stay;
   signature?: string;
   save: SaveState;
+  /** Enough is on the device to open again with no signal. Undefined until storage has been read. */
+  reopens?: boolean;
   savedImages: ReadonlySet<string>;
   /** Images that the running save will bring, so that screens need not fetch them too. */
   comingImages: ReadonlySet<string>;
