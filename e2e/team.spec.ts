@@ -103,6 +103,10 @@ test('someone with an account joins by link or by typed code, and can leave', as
   await expect(shown(page, 'Lake Cabin')).toBeVisible();
   await page.goto(inviteUrl);
   await expect(shown(page, 'Lake Cabin')).toBeVisible();
+  const signedOut = await device();
+  await signedOut.goto(inviteUrl);
+  await press(signedOut, 'Sign in');
+  await expect(field(signedOut, 'Password')).toBeVisible();
 
   const { inviteCode } = await invitation(ben, 'Hay Barn');
   await tab(page, 'Settings').click();

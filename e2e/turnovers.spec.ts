@@ -200,10 +200,12 @@ test('a damage report survives a reload, and the host resolves it from the evide
   expect(await download.failure()).toBeNull();
   await expect((await printed(desk)).getByText('The hob is cracked').first()).toBeVisible();
 
+  await field(desk, 'Write a note').fill('New glass fitted');
   await press(desk, 'Resolve');
-  await field(desk, 'What was done (optional)').fill('New glass fitted');
+  await expect(field(desk, 'What was done (optional)')).toHaveValue('New glass fitted');
   await press(desk, 'Mark resolved');
   await expect(shown(desk, /Resolved by Ana Host/)).toBeVisible();
+  await expect(field(desk, 'Write a note')).toHaveValue('');
   await expect(shown(phone, 'Already reported')).toBeHidden();
   await press(desk, 'Reopen');
   await press(desk, 'Reopen issue');
@@ -273,16 +275,18 @@ test('with nobody to choose, a host invites a cleaner to that property, or adds 
   const desk = await opened(device, host, `/properties/${id}`);
   await press(desk, /^Cleaner and due time/);
   await expect(shown(desk, 'Invited. You can choose them once they join.')).toBeVisible();
+  await press(desk, 'Tomorrow', 'radio');
   await press(desk, 'Invite a cleaner');
   await expect(desk.getByRole('checkbox', { name: 'Dune House', checked: true })).toBeVisible();
   await expect(desk.getByRole('checkbox', { name: 'Lake Cabin', checked: false })).toBeVisible();
 
   await press(desk, 'Back');
-  await press(desk, /^Cleaner and due time/);
   await press(desk, 'Add Cleo Cleaner to this property');
-  await press(desk, /^Cleo Cleaner/, 'radio');
+  await expect(desk.getByRole('radio', { name: /^Cleo Cleaner/ })).toBeChecked();
+  await expect(desk.getByRole('button', { name: 'Someone else' })).toBeVisible();
   await press(desk, 'Save');
   await expect(shown(desk, 'Assigned to Cleo Cleaner')).toBeVisible();
+  await expect(shown(desk, /^Due tomorrow/)).toBeVisible();
 });
 
 test("the browser's Back closes a sheet first, and then leaves the screen", async ({ device, server }) => {

@@ -30,13 +30,15 @@ export const useRenewInvitation = () => useMutation({ mutationFn: teamApi.renew,
 
 export const useRemoveMember = () => useMutation({ mutationFn: teamApi.remove });
 
+export const isUsedInvitation = (error: unknown) =>
+  error instanceof ApiError && error.detail.code === 'invitation_used';
+
 async function readInvitation(code: string) {
   try {
     return await teamApi.invitation(code);
   } catch (error) {
     // A claim of a used invitation always fails, and says whether this person is on that team.
-    const used = error instanceof ApiError && error.detail.code === 'invitation_used';
-    if (used && useSession.getState().session) await teamApi.accept(code);
+    if (isUsedInvitation(error) && useSession.getState().session) await teamApi.accept(code);
     throw error;
   }
 }

@@ -34,10 +34,13 @@ const steps = {
   reopen: { title: 'Reopen this issue', label: 'What is still wrong (optional)', action: 'Reopen issue' },
 };
 
+/** A note that was typed but not sent goes along when the issue is resolved or reopened. */
+const noteDraft = (issueId: string) => `note/${issueId}`;
+
 function SettleSheet({ issue, step, onClose }: { issue: ShownIssue; step: keyof typeof steps; onClose(): void }) {
   const { mutateAsync } = useSettleIssue(issue.id, step);
   return (
-    <NoteSheet {...steps[step]} draft={`${step}/${issue.id}`} run={mutateAsync} onClose={onClose}>
+    <NoteSheet {...steps[step]} draft={noteDraft(issue.id)} run={mutateAsync} onClose={onClose}>
       <Text step="reading" numberOfLines={3}>
         {issue.description}
       </Text>
@@ -45,7 +48,15 @@ function SettleSheet({ issue, step, onClose }: { issue: ShownIssue; step: keyof 
   );
 }
 
-function Particulars({ issue, access }: { issue: ShownIssue; access: Access | undefined }) {
+function Particulars({
+  issue,
+  access,
+  settling,
+}: {
+  issue: ShownIssue;
+  access: Access | undefined;
+  settling: boolean;
+}) {
   const { id, propertyId, media, noteEntries } = issue;
   const { addIssueNote } = useFieldActions(propertyId);
   const errand = useErrand({ kind: 'issue', propertyId, issueId: id });
@@ -86,7 +97,7 @@ function Particulars({ issue, access }: { issue: ShownIssue; access: Access | un
       {(noteEntries.length > 0 || writes) && (
         <Section title="Notes">
           {noteEntries.length > 0 && <NoteThread notes={noteEntries} unsent={issue.unsentIds} />}
-          {writes && <NoteComposer draft={`note/${id}`} send={(text) => addIssueNote(id, text)} />}
+          {writes && !settling && <NoteComposer draft={noteDraft(id)} send={(text) => addIssueNote(id, text)} />}
         </Section>
       )}
       {issue.turnoverId && !issue.unsent && (
@@ -127,7 +138,9 @@ export function IssueDetail() {
       }
       footer={delivered && access && may(access, 'manageTurnovers') && settle}
     >
-      <Loaded query={query}>{(loaded) => <Particulars issue={loaded} access={access} />}</Loaded>
+      <Loaded query={query}>
+        {(loaded) => <Particulars issue={loaded} access={access} settling={step !== undefined} />}
+      </Loaded>
       {step && issue && <SettleSheet issue={issue} step={step} onClose={() => setStep(undefined)} />}
     </Screen>
   );

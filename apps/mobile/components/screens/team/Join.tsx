@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/lib/hooks/session';
-import { isOnTeamAlready, useInvitation, useJoinTeam, whyDead } from '@/lib/hooks/team';
+import { isOnTeamAlready, isUsedInvitation, useInvitation, useJoinTeam, whyDead } from '@/lib/hooks/team';
 import { SignInForm } from '../account/SignInForm';
 import { SignUpForm } from '../account/SignUpForm';
 import { PlaceOnTeam } from './PlaceOnTeam';
@@ -60,22 +60,34 @@ function Acceptance({ code, hostName }: { code: string; hostName: string }) {
   );
 }
 
+const TITLE = 'Join a team';
+const anotherCode = { label: 'Enter another code', onPress: () => router.replace('/join') };
+const signIn = { label: 'Sign in', onPress: () => router.replace('/sign-in') };
+
+/** This link may be the only address that a member has for the app, so it also leads to their work. */
 export function Join() {
   const code = normalizeCode(useLocalSearchParams<{ code: string }>().code);
   const { session } = useSession();
   const query = useInvitation(code);
   const dead = whyDead(query.error);
-  // This link may be the only address that a member has for the app.
   if (query.error && isOnTeamAlready(query.error)) return <Redirect href="/home" />;
-  return (
-    <Screen title="Join a team" back="/">
-      {dead ? (
+  if (!session && isUsedInvitation(query.error)) {
+    return (
+      <Screen title={TITLE} back="/">
         <Empty
           icon="mail-open-outline"
-          title="This invitation can't be used"
-          detail={dead}
-          action={{ label: 'Enter another code', onPress: () => router.replace('/join') }}
+          title="This invitation has been used"
+          detail="If you joined with it, sign in. Otherwise, ask the host for a new one."
+          action={signIn}
         />
+        <Button kind="link" {...anotherCode} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={TITLE} back="/">
+      {dead ? (
+        <Empty icon="mail-open-outline" title="This invitation can't be used" detail={dead} action={anotherCode} />
       ) : (
         <Loaded query={query}>
           {(invitation) => (
@@ -89,9 +101,7 @@ export function Join() {
       {session && !query.data && (
         <Button kind={dead ? 'link' : 'main'} label="See my properties" onPress={() => router.dismissTo('/home')} />
       )}
-      {!session && dead && (
-        <Button kind="link" label="Already joined? Sign in" onPress={() => router.replace('/sign-in')} />
-      )}
+      {!session && dead && <Button kind="link" {...signIn} />}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { memberFields, type TeamMember } from '@guestbook/domain/contract/team';
 import { Button } from '@/components/ui/Button';
 import { Loaded } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
 import { confirm, toast, toastError } from '@/components/ui/Overlays';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { Empty } from '@/components/ui/States';
@@ -80,6 +81,9 @@ function MemberForm({ member, properties }: { member: TeamMember; properties: Ow
       actions={isDirty ? <DiscardButton onDiscard={() => form.reset()} /> : <Status member={member} inHeader />}
       footer={isDirty && <SubmitButton form={form} label="Save changes" />}
     >
+      {member.propertyIds.length === 0 && properties.length > 0 && !isDirty && (
+        <Notice tone="attention" title="They will see no properties" detail="Tick theirs below." />
+      )}
       <InvitationCard member={member} quiet={isDirty} />
       <MemberFields form={form} properties={properties} withName={member.status === 'invited'} />
       <RemoveButton member={member} onRemoved={leaving} />

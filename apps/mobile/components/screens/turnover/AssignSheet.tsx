@@ -69,8 +69,8 @@ export function AssignSheet({ work, onClose }: { work: SteadyWork; onClose(): vo
                   }}
                 />
               )}
-              {summary.access.isOwner && people.length < 2 && (
-                <MoreCleaners propertyId={summary.id} onLeave={onClose} />
+              {summary.access.isOwner && (
+                <MoreCleaners propertyId={summary.id} folded={people.length > 1} onAdded={setAssigneeId} />
               )}
             </Labelled>
           );

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import type { TeamMember } from '@guestbook/domain/contract/team';
 import { Button } from '@/components/ui/Button';
 import { toastError } from '@/components/ui/Overlays';
@@ -9,9 +10,17 @@ import { hasExpired, nameOf } from '../team/memberStatus';
 /** A larger team is managed from the Team screen. */
 const MOST_OFFERED = 5;
 
-function Elsewhere({ member, propertyId }: { member: TeamMember; propertyId: string }) {
-  const { mutate, isPending } = useChangeMember(member.id);
-  const add = () => mutate({ propertyIds: [...member.propertyIds, propertyId] }, { onError: toastError });
+interface Props {
+  propertyId: string;
+  /** There is a cleaner to choose already, so this starts as one link. */
+  folded: boolean;
+  onAdded(userId: string | null): void;
+}
+
+function Elsewhere({ member, propertyId, onAdded }: Omit<Props, 'folded'> & { member: TeamMember }) {
+  const { mutateAsync, isPending } = useChangeMember(member.id);
+  const add = () =>
+    mutateAsync({ propertyIds: [...member.propertyIds, propertyId] }).then(({ userId }) => onAdded(userId), toastError);
   return (
     <Row
       title={member.name}
@@ -21,17 +30,18 @@ function Elsewhere({ member, propertyId }: { member: TeamMember; propertyId: str
   );
 }
 
-/** For a host with nobody to choose at a property: who is on the way, who could be added, and the way to invite. */
-export function MoreCleaners({ propertyId, onLeave }: { propertyId: string; onLeave(): void }) {
+/** For a host whose cleaner is not among the choices: who is on the way, who could be added, and the way to invite. */
+export function MoreCleaners({ folded, ...props }: Props) {
+  const { propertyId } = props;
+  const [asked, setAsked] = useState(false);
   const cleaners = useMembers().data?.filter(({ canRunTurnovers }) => canRunTurnovers) ?? [];
+  if (folded && !asked) return <Button kind="link" label="Someone else" onPress={() => setAsked(true)} />;
+
   const isHere = ({ propertyIds }: TeamMember) => propertyIds.includes(propertyId);
   const invited = cleaners.filter((member) => member.status === 'invited' && isHere(member) && !hasExpired(member));
   const elsewhere = cleaners.filter((member) => member.status === 'active' && !isHere(member));
-
-  function invite() {
-    onLeave();
-    router.push({ pathname: '/team/invite', params: { property: propertyId } });
-  }
+  // The sheet steps aside meanwhile, and comes back with what was chosen in it.
+  const invite = () => router.push({ pathname: '/team/invite', params: { property: propertyId } });
 
   return (
     <>
@@ -39,8 +49,11 @@ export function MoreCleaners({ propertyId, onLeave }: { propertyId: string; onLe
         <Row key={member.id} title={nameOf(member)} detail="Invited. You can choose them once they join." />
       ))}
       {elsewhere.slice(0, MOST_OFFERED).map((member) => (
-        <Elsewhere key={member.id} member={member} propertyId={propertyId} />
+        <Elsewhere key={member.id} member={member} {...props} />
       ))}
+      {elsewhere.length > MOST_OFFERED && (
+        <Button kind="link" label="See the whole team" onPress={() => router.push('/team')} />
+      )}
       <Button kind="link" icon="person-add-outline" label="Invite a cleaner" onPress={invite} />
     </>
   );

@@ -25,8 +25,8 @@ export function UsualCleanerSheet({ work, onClose }: { work: SteadyWork; onClose
         {(people) => (
           <View>
             <CleanerChoice people={people} value={usualCleanerId} onChange={choose} />
-            {work.summary.access.isOwner && people.length < 2 && (
-              <MoreCleaners propertyId={work.summary.id} onLeave={onClose} />
+            {work.summary.access.isOwner && (
+              <MoreCleaners propertyId={work.summary.id} folded={people.length > 1} onAdded={choose} />
             )}
           </View>
         )}
