@@ -127,6 +127,7 @@ test('signal lost while the app is being stored warns against closing the page, 
   hotspot.fault = (path) => path === '/sw.js' && faults.cut;
   await guest.goto(`/g/${book.code}`);
   await expect(shown(guest, 'Not fully saved for offline')).toBeVisible();
+  await expect(shown(guest, 'Keep this page open.')).toBeInViewport();
   await guest.context().setOffline(true);
   await expect(shown(guest, 'Keep this page open.')).toBeInViewport();
 

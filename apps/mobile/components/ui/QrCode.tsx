@@ -29,7 +29,7 @@ export function QrCode({ value, size, label, onDrawn }: Props) {
       <Suspense
         fallback={
           <Text tone="secondary" center>
-            Loading the QR code…
+            This QR code needs signal the first time.
           </Text>
         }
       >

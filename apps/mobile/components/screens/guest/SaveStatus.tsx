@@ -22,11 +22,16 @@ export function SaveBadge() {
   const failing = useServerFailing();
   const onlyOnScreen = useOnlyOnScreen();
   if (preview) return null;
-  if (!online && onlyOnScreen) return <KeepOpenPill />;
+  if (onlyOnScreen && (!online || status === 'interrupted')) return <KeepOpenPill />;
   if (!online)
     return <Pill tone="attention" icon="cloud-offline-outline" label={failing ? "Can't update" : 'No signal'} />;
   if (status === 'saved') return <Pill tone="good" icon="checkmark-circle" label="Works offline" />;
-  if (status in troubles) return <Pill tone="attention" icon="alert-circle-outline" label="Online only" />;
+  if (status in troubles) {
+    const label = status === 'interrupted' ? 'Partly saved' : 'Not saved';
+    return <Pill tone="attention" icon="alert-circle-outline" label={label} />;
+  }
+  // A line that hangs looks like a slow one for a long time.
+  if (onlyOnScreen) return <Pill icon="cloud-download-outline" label="Saving. Keep this page open." />;
   return status === 'saving' && <Pill icon="cloud-download-outline" label="Saving…" />;
 }
 
