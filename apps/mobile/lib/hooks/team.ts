@@ -10,7 +10,8 @@ type MemberFields = Parameters<typeof teamApi.change>[1];
 
 const MEMBERS = ['team'];
 
-export const useMembers = () => useQuery({ queryKey: MEMBERS, queryFn: teamApi.members, meta: { topics: ['team'] } });
+export const useMembers = (enabled = true) =>
+  useQuery({ queryKey: MEMBERS, queryFn: teamApi.members, enabled, meta: { topics: ['team'] } });
 
 /** Puts a saved member into the list, so that the next screen need not wait for the reload. */
 function remember(member: TeamMember) {

@@ -1,4 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import type { TeamMember } from '@guestbook/domain/contract/team';
+import { teamApi } from '@/lib/api/team';
 import { turnoversApi } from '@/lib/api/turnovers';
 import { refreshProperty } from './fieldSync';
 
@@ -29,9 +31,14 @@ export interface Plan {
   usualCleanerId?: string | null;
 }
 
-export const usePlanTurnover = (propertyId: string, turnoverId: string) =>
+/** `outsiders` are members who are not on the property. One who is chosen is added to it first. */
+export const usePlanTurnover = (propertyId: string, turnoverId: string, outsiders: TeamMember[]) =>
   useMutation({
     async mutationFn({ usualCleanerId, ...plan }: Plan) {
+      for (const { id, userId, propertyIds } of outsiders) {
+        const chosen = userId !== null && [plan.assigneeId, usualCleanerId].includes(userId);
+        if (chosen) await teamApi.change(id, { propertyIds: [...propertyIds, propertyId] });
+      }
       if (Object.values(plan).some((value) => value !== undefined)) await turnoversApi.plan(turnoverId, plan);
       if (usualCleanerId !== undefined) await turnoversApi.setUsualCleaner(propertyId, usualCleanerId);
     },

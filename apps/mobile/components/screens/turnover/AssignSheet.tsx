@@ -2,14 +2,12 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import { DayField, TimeField } from '@/components/ui/DateTimeField';
 import { Labelled } from '@/components/ui/Field';
-import { Loaded } from '@/components/ui/Loaded';
 import { SwitchRow } from '@/components/ui/Row';
-import { useAssignable } from '@/lib/hooks/turnovers';
 import { useNow } from '@/lib/hooks/useNow';
 import { CleanerChoice } from './CleanerChoice';
-import { MoreCleaners } from './MoreCleaners';
 import { PlanSheet } from './PlanSheet';
 import type { SteadyWork } from './steadyWork';
+import { useCleaners } from './useCleaners';
 
 /** The usual hour of check-in. */
 const CHECK_IN_HOUR = 15;
@@ -27,8 +25,9 @@ const ifChanged = <Value,>(value: Value, before: Value) => (value === before ? u
 export function AssignSheet({ work, onClose }: { work: SteadyWork; onClose(): void }) {
   // Changes are measured against what the sheet opened with, so it never undoes what someone else set meanwhile.
   const [{ summary, turnover, usualCleanerId, usualCleanerName }] = useState(work);
-  const staff = useAssignable(summary.id);
+  const cleaners = useCleaners(summary);
   const [assigneeId, setAssigneeId] = useState(turnover.assigneeId);
+  const chosen = cleaners.people.data?.find(({ userId }) => userId === assigneeId);
   const [usualId, setUsualId] = useState(usualCleanerId);
   const [dueAt, setDueAt] = useState(turnover.dueAt);
   const day = dueAt && dayjs(dueAt).format('YYYY-MM-DD');
@@ -45,37 +44,21 @@ export function AssignSheet({ work, onClose }: { work: SteadyWork; onClose(): vo
   };
 
   return (
-    <PlanSheet
-      title="Cleaner and due time"
-      propertyId={summary.id}
-      turnoverId={turnover.id}
-      plan={plan}
-      onClose={onClose}
-    >
-      <Loaded query={staff}>
-        {(people) => {
-          const chosen = people.find(({ userId }) => userId === assigneeId);
-          return (
-            <Labelled label="Cleaner">
-              <CleanerChoice people={people} usualId={usualId} value={assigneeId} onChange={setAssigneeId} />
-              {(chosen ?? usualCleanerId) && (
-                <SwitchRow
-                  title="Usual cleaner"
-                  detail={`Give each new turnover here to ${chosen?.name ?? usualCleanerName}.`}
-                  value={usualId === (chosen?.userId ?? usualCleanerId)}
-                  onChange={(on) => {
-                    const id = chosen?.userId ?? usualCleanerId;
-                    setUsualId(on ? id : id === usualCleanerId ? null : usualCleanerId);
-                  }}
-                />
-              )}
-              {summary.access.isOwner && (
-                <MoreCleaners propertyId={summary.id} folded={people.length > 1} onAdded={setAssigneeId} />
-              )}
-            </Labelled>
-          );
-        }}
-      </Loaded>
+    <PlanSheet title="Cleaner and due time" cleaners={cleaners} turnoverId={turnover.id} plan={plan} onClose={onClose}>
+      <Labelled label="Cleaner">
+        <CleanerChoice cleaners={cleaners} usualId={usualId} value={assigneeId} onChange={setAssigneeId} />
+        {(chosen ?? usualCleanerId) && (
+          <SwitchRow
+            title="Usual cleaner"
+            detail={`Give each new turnover here to ${chosen?.name ?? usualCleanerName}.`}
+            value={usualId === (chosen?.userId ?? usualCleanerId)}
+            onChange={(on) => {
+              const id = chosen?.userId ?? usualCleanerId;
+              setUsualId(on ? id : id === usualCleanerId ? null : usualCleanerId);
+            }}
+          />
+        )}
+      </Labelled>
       <DayField label="Due day" value={day} onChange={(to) => setDue(to, timeOn(to))} onClear={() => setDueAt(null)} />
       {day && (
         <TimeField

@@ -3,10 +3,11 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { usePlanTurnover, type Plan } from '@/lib/hooks/turnovers';
+import type { Cleaners } from './useCleaners';
 
 interface Props {
   title: string;
-  propertyId: string;
+  cleaners: Cleaners;
   turnoverId: string;
   /** What Save sends. */
   plan: Plan;
@@ -15,8 +16,8 @@ interface Props {
 }
 
 /** A sheet that saves who cleans, and when. */
-export function PlanSheet({ propertyId, turnoverId, plan, ...sheet }: Props) {
-  const { mutate, error, isPending } = usePlanTurnover(propertyId, turnoverId);
+export function PlanSheet({ cleaners, turnoverId, plan, ...sheet }: Props) {
+  const { mutate, error, isPending } = usePlanTurnover(cleaners.propertyId, turnoverId, cleaners.outsiders);
   const footer = (
     <>
       {error && <Notice tone="bad" title={error.message} />}
