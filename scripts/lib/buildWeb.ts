@@ -27,6 +27,7 @@ export async function buildWeb(): Promise<void> {
   await runNode([toolPath('expo'), 'export', '--platform', 'web', '--output-dir', 'dist'], {
     cwd: MOBILE,
     env: expoEnv,
+    stdio: ['ignore', 'ignore', 'inherit'],
   });
   await rm(WEB_DIR, { recursive: true, force: true });
   await rename(`${MOBILE}/dist`, WEB_DIR);

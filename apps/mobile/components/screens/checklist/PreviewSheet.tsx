@@ -47,7 +47,10 @@ export function PreviewSheet({
 }: ImportProps & { title: string; offered: Offered[]; children?: ReactNode }) {
   const tasks = useMemo(() => {
     const listed = new Set(existing.map(keyOf));
+    // Further apart, a repeat may belong to another room that was not written as a heading.
+    const isDoubled = (task: Offered, index: number) => JSON.stringify(task) === JSON.stringify(offered[index - 1]);
     return offered
+      .filter((task, index) => !isDoubled(task, index))
       .map((task) => (kind === 'checkout' ? { ...task, section: '' } : task))
       .filter((task) => !listed.has(keyOf(task)));
   }, [offered, existing, kind]);

@@ -40,7 +40,11 @@ export function PageSwitches({ page, choices, filled, onChange }: Props) {
       <SwitchRow title="Show to guests" detail={visibility()} value={visible} onChange={setVisible} />
       <SwitchRow
         title="Available offline"
-        detail="Its text and photos are saved on guests' phones."
+        detail={
+          choices.offline
+            ? "Its text and photos are saved on guests' phones."
+            : 'Guests need a connection for its text and photos.'
+        }
         value={choices.offline}
         onChange={(offline) => onChange({ offline })}
       />
