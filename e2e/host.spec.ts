@@ -114,9 +114,9 @@ test('check 5, check 12: an old code and a deleted property both say "Code not f
   await expectAccessible(host);
   await addGuest(server.url, second);
   await press(host, 'Save');
-  await expect(shown(host, '1 device has opened this code')).toBeVisible();
+  await expect(shown(host, '1 device has opened this guest code')).toBeVisible();
   await press(host, /^New guests/, 'radio');
-  await press(host, 'Save with a new code');
+  await press(host, 'Save with a new guest code');
   await expect(shown(host, 'Guest code', { exact: true })).toBeVisible();
   const third = await current();
   expect(third.codeVersion).toBe(3);

@@ -88,6 +88,6 @@ test('every layout is accessible on a pale and a dark color, and the preview cou
   await expect(shown(host, 'Neighbors', { exact: true })).toBeVisible();
   await press(host, 'Back');
   await press(host, 'Done');
-  await expect(shown(host, 'No guest has opened this code yet.')).toBeVisible();
+  await expect(shown(host, 'No guest has opened the guidebook yet.')).toBeVisible();
   expect(await book.host.call('GET /analytics')).toMatchObject({ codeOpens: 0, uniqueStays: 0, topPages: [] });
 });

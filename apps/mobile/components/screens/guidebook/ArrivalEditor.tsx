@@ -42,7 +42,7 @@ function ArrivalForm({ arrival, reload }: { arrival: HostArrival; reload(): Prom
     setStep(undefined);
     const saved = await edits.send((changes) => saving.mutateAsync({ ...changes, newGuests }));
     if (!saved) return;
-    if (newGuests) finish('Saved. Here is the new code.', () => router.replace(`${back}/share`));
+    if (newGuests) finish('Saved. Here is the new guest code.', () => router.replace(`${back}/share`));
     else finish(savedWords(saved.visible, saved.wifiPageVisible && saved));
   }
 

@@ -22,7 +22,7 @@ export function DoorChange({ devices, onChoose, onClose }: Props) {
       footer={
         <Button
           kind="main"
-          label={newGuests ? 'Save with a new code' : 'Save the change'}
+          label={newGuests ? 'Save with a new guest code' : 'Save the change'}
           disabled={newGuests === undefined}
           onPress={() => onChoose(newGuests === true)}
         />

@@ -28,8 +28,8 @@ const plainLink = (guestUrl: string) => guestUrl.replace(/\?.*/, '');
 
 export const devicesLine = (devices: number) =>
   devices === 0
-    ? 'No guest has opened this code yet'
-    : `${plural(devices, 'device has', 'devices have')} opened this code`;
+    ? 'Nobody has used this guest code yet'
+    : `${plural(devices, 'device has', 'devices have')} opened this guest code`;
 
 async function shareLink({ name, guestUrl = '', guestCode = '' }: Property) {
   const message = `Your guidebook for ${name}: ${plainLink(guestUrl)}\nOpen it before you travel, and it will be there with no signal. Code: ${spacedCode(guestCode)}`;

@@ -25,5 +25,5 @@ export function nextStep({ pages, hasDoorAccess, hasWifi, devices }: Outline): N
   if (pages.every(({ type, empty }) => empty || type === 'arrival' || type === 'wifi')) {
     return { label: 'Write the guidebook', why: 'Next, the house rules and a welcome.', path: 'guidebook' };
   }
-  return { label: 'Share with guests', why: 'No guest has opened this code yet.', path: 'share' };
+  return { label: 'Share with guests', why: 'No guest has opened the guidebook yet.', path: 'share' };
 }

@@ -78,13 +78,14 @@ export function CodeForm({ initial = '', refusal, notice }: Props) {
             setProblem(undefined);
           }}
           exact
+          selectTextOnFocus={refusal !== undefined && typed === initial}
           autoCapitalize="characters"
           autoComplete="off"
           returnKeyType="go"
           onSubmitEditing={submit}
           style={typed.length <= CODE_LENGTH + 3 ? styles.code : styles.link}
         />
-        {problem && problem === refusal && !notice && (
+        {problem && problem === refusal && (
           <Text tone="secondary">If this link worked before, ask your host for the new code.</Text>
         )}
         {trouble && <Notice tone="attention" icon="alert-circle-outline" title={trouble} />}

@@ -22,12 +22,12 @@ export function NoGuidebook({ visit }: { visit: Visit }) {
           tone="attention"
           icon="key-outline"
           title={ended}
-          detail="The saved copy was erased from this device."
+          detail={`${error ? `${error.message}. ` : ''}The saved copy was erased from this device.`}
         />
         <ContactsCard contacts={trouble.contacts} />
       </>
     );
-    return <CodeForm key="ended" initial={error && visit.code} notice={notice} refusal={error?.message} />;
+    return <CodeForm key="ended" notice={notice} />;
   }
   if (error && error.status > 0 && error.status < 500) {
     return <CodeForm key="refused" initial={visit.code} refusal={error.message} />;
