@@ -144,10 +144,17 @@ test('two cleaners share a turnover, and the host resets it with a note', async 
   expect((await current()).status).toBe('needs_cleaning');
   await cleo.goto('/home');
   await expect(shown(cleo, 'Reset by Ana Host')).toBeVisible();
+  const guest = await addGuest(server.url, await host.call('GET /properties/:id', { params: { id } }));
+  await guest.call('POST /guest/checkout', { body: { checkedItemIds: [] } });
+  await expect(shown(cleo, 'Reset by Ana Host, then a guest checked out')).toBeVisible();
+  await expect(shown(desk, /^Guest checked out, today/)).toBeVisible();
+  const report = { propertyId: id, turnoverId: (await current()).id, kind: 'damage', description: 'Torn sheet' };
+  await host.call('POST /issues', { body: report });
 
   await press(desk, 'More');
   await press(desk, 'History');
   await expect(shown(desk, '2 of 3 tasks')).toBeVisible();
+  await expect(shown(desk, '1 issue reported')).toHaveCount(1);
   await expect(shown(desk, 'Reset by Ana Host', { exact: true })).toBeVisible();
   await expectAccessible(desk);
   await press(desk, /Incomplete.*2 of 3 tasks/);

@@ -1,6 +1,7 @@
 import type { QueryOf } from '@guestbook/domain/contract';
 import { turnoverHead, type Tick, type Turnover, type TurnoverHead } from '@guestbook/domain/contract/turnovers';
 import { pageOf, readCursor } from '../../db/paging';
+import { preparedForIds } from '../../db/prepared';
 import { groupBy } from '../../core/groupBy';
 import type { Row } from '../../db/tables';
 import { itemViewer } from '../checklists/views';
@@ -87,6 +88,10 @@ export async function showTurnover(ctx: Context<Staff>, row: TurnoverRow): Promi
   return (await turnoverViewer(ctx, [row], [board])).show(row, board);
 }
 
+const selectIssuesOf = preparedForIds((db, ids) =>
+  db.selectFrom('issues').select('turnoverId').where('turnoverId', 'in', ids),
+);
+
 export async function listTurnovers(
   ctx: Context<Staff>,
   propertyId: string,
@@ -104,5 +109,11 @@ export async function listTurnovers(
   const page = pageOf(rows, limit, ({ sequence, id }) => [sequence, id]);
   const board = await boardOf(ctx, propertyId);
   const { show } = await turnoverViewer(ctx, page.items, [board]);
-  return { ...page, items: page.items.map((row) => show(row, board)) };
+  const issues = await selectIssuesOf(
+    db,
+    page.items.map(({ id }) => id),
+  );
+  const issuesOf = groupBy(issues, ({ turnoverId }) => turnoverId ?? '');
+  const items = page.items.map((row) => ({ ...show(row, board), issueCount: issuesOf.get(row.id)?.length ?? 0 }));
+  return { ...page, items };
 }

@@ -53,6 +53,11 @@ export const turnover = turnoverHead.extend({
 });
 export type Turnover = z.infer<typeof turnover>;
 
+const pastTurnover = turnover.extend({
+  issueCount: z.number().describe('Issues reported during it, open or resolved'),
+});
+export type PastTurnover = z.infer<typeof pastTurnover>;
+
 /** What a phone that works from a saved copy adds. A call without `seen` is taken to know the current state. */
 const fromSavedCopy = {
   seen: z.int().min(0).optional().describe('The `version` of the property detail on screen when this was done'),
@@ -67,7 +72,7 @@ export const turnoverEndpoints = {
   'GET /properties/:id/turnovers': {
     summary: 'Every turnover of a property, newest first, starting with the current one',
     query: paging(20, 50),
-    response: listOf(turnover),
+    response: listOf(pastTurnover),
   },
   'PUT /properties/:id/usual-cleaner': {
     summary: 'Choose who gets each new turnover, and the current one if it is unassigned and not started',

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { may } from '@guestbook/domain/permissions';
+import { momentLabel } from '@guestbook/domain/times';
 import { allows, phaseOf } from '@guestbook/domain/turnoverRules';
-import { durationLabel, openingLine } from '@guestbook/domain/turnoverWords';
+import { durationLabel } from '@guestbook/domain/turnoverWords';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -43,7 +44,9 @@ function Job() {
       <Column grow gap="hair">
         <WhoAndWhen turnover={turnover} now={now} />
         {took && <Fact icon="timer-outline" text={`Took ${took}`} />}
-        {ongoing && turnover.openedBy === 'checkout' && <Fact icon="exit-outline" text={openingLine(turnover)} />}
+        {ongoing && turnover.checkoutAt && (
+          <Fact icon="exit-outline" text={`Guest checked out, ${momentLabel(turnover.checkoutAt, now)}`} />
+        )}
         {ongoing && !editable && (
           <Fact icon="lock-closed-outline" text="You can read this checklist, but not tick it" />
         )}

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { FlatList, StyleSheet } from 'react-native';
-import type { Turnover } from '@guestbook/domain/contract/turnovers';
+import type { PastTurnover } from '@guestbook/domain/contract/turnovers';
 import { momentLabel } from '@guestbook/domain/times';
 import { durationLabel, openingCause } from '@guestbook/domain/turnoverWords';
 import { capitalized, plural } from '@guestbook/domain/words';
@@ -16,12 +16,12 @@ import { colors, space } from '@/constants/tokens';
 import { useTurnoverHistory } from '@/lib/hooks/turnovers';
 import { usePropertyRow } from '@/lib/hooks/workspace';
 import { MoreRows } from '../turnover/MoreRows';
-import { StatusPills } from '../turnover/Standing';
+import { Fact, StatusPills } from '../turnover/Standing';
 import { lateWork } from './lateWork';
 
 const joined = (parts: unknown[]) => parts.filter(Boolean).join(' · ');
 
-function HistoryRow({ turnover }: { turnover: Turnover }) {
+function HistoryRow({ turnover }: { turnover: PastTurnover }) {
   const { startedAt, submittedAt, items, checkedItemIds, media, noteEntries } = turnover;
   const when = momentLabel(submittedAt ?? startedAt ?? turnover.createdAt);
   const who = turnover.submittedByName ?? turnover.startedByName;
@@ -43,6 +43,9 @@ function HistoryRow({ turnover }: { turnover: Turnover }) {
         </Inline>
         <Text>{who ? joined([who, durationLabel(startedAt, submittedAt)]) : openingCause(turnover)}</Text>
         {counts ? <Text tone="secondary">{counts}</Text> : null}
+        {turnover.issueCount > 0 && (
+          <Fact icon="construct-outline" tone="attention" text={`${plural(turnover.issueCount, 'issue')} reported`} />
+        )}
         {late && <Text tone="secondary">{late}</Text>}
       </Column>
       <Icon name="chevron-forward" size={18} color={colors.secondary} />

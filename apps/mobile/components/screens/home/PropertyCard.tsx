@@ -41,7 +41,10 @@ export const PropertyCard = memo(function PropertyCard({ property, now }: { prop
           </Inline>
           <WhoAndWhen turnover={turnover} now={now} />
           {turnover.openedBy === 'reset' && allows(turnover, 'change') && (
-            <Fact icon="refresh" text={openingCause(turnover)} />
+            <Fact
+              icon="refresh"
+              text={`${openingCause(turnover)}${turnover.checkoutAt ? ', then a guest checked out' : ''}`}
+            />
           )}
         </Column>
       </Inline>
