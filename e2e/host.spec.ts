@@ -297,7 +297,7 @@ test('a double tap presses nothing on the sheet that it opens, and an empty cont
   await host.keyboard.type('Ana');
   await press(host, 'Save');
   await expect(field(host, 'Phone 1')).toBeFocused();
-  await expect(field(host, 'Phone 1')).toBeInViewport({ ratio: 1 });
+  await expect(shown(host, 'Enter a phone number.').first()).toBeInViewport({ ratio: 1 });
   await press(host, 'Remove contact 1');
   await press(host, 'Add a contact');
   await press(host, 'Save');

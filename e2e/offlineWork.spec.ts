@@ -121,6 +121,13 @@ test('two tabs share one queue; refused work can be copied and saved; signing ou
 
   await context.setOffline(true);
   await reportDamage(one, 'The hob is cracked', await jpeg());
+  await expect(shown(one, 'Offline: 1 change and 1 photo waiting')).toBeVisible();
+  await press(one, 'Back');
+  await press(one, 'Settings', 'tab');
+  await press(one, 'Sign out');
+  await expect(shown(one, /1 photo yet.*Signing in again needs a connection/s)).toBeVisible();
+  await press(one, 'Cancel');
+  await press(one, 'Properties', 'tab');
   await press(one, 'Offline: 1 change and 1 photo waiting');
   await host.call('DELETE /team/:id', { params: { id: cleaner.member.id } });
   await context.setOffline(false);

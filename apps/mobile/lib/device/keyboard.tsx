@@ -9,6 +9,9 @@ export function AboveKeyboard({ inset, ...view }: ViewProps & { inset: number })
   return <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-inset} {...view} />;
 }
 
+/** `FormScroll` brings the focused field into view. */
+export const focusInView = (input: TextInput) => input.focus();
+
 /** Leaves room for the hint or error below a field. */
 const BELOW_FIELD = 32;
 

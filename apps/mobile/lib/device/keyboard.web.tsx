@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
+import { ScrollView, View, type ScrollViewProps, type TextInput, type ViewProps } from 'react-native';
 
 export { Fragment as KeyboardRoot } from 'react';
 
@@ -11,6 +11,12 @@ export function AboveKeyboard({ inset: _inset, ...view }: ViewProps & { inset: n
 /** Focusable, so that a keyboard can scroll it when it holds only text. */
 export function FormScroll(props: ScrollViewProps) {
   return <ScrollView tabIndex={0} {...props} />;
+}
+
+/** In the middle, so that the error below the field shows too. */
+export function focusInView(input: TextInput): void {
+  input.focus();
+  (input as TextInput & HTMLElement).scrollIntoView({ block: 'center' });
 }
 
 export function Unfolded(view: ViewProps) {

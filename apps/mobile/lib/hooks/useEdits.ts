@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import type { TextInput } from 'react-native';
 import type { z } from 'zod';
 import { ApiError } from '@/lib/api/errors';
+import { focusInView } from '@/lib/device/keyboard';
 import { useUser } from './session';
 import { useDraft } from './useDraft';
 
@@ -72,8 +73,9 @@ export function useEdits<Values extends object>({ schema, saved, draft: name }: 
       const issues = schema.safeParse(values).error?.issues ?? [];
       setErrors(Object.fromEntries([...issues].reverse().map(({ path, message }) => [path.join('.'), message])));
       setFailure(issues[0]?.message);
+      const wrong = issues[0] && inputs.get(issues[0].path.join('.'));
       // Once the messages have taken their room.
-      if (issues[0]) requestAnimationFrame(() => inputs.get(issues[0]?.path.join('.') ?? '')?.focus());
+      if (wrong) requestAnimationFrame(() => focusInView(wrong));
       return issues.length === 0;
     },
 

@@ -68,7 +68,7 @@ function Report({ figures, withProperty }: { figures: Figures; withProperty: boo
         </Section>
       )}
       <Text step="caption" tone="secondary">
-        {`Code opens came by link or typed code, and a stay is one guest's device. A page counts once a day for each stay. Reading with no signal is not counted. Days are in ${figures.timeZone.replaceAll('_', ' ')} time.`}
+        {`“Code opens” counts guests who followed a link or typed the code. A stay is one guest's device. A page counts once a day for each stay. Reading with no signal is not counted. Days are in ${figures.timeZone.replaceAll('_', ' ')} time.`}
       </Text>
     </>
   );

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { listed } from '@guestbook/domain/words';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -29,7 +30,7 @@ export function ClearStaySheet({ onClose }: { onClose(): void }) {
     try {
       const outOfReach = await clearStays(code, onServer);
       onClose();
-      const names = everyOne.flatMap((saved) => (outOfReach.includes(saved.code) ? saved.name : [])).join(' and ');
+      const names = listed(everyOne.flatMap((saved) => (outOfReach.includes(saved.code) ? saved.name : [])));
       if (outOfReach.length === 0) toast('Your stay data is cleared');
       else toastError(`This device is cleared. The code for ${names} had changed, so your messages there stay.`);
       router.replace('/');

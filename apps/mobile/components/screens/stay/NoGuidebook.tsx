@@ -21,8 +21,8 @@ export function NoGuidebook({ visit }: { visit: Visit }) {
         <Notice
           tone="attention"
           icon="key-outline"
-          title={ended}
-          detail={`${error ? `${error.message}. ` : ''}The saved copy was erased from this device.`}
+          title={error?.message ?? ended}
+          detail={`${error ? `${ended} ` : ''}The saved copy was erased from this device.`}
         />
         <ContactsCard contacts={trouble.contacts} />
       </>

@@ -1,4 +1,4 @@
-import { plural } from '@guestbook/domain/words';
+import { listed, plural } from '@guestbook/domain/words';
 import type { Entry } from '@/lib/hooks/outbox';
 
 const NAMES = { 'POST /messages': 'message', 'POST /guest/checkout': 'checkout', 'POST /media/expected': 'photo' };
@@ -10,5 +10,5 @@ export function unsentWords(entries: Entry[]): string | undefined {
     return count > 0 ? plural(count, name) : [];
   });
   if (parts.length === 0) return undefined;
-  return `${parts.join(' and ')} ${entries.length === 1 ? 'has' : 'have'} not been sent`;
+  return `${listed(parts)} ${entries.length === 1 ? 'has' : 'have'} not been sent`;
 }
