@@ -313,6 +313,26 @@ test("the browser's Back closes a sheet first, and then leaves the screen", asyn
   await expect(phone).toHaveURL('/home');
 });
 
+test('leaving a reloaded screen puts no screen twice in the history', async ({ device, server }) => {
+  const { cleaner, board } = await cabinWithCrew(server.url);
+  const phone = await opened(device, cleaner, '/home');
+  await press(phone, /Lake Cabin/);
+  await press(phone, 'Report');
+  await expect(field(phone, 'What is wrong?')).toBeVisible();
+  await phone.reload();
+  await press(phone, /^Damage/, 'radio');
+  await field(phone, 'What is wrong?').fill('The hob is cracked');
+  await press(phone, 'Send report');
+  await expect(phone).toHaveURL(board);
+  await expect(task(phone, 'Put away the dishes')).toBeVisible();
+  await phone.goBack();
+  await expect(phone).toHaveURL('/home');
+  await expect(shown(phone, '1 open issue')).toBeVisible();
+  await press(phone, /Lake Cabin/);
+  await press(phone, 'Back');
+  await expect(phone).toHaveURL('/home');
+});
+
 test('a host builds a checklist by pasting, editing, reordering and copying', async ({ device, server }) => {
   const { host } = await cabinWithCrew(server.url);
   const { id } = await addProperty(host, { name: 'Dune House' });

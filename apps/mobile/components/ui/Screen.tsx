@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '@/constants/tokens';
 import { onBackButton } from '@/lib/device/backButton';
+import { backInBrowser } from '@/lib/device/backButton';
 import { AboveKeyboard, FormScroll } from '@/lib/device/keyboard';
 import { setPageTitle } from '@/lib/device/pageTitle';
 import { ADD_BUTTON_CLEARANCE, IconButton } from './Button';
@@ -15,7 +16,10 @@ import { Text } from './Text';
 export const AboveBarContext = createContext(false);
 
 /** Goes back, or to `fallback` when the screen was opened by a link. */
-export const goBack = (fallback: Href) => (router.canGoBack() ? router.back() : router.replace(fallback));
+export function goBack(fallback: Href): void {
+  if (router.canGoBack()) router.back();
+  else if (typeof fallback !== 'string' || !backInBrowser(fallback)) router.replace(fallback);
+}
 
 // A title is never cut. The header does not scroll away, so a long one is set smaller and large text grows less there.
 const LONG_TITLE = 32;

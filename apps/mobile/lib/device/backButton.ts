@@ -5,3 +5,6 @@ export function onBackButton(handle: () => boolean): () => void {
   const presses = BackHandler.addEventListener('hardwareBackPress', handle);
   return () => presses.remove();
 }
+
+/** Goes back to `path` if that is where the browser's history leads, and says whether it did. A phone has no such history. */
+export const backInBrowser = (_path: string): boolean => false;
